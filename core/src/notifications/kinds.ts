@@ -1,0 +1,46 @@
+export const NOTIFICATION_PREFS = [
+  'changeToActivity',
+  'registrationUpdates',
+  'messages',
+  'friendRequests',
+  'discussionReplies',
+  'serviceReminders',
+] as const;
+export type NotificationPref = (typeof NOTIFICATION_PREFS)[number];
+
+/** Each kind of notification, with the switch that stops its push. */
+export const PREF_OF_KIND = {
+  activity_changed: 'changeToActivity',
+  activity_cancelled: 'changeToActivity',
+  material_added: 'changeToActivity',
+  registration_received: 'registrationUpdates',
+  registration_withdrawn: 'registrationUpdates',
+  registration_confirmed: 'registrationUpdates',
+  registration_pending: 'registrationUpdates',
+  registration_waitlisted: 'registrationUpdates',
+  registration_rejected: 'registrationUpdates',
+  message: 'messages',
+  friend_request: 'friendRequests',
+  friend_accepted: 'friendRequests',
+  partner_proposed: 'friendRequests',
+  partner_accepted: 'friendRequests',
+  trip_overlap: 'friendRequests',
+  activity_invitation: 'friendRequests',
+  pair_proposed: 'friendRequests',
+  pair_accepted: 'friendRequests',
+  pair_ended: 'friendRequests',
+  organization_invitation: 'friendRequests',
+  discussion_reply: 'discussionReplies',
+  service_due: 'serviceReminders',
+} as const satisfies Record<string, NotificationPref>;
+export type NotificationKind = keyof typeof PREF_OF_KIND;
+
+/** Facts that a notification's sentence needs. People are never named here, only referred to. */
+export interface NotificationDetails {
+  changed?: ('dates' | 'place')[];
+  placeName?: string;
+  postId?: string;
+  equipmentId?: string;
+  equipmentName?: string;
+  dueOn?: string;
+}
