@@ -1,0 +1,44 @@
+import type { Session, SignInInput, SignUpInput, User } from '@dive/core/accounts';
+import { Refusal } from '@dive/core/contract';
+import { eq, or } from 'drizzle-orm';
+import { brokenConstraint, found, type Db } from '../platform/database';
+import { hashPassword, passwordMatches } from './passwords';
+import { startSession } from './sessions';
+import { passwordHashes, users } from './tables';
+
+function explainClash(error: unknown): never {
+  switch (brokenConstraint(error)) {
+    case 'users_username_unique':
+      throw new Refusal(409, 'username_taken', { field: 'username' });
+    case 'users_email_unique':
+      throw new Refusal(409, 'email_taken', { field: 'email' });
+    default:
+      throw error;
+  }
+}
+
+export async function signUp(db: Db, { password, ...profile }: SignUpInput): Promise<Session> {
+  const hash = await hashPassword(password);
+  return db
+    .transaction(async (tx) => {
+      const user = found(await tx.insert(users).values(profile).returning());
+      await tx.insert(passwordHashes).values({ userId: user.id, hash });
+      return startSession(tx, user);
+    })
+    .catch(explainClash);
+}
+
+export async function signIn(db: Db, { email, password }: SignInInput): Promise<Session> {
+  const [account] = await db
+    .select({ user: users, hash: passwordHashes.hash })
+    .from(users)
+    .innerJoin(passwordHashes, eq(passwordHashes.userId, users.id))
+    .where(or(eq(users.email, email), eq(users.username, email.replace(/^@/, ''))));
+  const matches = await passwordMatches(password, account?.hash ?? null);
+  if (!account || !matches) throw new Refusal(401, 'wrong_password', { field: 'password' });
+  return startSession(db, account.user);
+}
+
+export async function readUser(db: Db, id: string): Promise<User> {
+  return found(await db.select().from(users).where(eq(users.id, id)));
+}

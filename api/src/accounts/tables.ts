@@ -1,0 +1,60 @@
+import { THEMES } from '@dive/core/accounts';
+import {
+  boolean,
+  date,
+  doublePrecision,
+  index,
+  integer,
+  pgTable,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { createdAt, instant, primaryId } from '../platform/database/columns';
+
+export const users = pgTable('users', {
+  id: primaryId(),
+  username: text().notNull().unique('users_username_unique'),
+  displayName: text().notNull(),
+  email: text().unique('users_email_unique'),
+  emailVerifiedAt: instant(),
+  bio: text().notNull().default(''),
+  avatarUrl: text(),
+  theme: text({ enum: THEMES }).notNull().default('system'),
+  homeName: text(),
+  homeLat: doublePrecision(),
+  homeLon: doublePrecision(),
+  loggedDives: integer(),
+  lastDiveOn: date(),
+  languages: text().array().notNull().default([]),
+  interests: text().array().notNull().default([]),
+  homePublic: boolean().notNull().default(false),
+  loggedDivesPublic: boolean().notNull().default(false),
+  lastDivePublic: boolean().notNull().default(false),
+  languagesPublic: boolean().notNull().default(false),
+  interestsPublic: boolean().notNull().default(false),
+  findableNearHome: boolean().notNull().default(false),
+  /** The last choice made in a registration form, which the next one starts from. */
+  showGoing: boolean().notNull().default(false),
+  suspendedAt: instant(),
+  createdAt: createdAt(),
+});
+
+export const passwordHashes = pgTable('password_hashes', {
+  userId: uuid()
+    .primaryKey()
+    .references(() => users.id, { onDelete: 'cascade' }),
+  hash: text().notNull(),
+});
+
+export const sessions = pgTable(
+  'sessions',
+  {
+    id: primaryId(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    tokenHash: text().notNull().unique('sessions_token_hash_unique'),
+    createdAt: createdAt(),
+  },
+  (table) => [index().on(table.userId)],
+);

@@ -1,0 +1,37 @@
+import { Refusal } from '@dive/core/contract';
+import { eq, sql, type Placeholder, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { orgMembers } from '../organizations/tables';
+import { found, type Db } from '../platform/database';
+import { activities, type ActivityRow } from './tables';
+
+type UserId = string | null | Placeholder;
+
+/** True where the user is now an owner or editor of the organization. */
+export function represents(userId: UserId, orgId: string | SQLWrapper): SQL<boolean> {
+  return sql`exists (select 1 from ${orgMembers} as standing
+    where standing.org_id = ${orgId} and standing.user_id = ${userId} and standing.role <> 'member')`;
+}
+
+/** An organization's activity follows the current role alone, whoever published it. */
+export function managesActivity(userId: UserId): SQL<boolean> {
+  // Spelt out, because Drizzle drops the table's name from columns when it selects from one table.
+  const orgId = sql`${activities}.org_id`;
+  return sql`case when ${orgId} is null then coalesce(${activities.publisherUserId} = ${userId}, false)
+    else ${represents(userId, orgId)} end`;
+}
+
+/** Reads an activity for one of its organizers. With `lock`, others wait until `db` commits. */
+export async function requireManaged(
+  db: Db,
+  activityId: string,
+  userId: string,
+  { lock = false } = {},
+): Promise<ActivityRow> {
+  const query = db
+    .select({ activity: activities, manages: managesActivity(userId) })
+    .from(activities)
+    .where(eq(activities.id, activityId));
+  const { activity, manages } = found(await (lock ? query.for('no key update') : query));
+  if (manages) return activity;
+  throw activity.status === 'draft' ? new Refusal(404, 'not_found') : new Refusal(403, 'forbidden');
+}

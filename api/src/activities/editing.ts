@@ -1,0 +1,124 @@
+import { isDeepStrictEqual } from 'node:util';
+import {
+  scheduleRules,
+  type ActivityChanges,
+  type ActivityStatus,
+  type NewActivity,
+} from '@dive/core/activities';
+import { Refusal } from '@dive/core/contract';
+import { dayIn } from '@dive/core/time';
+import { and, eq, lte, sql } from 'drizzle-orm';
+import * as z from 'zod';
+import type { Context } from '../platform/context';
+import { found, type Db } from '../platform/database';
+import { validated } from '../platform/http/validate';
+import { represents, requireManaged } from './access';
+import { currentStatus } from './cards';
+import { completePlace } from './place';
+import { activities, type ActivityRow } from './tables';
+
+const schedule = z.custom<ActivityRow>().check(...scheduleRules);
+
+const NEXT_STATUSES: Record<ActivityStatus, ActivityStatus[]> = {
+  // A draft is deleted, not cancelled: a cancelled activity is public.
+  draft: ['draft', 'published'],
+  published: ['published', 'cancelled'],
+  cancelled: [],
+  finished: [],
+};
+
+/** The first and last local day. One that ends at midnight does not reach into the next. */
+export function localDays({
+  startAt,
+  endAt,
+  timeZone,
+}: Pick<ActivityRow, 'startAt' | 'endAt' | 'timeZone'>): Pick<ActivityRow, 'startOn' | 'endOn'> {
+  return {
+    startOn: dayIn(startAt, timeZone),
+    endOn: dayIn(new Date(Date.parse(endAt) - 1), timeZone),
+  };
+}
+
+async function requireRepresentative(db: Db, userId: string, orgId: string): Promise<void> {
+  const { rows } = await db.execute(sql`select 1 where ${represents(userId, orgId)}`);
+  if (rows.length === 0) throw new Refusal(403, 'not_representative', { field: 'orgId' });
+}
+
+function refusePastEnd(
+  { status, endAt }: Pick<ActivityRow, 'status' | 'endAt'>,
+  now: string,
+): void {
+  if (status === 'published' && endAt <= now)
+    throw new Refusal(422, 'ends_in_past', { field: 'endAt' });
+}
+
+export async function createActivity(
+  { db, now }: Context,
+  userId: string,
+  input: NewActivity,
+): Promise<string> {
+  if (input.orgId) await requireRepresentative(db, userId, input.orgId);
+  refusePastEnd(input, now());
+  const placed = { ...input, ...(await completePlace(db, input)) };
+  const inserted = await db
+    .insert(activities)
+    .values({ ...placed, ...localDays(placed), publisherUserId: userId })
+    .returning({ id: activities.id });
+  return found(inserted).id;
+}
+
+function checkEdit(before: ActivityRow, after: ActivityRow, now: string): void {
+  const allowed = NEXT_STATUSES[currentStatus(before, now)];
+  if (allowed.length === 0) throw new Refusal(409, 'activity_closed');
+  if (!allowed.includes(after.status)) {
+    const code = before.status === 'draft' ? 'draft_not_cancellable' : 'already_published';
+    throw new Refusal(409, code, { field: 'status' });
+  }
+  validated(schedule, after);
+  refusePastEnd(after, now);
+  const held = before.confirmedCount + before.pendingCount;
+  if (after.capacity < held) {
+    throw new Refusal(409, 'capacity_below_held', { field: 'capacity', values: { held } });
+  }
+}
+
+export function updateActivity(
+  { db, now }: Context,
+  userId: string,
+  id: string,
+  changes: ActivityChanges,
+): Promise<void> {
+  return db.transaction(async (tx) => {
+    const before = await requireManaged(tx, id, userId, { lock: true });
+    const merged = { ...before, ...changes };
+    if (merged.orgId !== before.orgId) {
+      if (merged.orgId) await requireRepresentative(tx, userId, merged.orgId);
+      merged.publisherUserId = userId;
+    }
+    const hasMoved = merged.lat !== before.lat || merged.lon !== before.lon;
+    const timeZone = changes.timeZone ?? (hasMoved ? undefined : before.timeZone);
+    const after = { ...merged, ...(await completePlace(tx, { ...merged, timeZone })) };
+    checkEdit(before, after, now());
+    if (isDeepStrictEqual(before, after)) return;
+
+    await tx
+      .update(activities)
+      .set({ ...after, ...localDays(after), revision: before.revision + 1 })
+      .where(eq(activities.id, id));
+  });
+}
+
+export function deleteDraft({ db }: Context, userId: string, id: string): Promise<void> {
+  return db.transaction(async (tx) => {
+    const { status } = await requireManaged(tx, id, userId, { lock: true });
+    if (status !== 'draft') throw new Refusal(409, 'already_published');
+    await tx.delete(activities).where(eq(activities.id, id));
+  });
+}
+
+export async function finishEndedActivities({ db, now }: Context): Promise<void> {
+  await db
+    .update(activities)
+    .set({ status: 'finished' })
+    .where(and(eq(activities.status, 'published'), lte(activities.endAt, now())));
+}

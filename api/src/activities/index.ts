@@ -1,0 +1,30 @@
+import { activityRoutes } from '@dive/core/activities';
+import { MINUTE_MS } from '@dive/core/time';
+import type { Context, Feature } from '../platform/context';
+import { endpoint } from '../platform/http/endpoint';
+import { readActivity } from './detail';
+import { createActivity, deleteDraft, finishEndedActivities, updateActivity } from './editing';
+
+export function activitiesFeature(context: Context): Feature {
+  return {
+    endpoints: [
+      endpoint(activityRoutes.create, async ({ viewer, body }) => {
+        const id = await createActivity(context, viewer.id, body);
+        return readActivity(context, id, viewer.id);
+      }),
+      endpoint(activityRoutes.get, ({ viewer, params }) =>
+        readActivity(context, params.id, viewer?.id ?? null),
+      ),
+      endpoint(activityRoutes.update, async ({ viewer, params, body }) => {
+        await updateActivity(context, viewer.id, params.id, body);
+        return readActivity(context, params.id, viewer.id);
+      }),
+      endpoint(activityRoutes.deleteDraft, ({ viewer, params }) =>
+        deleteDraft(context, viewer.id, params.id),
+      ),
+    ],
+    jobs: [
+      { name: 'finish activities', everyMs: MINUTE_MS, run: () => finishEndedActivities(context) },
+    ],
+  };
+}

@@ -1,0 +1,20 @@
+#!/usr/bin/env node
+import { Command } from 'commander';
+import { config as loadEnvFile } from 'dotenv';
+import { addServeCommands } from './commands/serve';
+import { OperatorError } from './platform/config';
+
+loadEnvFile({ quiet: true });
+
+const program = new Command('dive-community').description(
+  'Serves the Dive Community app and API. Settings come from the environment or from .env.',
+);
+addServeCommands(program);
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  if (!(error instanceof OperatorError)) throw error;
+  console.error(error.message);
+  process.exit(1);
+}

@@ -1,0 +1,16 @@
+import { index, integer, pgTable, text } from 'drizzle-orm/pg-core';
+import { ownerId } from '../accounts/columns';
+import { createdAt, primaryId } from '../platform/database/columns';
+
+export const files = pgTable(
+  'files',
+  {
+    id: primaryId(),
+    ownerId: ownerId(),
+    name: text().notNull(),
+    mime: text().notNull(),
+    bytes: integer().notNull(),
+    createdAt: createdAt(),
+  },
+  (table) => [index().on(table.ownerId)],
+);

@@ -1,0 +1,5 @@
+import lookUpZone from '@photostructure/tz-lookup';
+
+export function timeZoneAt({ lat, lon }: { lat: number; lon: number }): string {
+  return lookUpZone(lat, lon);
+}

@@ -1,0 +1,3 @@
+export * from './paging';
+export * from './results';
+export type * from './types';

@@ -1,0 +1,52 @@
+import { date, doublePrecision, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { authorId, ownerId } from '../accounts/columns';
+import { files } from '../files/tables';
+import { createdAt, primaryId } from '../platform/database/columns';
+
+export const sites = pgTable('sites', {
+  id: primaryId(),
+  name: text().notNull(),
+  lat: doublePrecision().notNull(),
+  lon: doublePrecision().notNull(),
+  maxDepthM: doublePrecision(),
+  /** Where an imported site comes from. */
+  credit: text(),
+  createdBy: authorId(),
+  createdAt: createdAt(),
+});
+
+const siteId = () =>
+  uuid()
+    .notNull()
+    .references(() => sites.id, { onDelete: 'cascade' });
+
+export const siteConditions = pgTable(
+  'site_conditions',
+  {
+    id: primaryId(),
+    siteId: siteId(),
+    userId: authorId(),
+    observedOn: date().notNull(),
+    visibilityM: doublePrecision(),
+    waterTempC: doublePrecision(),
+    current: text({ enum: ['none', 'weak', 'moderate', 'strong'] }).notNull(),
+    note: text().notNull().default(''),
+    createdAt: createdAt(),
+  },
+  (table) => [index().on(table.siteId, table.observedOn, table.createdAt)],
+);
+
+export const sitePhotos = pgTable(
+  'site_photos',
+  {
+    id: primaryId(),
+    siteId: siteId(),
+    userId: ownerId(),
+    fileId: uuid()
+      .notNull()
+      .references(() => files.id, { onDelete: 'cascade' }),
+    caption: text(),
+    createdAt: createdAt(),
+  },
+  (table) => [index().on(table.siteId, table.createdAt), index().on(table.fileId)],
+);
