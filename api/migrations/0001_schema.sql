@@ -15,6 +15,7 @@ CREATE TABLE "users" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"username" text NOT NULL,
 	"display_name" text NOT NULL,
+	"search_text" text NOT NULL,
 	"email" text,
 	"email_verified_at" timestamp (3) with time zone,
 	"bio" text DEFAULT '' NOT NULL,
@@ -45,6 +46,7 @@ CREATE TABLE "activities" (
 	"type" text NOT NULL,
 	"status" text NOT NULL,
 	"title" text NOT NULL,
+	"search_text" text NOT NULL,
 	"description" text DEFAULT '' NOT NULL,
 	"start_at" timestamp (3) with time zone NOT NULL,
 	"end_at" timestamp (3) with time zone NOT NULL,
@@ -204,6 +206,7 @@ CREATE TABLE "site_photos" (
 CREATE TABLE "sites" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"name" text NOT NULL,
+	"search_text" text NOT NULL,
 	"lat" double precision NOT NULL,
 	"lon" double precision NOT NULL,
 	"max_depth_m" double precision,

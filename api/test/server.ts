@@ -4,6 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import pg from 'pg';
 import { afterAll, beforeAll } from 'vitest';
+import { userSearchText } from '../src/accounts/search-text';
 import { startSession } from '../src/accounts/sessions';
 import { users } from '../src/accounts/tables';
 import { readConfig } from '../src/platform/config';
@@ -77,9 +78,15 @@ export function useServer(settings: Record<string, string> | (() => Record<strin
     /** A signed-in diver, made without the cost of hashing a password. */
     async diver(values: Partial<typeof users.$inferInsert> = {}) {
       const username = values.username ?? `diver${++diverCount}`;
+      const named = {
+        username,
+        displayName: username,
+        email: `${username}@example.com`,
+        ...values,
+      };
       const [user] = await running.context.db
         .insert(users)
-        .values({ username, displayName: username, email: `${username}@example.com`, ...values })
+        .values({ ...named, searchText: userSearchText(named) })
         .returning();
       const { token } = await startSession(running.context.db, user);
       return { ...user, token, ...createClient(() => running.url, token) };

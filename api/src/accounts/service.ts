@@ -3,6 +3,7 @@ import { Refusal } from '@dive/core/contract';
 import { eq, or } from 'drizzle-orm';
 import { brokenConstraint, found, type Db } from '../platform/database';
 import { hashPassword, passwordMatches } from './passwords';
+import { userSearchText } from './search-text';
 import { startSession } from './sessions';
 import { passwordHashes, users } from './tables';
 
@@ -21,7 +22,12 @@ export async function signUp(db: Db, { password, ...profile }: SignUpInput): Pro
   const hash = await hashPassword(password);
   return db
     .transaction(async (tx) => {
-      const user = found(await tx.insert(users).values(profile).returning());
+      const user = found(
+        await tx
+          .insert(users)
+          .values({ ...profile, searchText: userSearchText(profile) })
+          .returning(),
+      );
       await tx.insert(passwordHashes).values({ userId: user.id, hash });
       return startSession(tx, user);
     })

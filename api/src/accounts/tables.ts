@@ -15,6 +15,8 @@ export const users = pgTable('users', {
   id: primaryId(),
   username: text().notNull().unique('users_username_unique'),
   displayName: text().notNull(),
+  /** `searchText` of the display name and the username. */
+  searchText: text().notNull(),
   email: text().unique('users_email_unique'),
   emailVerifiedAt: instant(),
   bio: text().notNull().default(''),

@@ -21,7 +21,7 @@ test('a guest reads a published activity, whose zone comes from its place', asyn
 test('a site gives the place', async () => {
   const [site] = await server.db
     .insert(sites)
-    .values({ name: 'Rainbow Reef', lat: -16.77, lon: 179.95 })
+    .values({ name: 'Rainbow Reef', searchText: 'rainbow reef', lat: -16.77, lon: 179.95 })
     .returning();
   const place = { siteId: site.id, lat: undefined, lon: undefined, placeName: undefined };
   expect(await publish(server, await server.diver(), place)).toMatchObject({

@@ -6,7 +6,6 @@ import {
   type NewActivity,
 } from '@dive/core/activities';
 import { Refusal } from '@dive/core/contract';
-import { dayIn } from '@dive/core/time';
 import { and, eq, lte, sql } from 'drizzle-orm';
 import * as z from 'zod';
 import type { Context } from '../platform/context';
@@ -14,6 +13,7 @@ import { found, type Db } from '../platform/database';
 import { validated } from '../platform/http/validate';
 import { represents, requireManaged } from './access';
 import { currentStatus } from './cards';
+import { derivedColumns } from './derived';
 import { completePlace } from './place';
 import { activities, type ActivityRow } from './tables';
 
@@ -26,18 +26,6 @@ const NEXT_STATUSES: Record<ActivityStatus, ActivityStatus[]> = {
   cancelled: [],
   finished: [],
 };
-
-/** The first and last local day. One that ends at midnight does not reach into the next. */
-export function localDays({
-  startAt,
-  endAt,
-  timeZone,
-}: Pick<ActivityRow, 'startAt' | 'endAt' | 'timeZone'>): Pick<ActivityRow, 'startOn' | 'endOn'> {
-  return {
-    startOn: dayIn(startAt, timeZone),
-    endOn: dayIn(new Date(Date.parse(endAt) - 1), timeZone),
-  };
-}
 
 async function requireRepresentative(db: Db, userId: string, orgId: string): Promise<void> {
   const { rows } = await db.execute(sql`select 1 where ${represents(userId, orgId)}`);
@@ -62,7 +50,7 @@ export async function createActivity(
   const placed = { ...input, ...(await completePlace(db, input)) };
   const inserted = await db
     .insert(activities)
-    .values({ ...placed, ...localDays(placed), publisherUserId: userId })
+    .values({ ...placed, ...derivedColumns(placed), publisherUserId: userId })
     .returning({ id: activities.id });
   return found(inserted).id;
 }
@@ -103,7 +91,7 @@ export function updateActivity(
 
     await tx
       .update(activities)
-      .set({ ...after, ...localDays(after), revision: before.revision + 1 })
+      .set({ ...after, ...derivedColumns(after), revision: before.revision + 1 })
       .where(eq(activities.id, id));
   });
 }

@@ -23,6 +23,8 @@ export const activities = pgTable(
     type: text({ enum: ACTIVITY_TYPES }).notNull(),
     status: text({ enum: ACTIVITY_STATUSES }).notNull(),
     title: text().notNull(),
+    /** `searchText` of the title and the place's name. */
+    searchText: text().notNull(),
     description: text().notNull().default(''),
     startAt: instant().notNull(),
     endAt: instant().notNull(),

@@ -6,6 +6,8 @@ import { createdAt, primaryId } from '../platform/database/columns';
 export const sites = pgTable('sites', {
   id: primaryId(),
   name: text().notNull(),
+  /** `searchText` of the name. */
+  searchText: text().notNull(),
   lat: doublePrecision().notNull(),
   lon: doublePrecision().notNull(),
   maxDepthM: doublePrecision(),

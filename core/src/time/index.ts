@@ -1,4 +1,4 @@
-import { TZDate } from '@date-fns/tz';
+import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
 import * as z from 'zod';
 import { problem } from '../contract';
 
@@ -12,15 +12,33 @@ export interface WallClock {
   time: string;
 }
 
+// Intl and date-fns-tz, not @date-fns/tz: that one needs polyfills on Hermes.
+const clocks = new Map<string, Intl.DateTimeFormat>();
+
+function clockIn(zone: string): Intl.DateTimeFormat {
+  const clock =
+    clocks.get(zone) ??
+    new Intl.DateTimeFormat('en-US', {
+      timeZone: zone,
+      hourCycle: 'h23',
+      year: 'numeric',
+      month: '2-digit',
+      day: '2-digit',
+      hour: '2-digit',
+      minute: '2-digit',
+    });
+  clocks.set(zone, clock);
+  return clock;
+}
+
 export function toWallClock(instant: string | Date, zone: string): WallClock {
-  const local = new TZDate(new Date(instant), zone).toISOString();
-  return { day: local.slice(0, 10), time: local.slice(11, 16) };
+  const shown = clockIn(zone).format(new Date(instant));
+  const [month, date, year, hours, minutes] = shown.match(/\d+/g) ?? [];
+  return { day: `${year}-${month}-${date}`, time: `${hours}:${minutes}` };
 }
 
 export function fromWallClock({ day, time }: WallClock, zone: string): string {
-  const [year = NaN, month = NaN, date = NaN] = day.split('-').map(Number);
-  const [hours = NaN, minutes = NaN] = time.split(':').map(Number);
-  return new Date(+new TZDate(year, month - 1, date, hours, minutes, zone)).toISOString();
+  return fromZonedTime(`${day}T${time}:00`, zone).toISOString();
 }
 
 /** The calendar date at that instant in that zone. */
