@@ -1,0 +1,65 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { View } from 'react-native';
+import type { Paged } from '@/lib/api';
+import { COLUMN } from './Screen';
+import { QueryFallback, Skeleton } from './States';
+
+interface PagedListProps<Item> extends Partial<Omit<FlashListProps<Item>, 'data' | 'renderItem'>> {
+  paged: Paged<Item>;
+  render(item: Item, index: number): ReactElement;
+  /** Scrolls with the list, above it. */
+  header?: ReactNode;
+  empty: ReactNode;
+  ref?: Ref<FlashListRef<Item>>;
+}
+
+/** An endless list with pull to refresh and every state. Put it in a `Screen` with `scroll={false}`. */
+export function PagedList<Item>({
+  paged,
+  render,
+  header,
+  empty,
+  ...list
+}: PagedListProps<Item>): ReactNode {
+  const { query, items } = paged;
+  const [pulling, setPulling] = useState(false);
+
+  function pull(): void {
+    if (query.isPaused) return;
+    setPulling(true);
+    void query.refetch().finally(() => setPulling(false));
+  }
+
+  function footer(): ReactNode {
+    if (!query.data) return <QueryFallback query={query} />;
+    if (query.isFetchNextPageError)
+      return <QueryFallback query={{ ...query, refetch: query.fetchNextPage }} />;
+    if (query.isFetchingNextPage) return <Skeleton cards={1} />;
+    return items.length === 0 ? empty : null;
+  }
+
+  return (
+    <FlashList
+      data={items}
+      renderItem={({ item, index }) => (
+        <View className={`${COLUMN} pb-3`}>{render(item, index)}</View>
+      )}
+      keyExtractor={(item, index) => (item as { id?: string }).id ?? String(index)}
+      ListHeaderComponent={
+        <View className={`${COLUMN} gap-3 ${header ? 'py-3' : 'pt-3'}`}>{header}</View>
+      }
+      ListFooterComponent={<View className={`${COLUMN} pb-3`}>{footer()}</View>}
+      onEndReached={() => {
+        if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError)
+          void query.fetchNextPage();
+      }}
+      onEndReachedThreshold={2}
+      maintainVisibleContentPosition={{ disabled: true }}
+      refreshing={pulling}
+      onRefresh={pull}
+      keyboardShouldPersistTaps="handled"
+      {...list}
+    />
+  );
+}

@@ -1,0 +1,42 @@
+import { clsx } from 'clsx';
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { Text } from './Text';
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+}
+
+interface SegmentedProps<Value> {
+  options: readonly Option<Value>[];
+  value: Value;
+  onChange(value: Value): void;
+}
+
+export function Segmented<Value>({ options, value, onChange }: SegmentedProps<Value>): ReactNode {
+  return (
+    <View role="tablist" className="flex-row rounded-2xl bg-soft p-1">
+      {options.map((option) => (
+        <Pressable
+          key={option.label}
+          role="tab"
+          aria-selected={option.value === value}
+          onPress={() => onChange(option.value)}
+          className={clsx(
+            'min-h-11 flex-1 items-center justify-center rounded-xl px-2 active:opacity-70',
+            option.value === value && 'bg-card',
+          )}
+        >
+          <Text
+            variant="control"
+            tone={option.value === value ? 'accent' : 'text'}
+            className="text-center"
+          >
+            {option.label}
+          </Text>
+        </Pressable>
+      ))}
+    </View>
+  );
+}

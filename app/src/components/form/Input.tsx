@@ -1,0 +1,32 @@
+import { use, type ReactNode, type Ref } from 'react';
+import { TextInput as NativeInput, type TextInputProps } from 'react-native';
+import { TextInput } from 'react-native-paper';
+import { InSheet } from '../sheet/frame';
+import { SheetTextInput } from '../sheet/SheetFrame';
+
+export interface InputProps extends Omit<
+  TextInputProps,
+  'selectionColor' | 'cursorColor' | 'className'
+> {
+  label: string;
+  invalid?: boolean;
+  ref?: Ref<NativeInput>;
+}
+
+/** The one text box. `label` is spoken; `Field` draws it. */
+export function Input({ label, invalid, style, ...props }: InputProps): ReactNode {
+  const Box = (use(InSheet) ? SheetTextInput : NativeInput) as typeof NativeInput;
+  return (
+    <TextInput
+      mode="outlined"
+      accessibilityLabel={label}
+      aria-invalid={invalid}
+      error={invalid}
+      outlineStyle={{ borderRadius: 16 }}
+      style={[{ fontSize: 16 }, props.multiline ? { minHeight: 104 } : { height: 48 }, style]}
+      contentStyle={props.multiline ? { paddingTop: 12, paddingBottom: 12 } : undefined}
+      render={(box) => <Box {...box} />}
+      {...props}
+    />
+  );
+}

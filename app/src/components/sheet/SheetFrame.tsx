@@ -1,0 +1,65 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
+import { BackHandler } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useColors } from '@/theme';
+import type { SheetFrameProps } from './frame';
+
+export {
+  BottomSheetModalProvider as SheetProvider,
+  BottomSheetTextInput as SheetTextInput,
+} from '@gorhom/bottom-sheet';
+
+function Backdrop(props: BottomSheetBackdropProps): ReactNode {
+  return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />;
+}
+
+export function SheetFrame({ open, onClose, label, children }: SheetFrameProps): ReactNode {
+  const sheet = useRef<BottomSheetModal>(null);
+  const insets = useSafeAreaInsets();
+  const colors = useColors();
+  const closeByBackButton = useEffectEvent(onClose);
+
+  useEffect(() => {
+    if (!open) return;
+    const shown = sheet.current;
+    shown?.present();
+    const backButton = BackHandler.addEventListener('hardwareBackPress', () => {
+      closeByBackButton();
+      return true;
+    });
+    return () => {
+      backButton.remove();
+      shown?.dismiss();
+    };
+  }, [open]);
+
+  return (
+    <BottomSheetModal
+      ref={sheet}
+      // Left accessible, the sheet is read out as one slider and hides its content.
+      accessible={false}
+      accessibilityLabel={label}
+      stackBehavior="push"
+      topInset={insets.top + 12}
+      keyboardBlurBehavior="restore"
+      onDismiss={() => open && onClose()}
+      backdropComponent={Backdrop}
+      backgroundStyle={{ backgroundColor: colors.card, borderRadius: 28 }}
+      handleIndicatorStyle={{ backgroundColor: colors.line, width: 44 }}
+    >
+      <BottomSheetScrollView
+        accessibilityViewIsModal
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingBottom: insets.bottom }}
+      >
+        {children}
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}

@@ -1,0 +1,12 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Screen } from '@/components';
+
+export function CommunityScreen(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Screen tabRoot title={t('common.tabs.community')}>
+      {null}
+    </Screen>
+  );
+}

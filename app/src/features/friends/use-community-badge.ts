@@ -1,0 +1,3 @@
+export function useCommunityBadge(): number {
+  return 0;
+}

@@ -1,0 +1,2 @@
+// Only the phone's bottom sheet needs gesture handling.
+export { View as GestureRoot } from 'react-native';

@@ -1,0 +1,45 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { SplashScreen } from 'expo-router';
+import { Tabs } from 'expo-router/js-tabs';
+import type { ReactNode } from 'react';
+import { Confirmation, Toast } from '@/components/Overlays';
+import { SheetProvider } from '@/components/sheet/SheetFrame';
+import { SignInSheet } from '@/features/accounts/SignInSheet';
+import { queryClient } from '@/lib/api';
+import { startCrashReports } from '@/lib/crash-reports';
+import { useIsWide } from '@/theme';
+import { AppTheme } from '@/theme/AppTheme';
+import { GestureRoot } from './GestureRoot';
+import { TabBar } from './TabBar';
+import { TABS } from './tabs';
+import { useStartup } from './use-startup';
+
+startCrashReports();
+void SplashScreen.preventAutoHideAsync();
+
+export function RootLayout(): ReactNode {
+  const isWide = useIsWide();
+  if (!useStartup()) return null;
+  return (
+    <GestureRoot style={{ flex: 1 }}>
+      <QueryClientProvider client={queryClient}>
+        <AppTheme>
+          <SheetProvider>
+            <Tabs
+              backBehavior="history"
+              tabBar={(props) => <TabBar {...props} />}
+              screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}
+            >
+              {TABS.map(({ name }) => (
+                <Tabs.Screen key={name} name={`(${name})`} />
+              ))}
+            </Tabs>
+            <SignInSheet />
+            <Confirmation />
+          </SheetProvider>
+          <Toast />
+        </AppTheme>
+      </QueryClientProvider>
+    </GestureRoot>
+  );
+}

@@ -1,0 +1,27 @@
+import { SplashScreen } from 'expo-router';
+import { useEffect, useState } from 'react';
+import { restoreCache, runCache } from '@/lib/api/cache';
+import { restoreDeviceStores } from '@/stores/device-store';
+import { restoreSession } from '@/stores/session';
+import { loadFonts } from '@/theme/fonts';
+
+/** True once the device's own data is read. Nothing here waits for the server, or stops a start. */
+export function useStartup(): boolean {
+  const [isReady, setIsReady] = useState(false);
+
+  useEffect(() => {
+    void Promise.allSettled([
+      loadFonts(),
+      restoreDeviceStores(),
+      restoreSession().then(restoreCache),
+    ]).then(() => setIsReady(true));
+  }, []);
+
+  useEffect(() => {
+    if (!isReady) return;
+    SplashScreen.hide();
+    return runCache();
+  }, [isReady]);
+
+  return isReady;
+}

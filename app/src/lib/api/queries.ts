@@ -1,0 +1,110 @@
+import type { Page, Route, RouteInput, RouteReply } from '@dive/core/contract';
+import {
+  useInfiniteQuery,
+  useQuery,
+  type InfiniteData,
+  type QueryKey,
+  type UseInfiniteQueryResult,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { keepPreviousData } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { useSession } from '@/stores/session';
+import { OFFLINE_MS, queryClient } from './cache';
+import { call } from './client';
+
+interface CommonOptions {
+  enabled?: boolean;
+  /** Allow-lists the reply to be kept on the device. Never set it for personal documents. */
+  offline?: boolean;
+  /** Goes on showing the last reply while one for new input loads. */
+  keepPrevious?: boolean;
+  staleTime?: number;
+  refetchInterval?: number | false;
+}
+
+/** With no input, the key matches every query of the route. */
+export function routeKey<R extends Route>(route: R, input?: Partial<RouteInput<R>>): QueryKey {
+  return input ? [route.path, input] : [route.path];
+}
+
+/** Marks these routes' replies as out of date, and reloads those on screen. */
+export async function refresh(...routes: Route[]): Promise<void> {
+  await Promise.all(
+    routes.map((route) => queryClient.invalidateQueries({ queryKey: routeKey(route) })),
+  );
+}
+
+function commonOptions({ offline, keepPrevious, enabled: _, ...rest }: CommonOptions): object {
+  return {
+    ...(offline && { meta: { offline }, gcTime: OFFLINE_MS }),
+    ...(keepPrevious && { placeholderData: keepPreviousData }),
+    ...rest,
+  };
+}
+
+function useMayAsk(route: Route, enabled = true): boolean {
+  return useSession(
+    ({ credentials, expired }) =>
+      enabled && !expired && (route.access === 'anyone' || !!credentials),
+  );
+}
+
+type ReplyOptions<R extends Route> = CommonOptions &
+  Pick<UseQueryOptions<RouteReply<R>>, 'placeholderData'>;
+
+export function routeQuery<R extends Route>(
+  route: R,
+  input: RouteInput<R>,
+  options: ReplyOptions<R> = {},
+): UseQueryOptions<RouteReply<R>> {
+  return {
+    queryKey: routeKey(route, input),
+    queryFn: ({ signal }) => call(route, input, { signal }),
+    ...commonOptions(options),
+  };
+}
+
+/** Reads a route. One that needs a user stays idle for a guest. */
+export function useRouteQuery<R extends Route>(
+  route: R,
+  input: RouteInput<R>,
+  options: ReplyOptions<R> = {},
+): UseQueryResult<RouteReply<R>> {
+  return useQuery({
+    ...routeQuery(route, input, options),
+    enabled: useMayAsk(route, options.enabled),
+  });
+}
+
+export type ItemOf<R extends Route> = RouteReply<R> extends Page<infer Item> ? Item : never;
+
+export interface Paged<Item> {
+  query: UseInfiniteQueryResult<InfiniteData<Page<Item>>>;
+  items: Item[];
+}
+
+/** Reads a list route page by page. */
+export function usePagedQuery<R extends Route>(
+  route: R,
+  input: RouteInput<R>,
+  options: CommonOptions = {},
+): Paged<ItemOf<R>> {
+  const query = useInfiniteQuery({
+    queryKey: [...routeKey(route, input), 'pages'],
+    queryFn: ({ signal, pageParam }) => {
+      const paged = {
+        ...input,
+        query: { ...(input as { query?: object }).query, cursor: pageParam ?? undefined },
+      };
+      return call(route, paged, { signal }) as Promise<Page<ItemOf<R>>>;
+    },
+    initialPageParam: null as string | null,
+    getNextPageParam: (page) => page.nextCursor,
+    ...commonOptions(options),
+    enabled: useMayAsk(route, options.enabled),
+  });
+  const items = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data]);
+  return { query, items };
+}

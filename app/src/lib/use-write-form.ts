@@ -1,0 +1,100 @@
+import { wordIssues, type Route } from '@dive/core/contract';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useRef, useState } from 'react';
+import {
+  useForm,
+  type DefaultValues,
+  type FieldValues,
+  type Path,
+  type UseFormReturn,
+} from 'react-hook-form';
+import type * as z from 'zod';
+import { ensureSignedIn } from '@/stores/session';
+import { ApiError, errorMessage, needsSignIn, refresh } from './api';
+import { i18n, wordProblem } from './i18n';
+
+interface WriteFormOptions<Values, Valid, Reply> {
+  /** The route's own schema from core, or one that is built from it. */
+  schema: z.ZodType<Valid, Values>;
+  defaultValues: DefaultValues<Values>;
+  write(values: Valid, signal: AbortSignal): Promise<Reply>;
+  /** The routes whose replies the write changes. */
+  refreshes?: Route[];
+  onDone?(reply: Reply): void;
+}
+
+export interface FormOutcome {
+  tone: 'red' | 'good';
+  message: string;
+}
+
+/** What a submit button and a leave guard need of a form. */
+export interface Submission {
+  /** Validates and writes. Called while a write is under way, it gives that one up. */
+  submit(): void;
+  busy: boolean;
+  outcome: FormOutcome | null;
+  isDirty: boolean;
+  isSaved(): boolean;
+}
+
+export type WriteForm<Values extends FieldValues, Valid> = UseFormReturn<Values, unknown, Valid> &
+  Submission;
+
+/** A form that writes to the server. Whatever goes wrong, its content stays. */
+export function useWriteForm<Values extends FieldValues, Valid, Reply>(
+  options: WriteFormOptions<Values, Valid, Reply>,
+): WriteForm<Values, Valid> {
+  const { schema, defaultValues, write, refreshes = [], onDone } = options;
+  const form = useForm<Values, unknown, Valid>({
+    resolver: zodResolver(schema, { error: wordIssues(wordProblem) }),
+    defaultValues,
+  });
+  const [busy, setBusy] = useState(false);
+  const [outcome, setOutcome] = useState<FormOutcome | null>(null);
+  const attempt = useRef<AbortController>(null);
+  const saved = useRef(false);
+
+  const pointAtFields = (): void =>
+    setOutcome({ tone: 'red', message: i18n.t('common.form.checkFields') });
+
+  async function explain(error: unknown): Promise<void> {
+    if (needsSignIn(error)) {
+      if (await ensureSignedIn())
+        setOutcome({ tone: 'good', message: i18n.t('common.form.signedIn') });
+      return;
+    }
+    const reasons = Object.entries(error instanceof ApiError ? error.fields : {});
+    const onScreen = reasons.filter(([name]) => form.control._names.mount.has(name));
+    for (const [name, message] of onScreen)
+      form.setError(name as Path<Values>, { message }, { shouldFocus: true });
+    if (onScreen.length > 0 && onScreen.length === reasons.length) pointAtFields();
+    else setOutcome({ tone: 'red', message: errorMessage(error) });
+  }
+
+  async function send(values: Valid): Promise<void> {
+    attempt.current?.abort();
+    const { signal } = (attempt.current = new AbortController());
+    setOutcome(null);
+    setBusy(true);
+    try {
+      const reply = await write(values, signal);
+      saved.current = true;
+      void refresh(...refreshes);
+      onDone?.(reply);
+    } catch (error) {
+      if (!signal.aborted) void explain(error);
+    } finally {
+      if (!signal.aborted) setBusy(false);
+    }
+  }
+
+  return {
+    ...form,
+    submit: () => void form.handleSubmit(send, pointAtFields)(),
+    busy,
+    outcome,
+    isDirty: form.formState.isDirty,
+    isSaved: () => saved.current,
+  };
+}

@@ -1,0 +1,59 @@
+import path from 'node:path';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, cleanup, fireEvent, screen } from '@testing-library/react-native';
+import { renderRouter } from 'expo-router/testing-library';
+import { Platform } from 'react-native';
+import { queryClient } from '@/lib/api';
+import { SERVER_URL } from '@/lib/server-url';
+import { useSession } from '@/stores/session';
+import { signInFixedUser, signUpDiver, type RemoteDiver } from '../../api/test/remote';
+import { setConnected } from './mocks/netinfo';
+import { keychain } from './mocks/secure-store';
+
+export { FIXED_USER, inDays, PASSWORD, unique } from '../../api/test/remote';
+export { screen, waitFor, within } from '@testing-library/react-native';
+
+export const newDiver = (displayName?: string) => signUpDiver(SERVER_URL, displayName);
+export const fixedUser = () => signInFixedUser(SERVER_URL);
+
+/** Starts the whole app at an address, as a guest or signed in. */
+export async function openApp(url = '/', diver?: RemoteDiver) {
+  if (diver) keychain.set('dive.session', `${diver.id} ${diver.token}`);
+  const app = renderRouter(path.join(__dirname, '../app'), { initialUrl: url });
+  jest.useRealTimers();
+  await screen.findByRole('tab', { name: 'Discover' });
+  return app;
+}
+
+/** Closes the app and keeps what is on the device, for a test of a restart. */
+export function closeApp() {
+  cleanup();
+  queryClient.clear();
+  useSession.setState(useSession.getInitialState());
+}
+
+/** Presses the topmost control of that name. */
+export async function press(name: string | RegExp, role = 'button') {
+  fireEvent.press((await screen.findAllByRole(role, { name })).at(-1));
+}
+
+export async function type(label: string | RegExp, text: string) {
+  fireEvent.changeText((await screen.findAllByLabelText(label)).at(-1), text);
+}
+
+export const setOnline = (online: boolean) => act(() => setConnected(online));
+
+afterEach(async () => {
+  closeApp();
+  setConnected(true);
+  keychain.clear();
+  await AsyncStorage.clear();
+});
+
+/** Chooses a date (YYYY-MM-DD) or a time (HH:mm) in the system's picker. */
+export async function pick(label: string, value: string) {
+  await press(label);
+  const chosen = new Date(value.includes(':') ? `2000-01-01T${value}:00Z` : `${value}T12:00:00Z`);
+  fireEvent(await screen.findByTestId('system-picker'), 'valueChange', {}, chosen);
+  if (Platform.OS === 'ios') await press('Done');
+}

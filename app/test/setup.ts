@@ -1,0 +1,22 @@
+import { configure } from '@testing-library/react-native';
+
+// Only what needs a phone is replaced. The server is the real one.
+jest.mock('@bugsnag/expo', () => ({ isStarted: () => false }));
+jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('./mocks/bottom-sheet'));
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/datetimepicker', () => jest.requireActual('react-native').View);
+jest.mock('@react-native-community/netinfo', () => jest.requireActual('./mocks/netinfo'));
+jest.mock('@shopify/flash-list', () => jest.requireActual('./mocks/flash-list'));
+jest.mock('expo-secure-store', () => jest.requireActual('./mocks/secure-store'));
+jest.mock('react-native-maps', () => jest.requireActual('./mocks/maps'));
+
+configure({ asyncUtilTimeout: 20_000 });
+
+// Replies from a real server arrive when they will, which is never inside act().
+const reportError = console.error;
+console.error = (...given) => {
+  if (!/not wrapped in act|not configured to support act/.test(String(given[0])))
+    reportError(...given);
+};

@@ -1,0 +1,13 @@
+const { fork } = require('node:child_process');
+const path = require('node:path');
+
+module.exports = async () => {
+  const root = path.join(__dirname, '../..');
+  const server = fork('api/test/stand-in.ts', { cwd: root, execArgv: ['--import', 'tsx'] });
+  globalThis.standIn = server;
+  process.env.EXPO_PUBLIC_SERVER_URL = await new Promise((resolve, reject) => {
+    server
+      .once('message', resolve)
+      .once('exit', () => reject(new Error('The stand-in did not start.')));
+  });
+};
