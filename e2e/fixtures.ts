@@ -1,0 +1,96 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { AxeBuilder } from '@axe-core/playwright';
+import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
+import { serveProcess } from '../api/test/process';
+import { signUpDiver, type RemoteDiver } from '../api/test/remote';
+
+export { expect };
+export { inDays, PASSWORD, unique } from '../api/test/remote';
+
+/** The built server on an empty embedded database. */
+export async function startEmptyServer(env: Record<string, string> = {}) {
+  const DATA_DIR = mkdtempSync(join(tmpdir(), 'dive-e2e-'));
+  const server = await serveProcess({ DATA_DIR, ...env });
+  const close = () => server.stop().then(() => rmSync(DATA_DIR, { recursive: true }));
+  return { ...server, dataDir: DATA_DIR, close };
+}
+
+/** Opens the app already signed in. Call it before the first `goto`. */
+export async function signIn(page: Page, diver: RemoteDiver) {
+  await page.addInitScript((session) => {
+    if (localStorage.getItem('test.signedIn') === session) return;
+    localStorage.setItem('test.signedIn', session);
+    localStorage.setItem('dive.session', session);
+  }, `${diver.id} ${diver.token}`);
+}
+
+/** Text on the screen in front. Those beneath it stay in the page, hidden. */
+export const shown = (page: Page, text: string | RegExp) =>
+  page.getByText(text).and(page.locator(':not([aria-hidden="true"] *)')).filter({ visible: true });
+
+export const button = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true }).last();
+
+export async function expectAccessible(page: Page) {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  const grave = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
+  expect(grave.map(({ id, nodes }) => `${id}: ${nodes[0].html}`)).toEqual([]);
+}
+
+function watch(context: BrowserContext, faults: string[]) {
+  context.on('request', (request) => {
+    const { protocol, hostname } = new URL(request.url());
+    if (protocol.startsWith('http') && hostname !== '127.0.0.1')
+      faults.push(`contacted ${hostname}`);
+  });
+  context.on('weberror', (thrown) => faults.push(thrown.error().stack));
+  context.on('console', (message) => {
+    if (message.text().includes('Content Security Policy')) faults.push(message.text());
+  });
+}
+
+interface Fixtures {
+  faults: string[];
+  newDiver: (displayName?: string) => Promise<RemoteDiver>;
+  /** Another browser, for a second diver. */
+  pageOf: (diver: RemoteDiver) => Promise<Page>;
+}
+
+export const test = base.extend<Fixtures, { server: Awaited<ReturnType<typeof startEmptyServer>> }>(
+  {
+    server: [
+      async ({ browserName: _ }, use) => {
+        const server = await startEmptyServer();
+        await use(server);
+        await server.close();
+      },
+      { scope: 'worker', timeout: 120_000 },
+    ],
+    baseURL: ({ server }, use) => use(server.url),
+    // Every test fails on a page error, a policy violation or a request to any host but our own.
+    faults: [
+      async ({ context }, use) => {
+        const faults: string[] = [];
+        watch(context, faults);
+        await use(faults);
+        expect(faults).toEqual([]);
+      },
+      { auto: true },
+    ],
+    newDiver: ({ baseURL }, use) => use((displayName) => signUpDiver(baseURL, displayName)),
+    async pageOf({ browser, faults }, use) {
+      const contexts: BrowserContext[] = [];
+      await use(async (diver) => {
+        const context = await browser.newContext();
+        contexts.push(context);
+        watch(context, faults);
+        const page = await context.newPage();
+        await signIn(page, diver);
+        return page;
+      });
+      await Promise.all(contexts.map((context) => context.close()));
+    },
+  },
+);

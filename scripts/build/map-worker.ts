@@ -1,0 +1,1 @@
+export async function copyMapWorker(_webFolder: string): Promise<void> {}
