@@ -18,7 +18,7 @@ const barrels = {
 };
 
 export default defineConfig(
-  { ignores: ['dist', 'data', 'demo-data', 'test-results', 'app/.expo'] },
+  { ignores: ['dist', 'data', 'data-demo', 'test-results', 'app/.expo'] },
   expo,
   {
     settings: {

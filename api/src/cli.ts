@@ -1,6 +1,7 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
 import { config as loadEnvFile } from 'dotenv';
+import { addDemoCommand } from './commands/demo';
 import { addServeCommands } from './commands/serve';
 import { OperatorError } from './platform/config';
 
@@ -10,6 +11,7 @@ const program = new Command('dive-community').description(
   'Serves the Dive Community app and API. Settings come from the environment or from .env.',
 );
 addServeCommands(program);
+addDemoCommand(program);
 
 try {
   await program.parseAsync();
