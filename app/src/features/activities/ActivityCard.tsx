@@ -1,11 +1,13 @@
 import type { ActivityCard as CardData } from '@dive/core/activities';
-import { daysBetween, toWallClock } from '@dive/core/time';
+import { daysBetween, toWallClock, type WallClock } from '@dive/core/time';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import type { TFunction } from 'i18next';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Avatar, Card, Pill, PillRow, Text } from '@/components';
-import { formatDay, formatDayRange } from '@/lib/dates';
+import { Avatar, Card, PillRow, Text } from '@/components';
+import { formatDay, formatDayRange, today } from '@/lib/dates';
+import { AvailabilityPills } from './AvailabilityPills';
 
 interface ActivityCardProps {
   activity: CardData;
@@ -30,15 +32,24 @@ function DateTile({ day }: { day: string }): ReactNode {
   );
 }
 
-export function ActivityCard({ activity, distance, highlighted }: ActivityCardProps): ReactNode {
-  const { t } = useTranslation();
-  const { id, type, title, placeName, priceText, organizer, freeSpots, capacity } = activity;
-  const start = toWallClock(activity.startAt, activity.timeZone);
-  const end = toWallClock(activity.endAt, activity.timeZone);
-  const when =
+function wordTimes(start: WallClock, end: WallClock, t: TFunction): string {
+  const times =
     start.day === end.day
       ? t('activities.localTimes', { start: start.time, end: end.time })
       : `${formatDayRange(start.day, end.day)} · ${t('activities.days', { count: daysBetween(start.day, end.day) + 1 })}`;
+  const year = start.day.slice(0, 4);
+  return today('UTC').startsWith(year) ? times : `${year} · ${times}`;
+}
+
+export const ActivityCard = memo(function ActivityCard({
+  activity,
+  distance,
+  highlighted,
+}: ActivityCardProps): ReactNode {
+  const { t } = useTranslation();
+  const { id, type, title, placeName, priceText, organizer } = activity;
+  const start = toWallClock(activity.startAt, activity.timeZone);
+  const end = toWallClock(activity.endAt, activity.timeZone);
 
   return (
     <Card highlighted={highlighted} onPress={() => router.push(`/activity/${id}`)}>
@@ -51,14 +62,14 @@ export function ActivityCard({ activity, distance, highlighted }: ActivityCardPr
           <Text variant="card" numberOfLines={3}>
             {title}
           </Text>
-          <Text variant="caption">{when}</Text>
+          <Text variant="caption">{wordTimes(start, end, t)}</Text>
           <Text variant="caption" numberOfLines={2}>
             {distance ? `${placeName} · ${distance}` : placeName}
           </Text>
         </View>
       </View>
       <PillRow>
-        <Pill icon="users" label={t('activities.spotsLeft', { count: freeSpots, capacity })} />
+        <AvailabilityPills activity={activity} />
       </PillRow>
       <View className="flex-row items-center gap-2">
         {organizer && <Avatar name={organizer.name} imageUrl={organizer.imageUrl} size={24} />}
@@ -71,4 +82,4 @@ export function ActivityCard({ activity, distance, highlighted }: ActivityCardPr
       </View>
     </Card>
   );
-}
+});
