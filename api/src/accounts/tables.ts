@@ -1,4 +1,5 @@
 import { THEMES } from '@dive/core/accounts';
+import { sql } from 'drizzle-orm';
 import {
   boolean,
   date,
@@ -11,35 +12,46 @@ import {
 } from 'drizzle-orm/pg-core';
 import { createdAt, instant, primaryId } from '../platform/database/columns';
 
-export const users = pgTable('users', {
-  id: primaryId(),
-  username: text().notNull().unique('users_username_unique'),
-  displayName: text().notNull(),
-  /** `searchText` of the display name and the username. */
-  searchText: text().notNull(),
-  email: text().unique('users_email_unique'),
-  emailVerifiedAt: instant(),
-  bio: text().notNull().default(''),
-  avatarUrl: text(),
-  theme: text({ enum: THEMES }).notNull().default('system'),
-  homeName: text(),
-  homeLat: doublePrecision(),
-  homeLon: doublePrecision(),
-  loggedDives: integer(),
-  lastDiveOn: date(),
-  languages: text().array().notNull().default([]),
-  interests: text().array().notNull().default([]),
-  homePublic: boolean().notNull().default(false),
-  loggedDivesPublic: boolean().notNull().default(false),
-  lastDivePublic: boolean().notNull().default(false),
-  languagesPublic: boolean().notNull().default(false),
-  interestsPublic: boolean().notNull().default(false),
-  findableNearHome: boolean().notNull().default(false),
-  /** The last choice made in a registration form, which the next one starts from. */
-  showGoing: boolean().notNull().default(false),
-  suspendedAt: instant(),
-  createdAt: createdAt(),
-});
+export const users = pgTable(
+  'users',
+  {
+    id: primaryId(),
+    username: text().notNull().unique('users_username_unique'),
+    displayName: text().notNull(),
+    /** `searchText` of the display name and the username. */
+    searchText: text().notNull(),
+    email: text().unique('users_email_unique'),
+    emailVerifiedAt: instant(),
+    bio: text().notNull().default(''),
+    avatarUrl: text(),
+    theme: text({ enum: THEMES }).notNull().default('system'),
+    homeName: text(),
+    homeLat: doublePrecision(),
+    homeLon: doublePrecision(),
+    loggedDives: integer(),
+    lastDiveOn: date(),
+    languages: text().array().notNull().default([]),
+    interests: text().array().notNull().default([]),
+    homePublic: boolean().notNull().default(false),
+    loggedDivesPublic: boolean().notNull().default(false),
+    lastDivePublic: boolean().notNull().default(false),
+    languagesPublic: boolean().notNull().default(false),
+    interestsPublic: boolean().notNull().default(false),
+    findableNearHome: boolean().notNull().default(false),
+    /** The last choice made in a registration form, which the next one starts from. */
+    showGoing: boolean().notNull().default(false),
+    suspendedAt: instant(),
+    createdAt: createdAt(),
+  },
+  (table) => [
+    index('users_search')
+      .using('gin', table.searchText.op('gin_trgm_ops'))
+      .with({ fastupdate: 'off' }),
+    index('users_suspended')
+      .on(table.id)
+      .where(sql`${table.suspendedAt} is not null`),
+  ],
+);
 
 export const passwordHashes = pgTable('password_hashes', {
   userId: uuid()
