@@ -1,1 +1,3 @@
 export * from './kinds';
+export * from './routes';
+export * from './schemas';

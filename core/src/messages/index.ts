@@ -1,0 +1,3 @@
+export * from './frames';
+export * from './routes';
+export * from './schemas';
