@@ -1,8 +1,17 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type * as z from 'zod';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { createJSONStorage, persist, type StateStorage } from 'zustand/middleware';
 
+const PREFIX = 'dive.store.';
+
+// A screen's module may load long after the start, and its store must be filled at once.
+const stored = new Map<string, string | null>();
+const storage: StateStorage = {
+  getItem: (key) => stored.get(key) ?? null,
+  setItem: (key, value) => AsyncStorage.setItem(key, value),
+  removeItem: (key) => AsyncStorage.removeItem(key),
+};
 const restorers: (() => Promise<void> | void)[] = [];
 
 /**
@@ -15,10 +24,9 @@ export function createDeviceStore<State extends object>(
 ): UseBoundStore<StoreApi<State>> {
   const store = create<State>()(
     persist(() => schema.parse({}), {
-      name: `dive.${name}`,
-      storage: createJSONStorage(() => AsyncStorage),
-      merge: (stored, initial) => schema.safeParse(stored).data ?? initial,
-      skipHydration: true,
+      name: PREFIX + name,
+      storage: createJSONStorage(() => storage),
+      merge: (kept, initial) => schema.safeParse(kept).data ?? initial,
     }),
   );
   restorers.push(store.persist.rehydrate);
@@ -27,5 +35,8 @@ export function createDeviceStore<State extends object>(
 
 /** Runs before the first screen, so that no screen ever sees a default that is then replaced. */
 export async function restoreDeviceStores(): Promise<void> {
+  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(PREFIX));
+  stored.clear();
+  for (const [key, value] of await AsyncStorage.multiGet(keys)) stored.set(key, value);
   await Promise.all(restorers.map((restore) => restore()));
 }
