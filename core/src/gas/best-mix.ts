@@ -15,12 +15,29 @@ export interface BestMix extends GasCheck {
 
 export function bestMix(input: z.input<typeof bestMixInput>): BestMix {
   const { depthM, maxPpO2, trimix, maxEndM } = bestMixInput.parse(input);
-  const richestO2 = Math.min(100, roundDown(exact(maxPpO2).div(barAt(exact(depthM))).mul(100)));
+  const richestO2 = Math.min(
+    100,
+    roundDown(
+      exact(maxPpO2)
+        .div(barAt(exact(depthM)))
+        .mul(100),
+    ),
+  );
   const o2 = trimix ? richestO2 : Math.max(AIR_O2, richestO2);
-  const he = trimix ? Math.max(0, roundUp(heliumForEnd(exact(depthM), exact(maxEndM)).mul(100))) : 0;
+  const he = trimix
+    ? Math.max(0, roundUp(heliumForEnd(exact(depthM), exact(maxEndM)).mul(100)))
+    : 0;
 
   const check = checkGas({ o2, he, maxPpO2, maxEndM, depthM });
   const isSuggestion = o2 === richestO2;
-  const tooDeep: Finding[] = isSuggestion ? [] : [{ code: 'no_safe_nitrox', values: { modM: check.modM } }];
-  return { ...check, o2, he, isSuggestion, ...verdictOf([...tooDeep, ...check.reasons, ...check.notes]) };
+  const tooDeep: Finding[] = isSuggestion
+    ? []
+    : [{ code: 'no_safe_nitrox', values: { modM: check.modM } }];
+  return {
+    ...check,
+    o2,
+    he,
+    isSuggestion,
+    ...verdictOf([...tooDeep, ...check.reasons, ...check.notes]),
+  };
 }

@@ -15,9 +15,11 @@ export const depthAt = (bar: Fraction): Fraction => bar.sub(1).mul(10);
 export const depthOfPpO2 = (ppO2: Fraction, fO2: Fraction): Fraction => depthAt(ppO2.div(fO2));
 
 /** Oxygen counts as narcotic, so helium alone makes a depth shallower. */
-export const narcoticDepth = (depthM: Fraction, fHe: Fraction): Fraction => depthAt(barAt(depthM).mul(fHe.neg().add(1)));
+export const narcoticDepth = (depthM: Fraction, fHe: Fraction): Fraction =>
+  depthAt(barAt(depthM).mul(fHe.neg().add(1)));
 
-export const heliumForEnd = (depthM: Fraction, endM: Fraction): Fraction => barAt(endM).div(barAt(depthM)).neg().add(1);
+export const heliumForEnd = (depthM: Fraction, endM: Fraction): Fraction =>
+  barAt(endM).div(barAt(depthM)).neg().add(1);
 
 export const roundUp = (value: Fraction, places = 0): number => value.ceil(places).valueOf();
 

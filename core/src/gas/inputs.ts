@@ -35,10 +35,14 @@ export const GAS_DEFAULTS = {
 export function gasInput(name: GasInputName): z.ZodNumber {
   const [min, max] = GAS_LIMITS[name];
   const number = name === 'divers' ? z.int() : z.number();
-  return number.refine((value) => value >= min && value <= max, problem('out_of_range', { values: { min, max } }));
+  return number.refine(
+    (value) => value >= min && value <= max,
+    problem('out_of_range', { values: { min, max } }),
+  );
 }
 
-const withDefault = (name: keyof typeof GAS_DEFAULTS): z.ZodDefault<z.ZodNumber> => gasInput(name).default(GAS_DEFAULTS[name]);
+const withDefault = (name: keyof typeof GAS_DEFAULTS): z.ZodDefault<z.ZodNumber> =>
+  gasInput(name).default(GAS_DEFAULTS[name]);
 
 export const bestMixInput = z.object({
   depthM: gasInput('depthM'),

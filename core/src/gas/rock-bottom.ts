@@ -16,12 +16,16 @@ export interface RockBottom extends Verdict {
 }
 
 export function rockBottom(input: z.input<typeof rockBottomInput>): RockBottom {
-  const { depthM, cylinderL, fillBar, sac, stressFactor, problemMin, ascentRate, stopMin, divers } = rockBottomInput.parse(input);
+  const { depthM, cylinderL, fillBar, sac, stressFactor, problemMin, ascentRate, stopMin, divers } =
+    rockBottomInput.parse(input);
   const depth = exact(depthM);
   const surfaceLitresAMinute = exact(sac).mul(exact(stressFactor)).mul(divers);
 
   const problem = exact(problemMin).mul(barAt(depth)).mul(surfaceLitresAMinute);
-  const ascent = depth.div(exact(ascentRate)).mul(barAt(depth.div(2))).mul(surfaceLitresAMinute);
+  const ascent = depth
+    .div(exact(ascentRate))
+    .mul(barAt(depth.div(2)))
+    .mul(surfaceLitresAMinute);
   const stop = exact(stopMin).mul(barAt(STOP_DEPTH_M)).mul(surfaceLitresAMinute);
   const litres = problem.add(ascent).add(stop);
   const bar = roundUp(litres.div(exact(cylinderL)).div(10)) * 10;
@@ -29,7 +33,8 @@ export function rockBottom(input: z.input<typeof rockBottomInput>): RockBottom {
 
   const findings: Finding[] = [];
   if (bar >= fillBar) findings.push({ code: 'reserve_exceeds_fill', values: { bar, fillBar } });
-  if (bar < LEAST_ADVISED_BAR) findings.push({ code: 'small_reserve', values: { bar: LEAST_ADVISED_BAR } });
+  if (bar < LEAST_ADVISED_BAR)
+    findings.push({ code: 'small_reserve', values: { bar: LEAST_ADVISED_BAR } });
   findings.push({ code: 'direct_ascent' });
 
   return {

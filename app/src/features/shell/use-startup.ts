@@ -1,6 +1,7 @@
 import { SplashScreen } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { restoreCache, runCache } from '@/lib/api/cache';
+import { keepAppOnDevice } from '@/lib/app-shell';
 import { restoreDeviceStores } from '@/stores/device-store';
 import { restoreSession } from '@/stores/session';
 import { loadFonts } from '@/theme/fonts';
@@ -20,6 +21,7 @@ export function useStartup(): boolean {
   useEffect(() => {
     if (!isReady) return;
     SplashScreen.hide();
+    keepAppOnDevice();
     return runCache();
   }, [isReady]);
 

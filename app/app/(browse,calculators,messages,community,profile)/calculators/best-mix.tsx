@@ -1,0 +1,1 @@
+export { BestMixScreen as default } from '@/features/gas/BestMixScreen';

@@ -1,0 +1,1 @@
+export { GasCheckScreen as default } from '@/features/gas/GasCheckScreen';

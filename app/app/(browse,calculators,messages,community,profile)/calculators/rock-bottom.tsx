@@ -1,0 +1,1 @@
+export { RockBottomScreen as default } from '@/features/gas/RockBottomScreen';

@@ -1,0 +1,104 @@
+import { once } from 'node:events';
+import { cpSync, readFileSync, writeFileSync } from 'node:fs';
+import type { Page } from '@playwright/test';
+import express from 'express';
+import { writeServiceWorker } from '../scripts/build/service-worker';
+import { button, expect, expectAccessible, shown, test } from './fixtures';
+
+test.use({ serviceWorkers: 'allow', permissions: ['clipboard-read', 'clipboard-write'] });
+
+async function visitOnce(page: Page, url = '/calculators') {
+  await page.goto(url);
+  await page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');
+}
+
+test.describe('from a cold start, offline', () => {
+  test.beforeEach(async ({ page, context }) => {
+    await visitOnce(page);
+    await (await context.newCDPSession(page)).send('Network.clearBrowserCache');
+    await context.setOffline(true);
+    await page.goto('/');
+    await page.getByRole('tab', { name: 'Calculators' }).click();
+  });
+
+  test('acceptance 1: the best nitrox for 30 m at 1.4', async ({ page }) => {
+    const fonts = await page.evaluate(() =>
+      [...document.fonts].filter(({ status }) => status === 'loaded').map(({ family }) => family),
+    );
+    expect(fonts).toEqual(expect.arrayContaining(['Inter_700Bold', 'feather']));
+    await expectAccessible(page);
+    await button(page, /Best mix/).click();
+    await page.getByLabel('Depth (m)').fill('30');
+    await page.getByLabel('Maximum ppO2').fill('1,4');
+    await expect(page.getByLabel('Oxygen: 35%')).toBeVisible();
+    await expect(page.getByLabel('(MOD): 30 m')).toBeVisible();
+    await expectAccessible(page);
+    await page.reload();
+    await expect(page.getByLabel('Depth (m)')).toHaveValue('30');
+  });
+
+  test('acceptance 2: 10/50 gets the red hypoxic warning', async ({ page }) => {
+    await button(page, /Gas check/).click();
+    await page.getByLabel('Oxygen (%)').fill('10');
+    await page.getByLabel('Helium (%)').fill('50');
+    await expect(page.getByRole('alert').getByText('Hypoxic')).toHaveCSS(
+      'color',
+      'rgb(185, 28, 28)',
+    );
+    await expectAccessible(page);
+  });
+
+  test('acceptance 3 and 4: rock bottom for 30 m, shared as text', async ({ page }) => {
+    await button(page, /Rock bottom/).click();
+    await page.getByLabel('Depth (m)').fill('30');
+    await page.getByLabel('Cylinder (L)').fill('12');
+    await expect(shown(page, '1,010 L · 90 bar')).toBeVisible();
+    await expectAccessible(page);
+
+    await page.evaluate(() => Object.assign(navigator, { share: undefined }));
+    await button(page, 'Share').click();
+    await expect(shown(page, 'Copied to the clipboard')).toBeVisible();
+    const copied = await page.evaluate(() => navigator.clipboard.readText());
+    expect(copied).toMatch(/Depth \(m\): 30.*Start your ascent at 90 bar.*Guidance only/s);
+
+    const shared = page.evaluate(
+      () =>
+        new Promise((resolve) =>
+          Object.assign(navigator, { share: async ({ text }) => resolve(text) }),
+        ),
+    );
+    await button(page, 'Share').click();
+    expect(await shared).toBe(copied);
+  });
+});
+
+test('a new release replaces the cached one', async ({ page }, { outputDir }) => {
+  const folder = `${outputDir}/web`;
+  cpSync('dist/web', folder, { recursive: true });
+  const server = express().use(express.static(folder)).listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  await visitOnce(page, `http://127.0.0.1:${server.address().port}/`);
+
+  const released = readFileSync(`${folder}/index.html`, 'utf8').replace(
+    '<body',
+    '<body data-release="next"',
+  );
+  writeFileSync(`${folder}/index.html`, released);
+  await writeServiceWorker(folder);
+  await page.reload();
+  await expect(page.locator('body')).toHaveAttribute('data-release', 'next');
+
+  const cachedPages = () =>
+    page.evaluate(async () => {
+      const opened = await Promise.all((await caches.keys()).map((name) => caches.open(name)));
+      const replies = await Promise.all(
+        opened.map((cache) => cache.matchAll('/index.html', { ignoreSearch: true })),
+      );
+      return Promise.all(replies.flat().map((reply) => reply.text()));
+    });
+  await expect.poll(cachedPages).toEqual([released]);
+  server.close().closeAllConnections();
+  await page.reload();
+  await expect(page.locator('body')).toHaveAttribute('data-release', 'next');
+  await expect(page.getByRole('tab', { name: 'Calculators' })).toBeVisible();
+});
