@@ -9,6 +9,7 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@react-native-community/datetimepicker', () => jest.requireActual('react-native').View);
 jest.mock('@react-native-community/netinfo', () => jest.requireActual('./mocks/netinfo'));
 jest.mock('@shopify/flash-list', () => jest.requireActual('./mocks/flash-list'));
+jest.mock('expo-constants', () => jest.requireActual('./mocks/constants'));
 jest.mock('expo-secure-store', () => jest.requireActual('./mocks/secure-store'));
 jest.mock('react-native-maps', () => jest.requireActual('./mocks/maps'));
 

@@ -1,0 +1,3 @@
+export * from './mercator';
+export * from './routes';
+export * from './viewport';
