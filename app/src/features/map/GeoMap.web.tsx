@@ -46,7 +46,10 @@ function useStyle(): StyleSpecification | string | undefined {
   return isLoading && failureCount === 0 ? undefined : (data?.styleUrl ?? own);
 }
 
-export function GeoMap<Marker extends MapMarker>({ ref, ...props }: GeoMapProps<Marker>): ReactNode {
+export function GeoMap<Marker extends MapMarker>({
+  ref,
+  ...props
+}: GeoMapProps<Marker>): ReactNode {
   const { label, markers, selectedKey, onMarkerPress, onMarkerHover, inset, still } = props;
   const { t } = useTranslation();
   const { library, retry } = useMapLibrary();

@@ -28,7 +28,13 @@ export function MapPreview({
         label={t('map.of', { place: label })}
         initialCamera={{ center: { lat, lon }, zoom }}
         markers={[
-          { key: 'place', lat, lon, label: t('map.pin', { place: label }), look: { kind: 'place' } },
+          {
+            key: 'place',
+            lat,
+            lon,
+            label: t('map.pin', { place: label }),
+            look: { kind: 'place' },
+          },
         ]}
       />
     </View>
