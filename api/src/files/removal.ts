@@ -70,9 +70,6 @@ export async function sweepFiles(context: Context): Promise<void> {
 export async function removeFilesOf({ db, config }: Store, userId: string): Promise<void> {
   const removed = await db.delete(files).where(eq(files.ownerId, userId)).returning();
   const urls = removed.map(({ id }) => thumbnailUrl(id));
-  await db
-    .update(organizations)
-    .set({ logoUrl: null })
-    .where(inArray(organizations.logoUrl, urls));
+  await db.update(organizations).set({ logoUrl: null }).where(inArray(organizations.logoUrl, urls));
   await rm(folderOf(config, userId), { recursive: true, force: true });
 }

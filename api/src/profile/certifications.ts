@@ -1,5 +1,10 @@
 import type { Page, PageQuery } from '@dive/core/contract';
-import { findAgency, rankOf, type Certification, type CertificationInput } from '@dive/core/profile';
+import {
+  findAgency,
+  rankOf,
+  type Certification,
+  type CertificationInput,
+} from '@dive/core/profile';
 import { releaseFile, requireOwnFile } from '../files';
 import type { Context } from '../platform/context';
 import { found, type Db } from '../platform/database';
@@ -18,7 +23,11 @@ async function checked(
   return { ...card, agency: findAgency(card.agency) ?? card.agency, rank: rankOf(card) };
 }
 
-export function listCertifications(db: Db, userId: string, page: PageQuery): Promise<Page<Certification>> {
+export function listCertifications(
+  db: Db,
+  userId: string,
+  page: PageQuery,
+): Promise<Page<Certification>> {
   return pageOfItems(db.select().from(certifications).$dynamic(), certifications, userId, page);
 }
 
@@ -30,7 +39,12 @@ export function addCertification(
   return db.transaction(async (tx) => {
     await requireRoom(tx, certifications, userId);
     const card = await checked(tx, now(), userId, input);
-    return found(await tx.insert(certifications).values({ ...card, userId }).returning());
+    return found(
+      await tx
+        .insert(certifications)
+        .values({ ...card, userId })
+        .returning(),
+    );
   });
 }
 
@@ -46,7 +60,10 @@ export async function changeCertification(
     // A rank belongs to its card: another card does not inherit it.
     const rank = agency === before.agency && level === before.level ? before.rank : null;
     const card = await checked(tx, context.now(), key.userId, { agency, level, rank, ...change });
-    return { before, after: found(await tx.update(certifications).set(card).where(mine).returning()) };
+    return {
+      before,
+      after: found(await tx.update(certifications).set(card).where(mine).returning()),
+    };
   });
   if (before.cardFileId !== after.cardFileId) await releaseFile(context, before.cardFileId);
   return after;

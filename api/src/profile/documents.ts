@@ -8,7 +8,11 @@ import { found, type Db } from '../platform/database';
 import { ownItem, pageOfItems, requireRoom, type ItemKey } from './items';
 import { documents } from './tables';
 
-export function listDocuments(db: Db, userId: string, page: PageQuery): Promise<Page<ProfileDocument>> {
+export function listDocuments(
+  db: Db,
+  userId: string,
+  page: PageQuery,
+): Promise<Page<ProfileDocument>> {
   const query = db
     .select({ ...getTableColumns(documents), mime: files.mime })
     .from(documents)
@@ -16,11 +20,23 @@ export function listDocuments(db: Db, userId: string, page: PageQuery): Promise<
   return pageOfItems(query.$dynamic(), documents, userId, page);
 }
 
-export function addDocument(db: Db, ownerId: string, input: DocumentInput): Promise<ProfileDocument> {
+export function addDocument(
+  db: Db,
+  ownerId: string,
+  input: DocumentInput,
+): Promise<ProfileDocument> {
   return db.transaction(async (tx) => {
     await requireRoom(tx, documents, ownerId);
     const { mime } = await requireOwnFile(tx, input.fileId, ownerId);
-    return { ...found(await tx.insert(documents).values({ ...input, ownerId }).returning()), mime };
+    return {
+      ...found(
+        await tx
+          .insert(documents)
+          .values({ ...input, ownerId })
+          .returning(),
+      ),
+      mime,
+    };
   });
 }
 
@@ -32,7 +48,11 @@ export async function changeDocument(
   const mine = ownItem(documents, key);
   const { before, after } = await context.db.transaction(async (tx) => {
     const before = found(await tx.select().from(documents).where(mine).for('update'));
-    const { id: fileId, mime } = await requireOwnFile(tx, change.fileId ?? before.fileId, key.userId);
+    const { id: fileId, mime } = await requireOwnFile(
+      tx,
+      change.fileId ?? before.fileId,
+      key.userId,
+    );
     const update = tx.update(documents).set({ ...change, fileId });
     return { before, after: { ...found(await update.where(mine).returning()), mime } };
   });

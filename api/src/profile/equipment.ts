@@ -6,7 +6,11 @@ import { ownItem, pageOfItems, requireRoom, type ItemKey } from './items';
 import { requirePast } from './past-days';
 import { equipment } from './tables';
 
-export function listEquipment(db: Db, userId: string, page: PageQuery): Promise<Page<EquipmentItem>> {
+export function listEquipment(
+  db: Db,
+  userId: string,
+  page: PageQuery,
+): Promise<Page<EquipmentItem>> {
   return pageOfItems(db.select().from(equipment).$dynamic(), equipment, userId, page);
 }
 

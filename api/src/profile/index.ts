@@ -1,7 +1,17 @@
-import { certificationRoutes, documentRoutes, equipmentRoutes, profileRoutes } from '@dive/core/profile';
+import {
+  certificationRoutes,
+  documentRoutes,
+  equipmentRoutes,
+  profileRoutes,
+} from '@dive/core/profile';
 import type { Context, Feature } from '../platform/context';
 import { endpoint, type Viewer } from '../platform/http/endpoint';
-import { addCertification, changeCertification, listCertifications, removeCertification } from './certifications';
+import {
+  addCertification,
+  changeCertification,
+  listCertifications,
+  removeCertification,
+} from './certifications';
 import { changeProfile } from './details';
 import { addDocument, changeDocument, listDocuments, removeDocument } from './documents';
 import { addEquipment, changeEquipment, listEquipment, removeEquipment } from './equipment';
@@ -17,9 +27,15 @@ export function profileFeature(context: Context): Feature {
     endpoints: [
       endpoint(profileRoutes.change, ({ viewer, body }) => changeProfile(context, viewer.id, body)),
 
-      endpoint(certificationRoutes.list, ({ viewer, query }) => listCertifications(db, viewer.id, query)),
-      endpoint(certificationRoutes.add, ({ viewer, body }) => addCertification(context, viewer.id, body)),
-      endpoint(certificationRoutes.change, (call) => changeCertification(context, keyOf(call), call.body)),
+      endpoint(certificationRoutes.list, ({ viewer, query }) =>
+        listCertifications(db, viewer.id, query),
+      ),
+      endpoint(certificationRoutes.add, ({ viewer, body }) =>
+        addCertification(context, viewer.id, body),
+      ),
+      endpoint(certificationRoutes.change, (call) =>
+        changeCertification(context, keyOf(call), call.body),
+      ),
       endpoint(certificationRoutes.remove, (call) => removeCertification(context, keyOf(call))),
 
       endpoint(documentRoutes.list, ({ viewer, query }) => listDocuments(db, viewer.id, query)),

@@ -43,7 +43,11 @@ export const equipment = pgTable(
     public: boolean().notNull().default(false),
     createdAt: createdAt(),
   },
-  (table) => [index().on(table.userId), index().on(table.nextServiceOn), index().on(table.scheduledBy)],
+  (table) => [
+    index().on(table.userId),
+    index().on(table.nextServiceOn),
+    index().on(table.scheduledBy),
+  ],
 );
 
 export const documents = pgTable(

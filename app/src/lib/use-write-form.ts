@@ -1,5 +1,6 @@
 import { wordIssues, type Route } from '@dive/core/contract';
 import { zodResolver } from '@hookform/resolvers/zod';
+import { isCancel } from 'axios';
 import { useRef, useState } from 'react';
 import {
   useForm,
@@ -40,6 +41,15 @@ export interface Submission {
 
 export type WriteForm<Values extends FieldValues, Valid> = UseFormReturn<Values, unknown, Valid> &
   Submission;
+
+const unfinishedSteps = new WeakMap<object, Set<() => Promise<void>>>();
+
+/** Has a form await `step`, such as an upload, before it is validated. Returns what withdraws it. */
+export function beforeSubmit(control: object, step: () => Promise<void>): () => void {
+  const steps = unfinishedSteps.get(control) ?? new Set();
+  unfinishedSteps.set(control, steps.add(step));
+  return () => void steps.delete(step);
+}
 
 /** A form that writes to the server. Whatever goes wrong, its content stays. */
 export function useWriteForm<Values extends FieldValues, Valid, Reply>(
@@ -89,9 +99,25 @@ export function useWriteForm<Values extends FieldValues, Valid, Reply>(
     }
   }
 
+  async function submit(): Promise<void> {
+    const steps = [...(unfinishedSteps.get(form.control) ?? [])];
+    if (steps.length > 0) {
+      setOutcome(null);
+      setBusy(true);
+      try {
+        await Promise.all(steps.map((step) => step()));
+      } catch (error) {
+        return isCancel(error) ? undefined : void explain(error);
+      } finally {
+        setBusy(false);
+      }
+    }
+    await form.handleSubmit(send, pointAtFields)();
+  }
+
   return {
     ...form,
-    submit: () => void form.handleSubmit(send, pointAtFields)(),
+    submit: () => void submit(),
     busy,
     outcome,
     isDirty: form.formState.isDirty,

@@ -2,8 +2,14 @@ import * as z from 'zod';
 import { user } from '../accounts';
 import { day, id, idParams, pageOf, pageQuery, route } from '../contract';
 import {
-  certification, certificationInput, documentInput, equipmentInput, equipmentItem,
-  MAX_PROFILE_ITEMS, profileChange, profileDocument,
+  certification,
+  certificationInput,
+  documentInput,
+  equipmentInput,
+  equipmentItem,
+  MAX_PROFILE_ITEMS,
+  profileChange,
+  profileDocument,
 } from './schemas';
 
 /** The four routes of one kind of item on the signed-in diver's own profile. */
@@ -15,9 +21,28 @@ function itemRoutes<Shape extends z.ZodRawShape, Item extends z.ZodType>(
   const all = { path: `/me/${name}`, access: 'user' } as const;
   const one = { ...all, path: `${all.path}/:id`, params: idParams } as const;
   return {
-    list: route({ ...all, method: 'get', summary: `My ${name}, oldest first`, query: pageQuery, response: pageOf(item) }),
-    add: route({ ...all, method: 'post', summary: `Add to my ${name}`, body: input, response: item, status: 201 }),
-    change: route({ ...one, method: 'patch', summary: `Change one item of my ${name}`, body: input.partial(), response: item }),
+    list: route({
+      ...all,
+      method: 'get',
+      summary: `My ${name}, oldest first`,
+      query: pageQuery,
+      response: pageOf(item),
+    }),
+    add: route({
+      ...all,
+      method: 'post',
+      summary: `Add to my ${name}`,
+      body: input,
+      response: item,
+      status: 201,
+    }),
+    change: route({
+      ...one,
+      method: 'patch',
+      summary: `Change one item of my ${name}`,
+      body: input.partial(),
+      response: item,
+    }),
     remove: route({ ...one, method: 'delete', summary: `Delete one item of my ${name}` }),
   };
 }

@@ -1,0 +1,2 @@
+/** A browser holds files in memory only. */
+export function removeCopies(): void {}
