@@ -204,6 +204,7 @@ CREATE TABLE "registration_documents" (
 	"registration_id" uuid NOT NULL,
 	"kind" text NOT NULL,
 	"file_id" uuid NOT NULL,
+	"expires_on" date,
 	"verified" boolean DEFAULT false NOT NULL,
 	CONSTRAINT "registration_documents_registration_id_kind_pk" PRIMARY KEY("registration_id","kind")
 );
@@ -213,6 +214,8 @@ CREATE TABLE "registrations" (
 	"activity_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
 	"status" text NOT NULL,
+	"ticket" bigserial NOT NULL,
+	"booked_plan" jsonb,
 	"note" text DEFAULT '' NOT NULL,
 	"show_going" boolean DEFAULT false NOT NULL,
 	"needs_buddy" boolean DEFAULT false NOT NULL,
@@ -316,6 +319,7 @@ CREATE INDEX "equipment_next_service_on_index" ON "equipment" USING btree ("next
 CREATE INDEX "equipment_scheduled_by_index" ON "equipment" USING btree ("scheduled_by");--> statement-breakpoint
 CREATE INDEX "registration_documents_file_id_index" ON "registration_documents" USING btree ("file_id");--> statement-breakpoint
 CREATE INDEX "registrations_user_id_index" ON "registrations" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "registrations_activity_id_status_ticket_index" ON "registrations" USING btree ("activity_id","status","ticket");--> statement-breakpoint
 CREATE INDEX "site_conditions_site_id_observed_on_created_at_index" ON "site_conditions" USING btree ("site_id","observed_on","created_at");--> statement-breakpoint
 CREATE INDEX "site_photos_site_id_created_at_index" ON "site_photos" USING btree ("site_id","created_at");--> statement-breakpoint
 CREATE INDEX "site_photos_file_id_index" ON "site_photos" USING btree ("file_id");

@@ -1,5 +1,5 @@
 import { Refusal } from '@dive/core/contract';
-import { eq, sql, type Placeholder, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, ne, sql, type Placeholder, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { orgMembers } from '../organizations/tables';
 import { found, type Db } from '../platform/database';
 import { activities, type ActivityRow } from './tables';
@@ -34,4 +34,17 @@ export async function requireManaged(
   const { activity, manages } = found(await (lock ? query.for('no key update') : query));
   if (manages) return activity;
   throw activity.status === 'draft' ? new Refusal(404, 'not_found') : new Refusal(403, 'forbidden');
+}
+
+/** Everyone who manages the activity now. */
+export async function organizerIds(
+  db: Db,
+  { orgId, publisherUserId }: Pick<ActivityRow, 'orgId' | 'publisherUserId'>,
+): Promise<string[]> {
+  if (!orgId) return publisherUserId ? [publisherUserId] : [];
+  const representatives = await db
+    .select({ id: orgMembers.userId })
+    .from(orgMembers)
+    .where(and(eq(orgMembers.orgId, orgId), ne(orgMembers.role, 'member')));
+  return representatives.map(({ id }) => id);
 }

@@ -1,3 +1,4 @@
+import { lastDayOf } from '@dive/core/activities';
 import { dayIn } from '@dive/core/time';
 import { searchText } from '../platform/search-text';
 import type { ActivityRow } from './tables';
@@ -11,8 +12,7 @@ export function derivedColumns(
   const { title, placeName, startAt, endAt, timeZone } = source;
   return {
     startOn: dayIn(startAt, timeZone),
-    // One that ends at midnight does not reach into the next day.
-    endOn: dayIn(new Date(Date.parse(endAt) - 1), timeZone),
+    endOn: lastDayOf({ endAt, timeZone }),
     searchText: searchText(`${title} ${placeName}`),
   };
 }

@@ -1,29 +1,54 @@
 import type { Activity } from '@dive/core/activities';
-import { and, eq, ne, or } from 'drizzle-orm';
+import { and, eq, ne, or, sql } from 'drizzle-orm';
 import type { Context } from '../platform/context';
-import { found } from '../platform/database';
+import { found, preparedOnce } from '../platform/database';
+import { viewerFacts, viewerFields } from '../registrations/viewer';
 import { managesActivity } from './access';
 import { cardColumns, toCard } from './cards';
 import { activities } from './tables';
 
+const detailColumns = {
+  ...cardColumns,
+  description: activities.description,
+  meetingNote: activities.meetingNote,
+  plannedDepthM: activities.plannedDepthM,
+  cancelReason: activities.cancelReason,
+  publisherUserId: activities.publisherUserId,
+  orgId: activities.orgId,
+  revision: activities.revision,
+};
+
+const isAskedFor = eq(activities.id, sql.placeholder('id'));
+const isPublic = ne(activities.status, 'draft');
+
+const guestQuery = preparedOnce((db) =>
+  db
+    .select(detailColumns)
+    .from(activities)
+    .where(and(isAskedFor, isPublic))
+    .prepare('activity_for_guest'),
+);
+
+const diverQuery = preparedOnce((db) => {
+  const viewerId = sql.placeholder('viewerId');
+  const canManage = managesActivity(viewerId);
+  const facts = viewerFacts(viewerId, sql`array[${activities}.id]`);
+  return db
+    .select({ ...detailColumns, canManage, facts })
+    .from(activities)
+    .where(and(isAskedFor, or(isPublic, canManage)))
+    .prepare('activity_for_diver');
+});
+
+/** One prepared query, for a guest and for a diver alike. */
 export async function readActivity(
   { db, now }: Context,
   id: string,
   viewerId: string | null,
 ): Promise<Activity> {
-  const canManage = managesActivity(viewerId);
-  const rows = await db
-    .select({
-      ...cardColumns,
-      description: activities.description,
-      meetingNote: activities.meetingNote,
-      plannedDepthM: activities.plannedDepthM,
-      cancelReason: activities.cancelReason,
-      publisherUserId: activities.publisherUserId,
-      orgId: activities.orgId,
-      canManage,
-    })
-    .from(activities)
-    .where(and(eq(activities.id, id), or(ne(activities.status, 'draft'), canManage)));
-  return toCard(found(rows), now());
+  if (!viewerId) {
+    return { ...toCard(found(await guestQuery(db).execute({ id })), now()), canManage: false };
+  }
+  const { facts, ...row } = found(await diverQuery(db).execute({ id, viewerId }));
+  return { ...toCard(row, now()), ...viewerFields(row, facts, row.canManage) };
 }

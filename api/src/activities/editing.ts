@@ -11,6 +11,8 @@ import * as z from 'zod';
 import type { Context } from '../platform/context';
 import { found, type Db } from '../platform/database';
 import { validated } from '../platform/http/validate';
+import { announceChange } from '../registrations/announce';
+import { withSeats } from '../registrations/seats';
 import { represents, requireManaged } from './access';
 import { currentStatus } from './cards';
 import { derivedColumns } from './derived';
@@ -76,8 +78,8 @@ export function updateActivity(
   id: string,
   changes: ActivityChanges,
 ): Promise<void> {
-  return db.transaction(async (tx) => {
-    const before = await requireManaged(tx, id, userId, { lock: true });
+  async function edit(tx: Db): Promise<void> {
+    const before = await requireManaged(tx, id, userId);
     const merged = { ...before, ...changes };
     if (merged.orgId !== before.orgId) {
       if (merged.orgId) await requireRepresentative(tx, userId, merged.orgId);
@@ -93,7 +95,9 @@ export function updateActivity(
       .update(activities)
       .set({ ...after, ...derivedColumns(after), revision: before.revision + 1 })
       .where(eq(activities.id, id));
-  });
+    await announceChange(tx, before, after);
+  }
+  return db.transaction((tx) => withSeats(tx, id, now, () => edit(tx)));
 }
 
 export function deleteDraft({ db }: Context, userId: string, id: string): Promise<void> {

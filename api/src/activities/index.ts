@@ -2,8 +2,11 @@ import { activityRoutes } from '@dive/core/activities';
 import { MINUTE_MS } from '@dive/core/time';
 import type { Context, Feature } from '../platform/context';
 import { endpoint } from '../platform/http/endpoint';
+import { calendarEntry } from './calendar';
 import { readActivity } from './detail';
 import { createActivity, deleteDraft, finishEndedActivities, updateActivity } from './editing';
+import { readOrganizerRecord } from './organizer';
+import { activityUrl, sharePage } from './share-page';
 
 export function activitiesFeature(context: Context): Feature {
   return {
@@ -15,6 +18,15 @@ export function activitiesFeature(context: Context): Feature {
       endpoint(activityRoutes.get, ({ viewer, params }) =>
         readActivity(context, params.id, viewer?.id ?? null),
       ),
+      endpoint(activityRoutes.organizer, ({ viewer, params }) =>
+        readOrganizerRecord(context, params.id, viewer?.id ?? null),
+      ),
+      endpoint(activityRoutes.calendar, async ({ viewer, params, request, response }) => {
+        const activity = await readActivity(context, params.id, viewer?.id ?? null);
+        const url = activityUrl(context, request, activity.id);
+        response.attachment('activity.ics').set('Cache-Control', 'no-store');
+        response.send(calendarEntry(activity, url, context.now()));
+      }),
       endpoint(activityRoutes.update, async ({ viewer, params, body }) => {
         await updateActivity(context, viewer.id, params.id, body);
         return readActivity(context, params.id, viewer.id);
@@ -23,6 +35,7 @@ export function activitiesFeature(context: Context): Feature {
         deleteDraft(context, viewer.id, params.id),
       ),
     ],
+    mount: (app) => void app.get('/activity/:id', sharePage(context)),
     jobs: [
       { name: 'finish activities', everyMs: MINUTE_MS, run: () => finishEndedActivities(context) },
     ],

@@ -1,5 +1,17 @@
+import { REGISTRATION_STATUSES, type Plan } from '@dive/core/activities';
 import { DOCUMENT_KINDS } from '@dive/core/profile';
-import { boolean, index, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core';
+import {
+  bigserial,
+  boolean,
+  date,
+  index,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { ownerId } from '../accounts/columns';
 import { activityId } from '../activities/columns';
 import { files } from '../files/tables';
@@ -11,9 +23,10 @@ export const registrations = pgTable(
     id: primaryId(),
     activityId: activityId(),
     userId: ownerId(),
-    status: text({
-      enum: ['pending', 'confirmed', 'waitlisted', 'rejected', 'cancelled'],
-    }).notNull(),
+    status: text({ enum: REGISTRATION_STATUSES }).notNull(),
+    /** The order of arrival. It is drawn under the activity's lock, and anew on rejoining. */
+    ticket: bigserial({ mode: 'number' }).notNull(),
+    bookedPlan: jsonb().$type<Plan>(),
     note: text().notNull().default(''),
     /** Friends may see that this diver is going. */
     showGoing: boolean().notNull().default(false),
@@ -23,6 +36,7 @@ export const registrations = pgTable(
   (table) => [
     unique('registrations_one_per_diver').on(table.activityId, table.userId),
     index().on(table.userId),
+    index().on(table.activityId, table.status, table.ticket),
   ],
 );
 
@@ -36,6 +50,8 @@ export const registrationDocuments = pgTable(
     fileId: uuid()
       .notNull()
       .references(() => files.id, { onDelete: 'cascade' }),
+    /** Copied from the profile's document, in case that is deleted. */
+    expiresOn: date(),
     verified: boolean().notNull().default(false),
   },
   (table) => [
@@ -43,3 +59,5 @@ export const registrationDocuments = pgTable(
     index().on(table.fileId),
   ],
 );
+
+export type RegistrationRow = typeof registrations.$inferSelect;

@@ -1,2 +1,4 @@
 export * from './routes';
+export * from './schedule';
 export * from './schemas';
+export * from './standing';

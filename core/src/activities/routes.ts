@@ -1,5 +1,5 @@
 import { idParams, route } from '../contract';
-import { activity, activityChanges, newActivity } from './schemas';
+import { activity, activityChanges, newActivity, organizerRecord } from './schemas';
 
 export const activityRoutes = {
   create: route({
@@ -19,6 +19,22 @@ export const activityRoutes = {
     params: idParams,
     response: activity,
   }),
+  organizer: route({
+    method: 'get',
+    path: '/activities/:id/organizer',
+    summary: 'How many activities its organizer has run, and their next few',
+    access: 'anyone',
+    params: idParams,
+    response: organizerRecord,
+  }),
+  calendar: route({
+    method: 'get',
+    path: '/activities/:id/calendar.ics',
+    summary: 'The calendar entry. Adding it again updates or cancels the same entry',
+    access: 'anyone',
+    params: idParams,
+    produces: 'text/calendar',
+  }),
   update: route({
     method: 'patch',
     path: '/activities/:id',
@@ -36,3 +52,6 @@ export const activityRoutes = {
     params: idParams,
   }),
 };
+
+/** The address of an activity's screen, which is also its share link. */
+export const activityPath = (id: string): `/activity/${string}` => `/activity/${id}`;

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { id, instant, instantOut, latitude, longitude, problem, text } from '../contract';
 import { DOCUMENT_KINDS, RANKS } from '../profile';
 import { DAY_MS, timeZone } from '../time';
+import { qualifications, registration, standing } from './standing';
 
 export const ACTIVITY_TYPES = ['dive', 'event', 'course'] as const;
 export type ActivityType = (typeof ACTIVITY_TYPES)[number];
@@ -111,6 +112,8 @@ export const activityCard = z
     regDeadline: instantOut.nullable(),
     /** Null once the publisher has deleted their account. */
     organizer: organizer.nullable(),
+    /** Left out for a guest. */
+    standing: standing.optional(),
   })
   .meta({ id: 'ActivityCard' });
 export type ActivityCard = z.output<typeof activityCard>;
@@ -123,7 +126,20 @@ export const activity = activityCard
     cancelReason: z.string(),
     publisherUserId: z.string().nullable(),
     orgId: z.string().nullable(),
+    /** Rises with each edit. */
+    revision: z.number(),
     canManage: z.boolean(),
+    /** The viewer's own. Both are left out for a guest. */
+    registration: registration.nullable().optional(),
+    qualifications: qualifications.optional(),
   })
   .meta({ id: 'Activity' });
 export type Activity = z.output<typeof activity>;
+
+export const organizerRecord = z.object({
+  /** The username that answers messages about the activity. */
+  contact: z.string().nullable(),
+  pastCount: z.number(),
+  upcoming: z.array(activityCard),
+});
+export type OrganizerRecord = z.output<typeof organizerRecord>;

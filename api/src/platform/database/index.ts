@@ -1,3 +1,4 @@
 export * from './paging';
+export * from './prepared';
 export * from './results';
 export type * from './types';

@@ -1,0 +1,35 @@
+import { ACTIVE_STATUSES, planChanges } from '@dive/core/activities';
+import { and, eq, inArray } from 'drizzle-orm';
+import type { ActivityRow } from '../activities/tables';
+import { notify, type Notice } from '../notifications/notify';
+import type { Db } from '../platform/database';
+import { registrations } from './tables';
+
+function noticeOf(before: ActivityRow, after: ActivityRow): Notice | undefined {
+  const activityId = after.id;
+  if (after.status === 'cancelled') return { kind: 'activity_cancelled', activityId };
+  const changed = planChanges(before, after);
+  if (changed.length === 0) return undefined;
+  return { kind: 'activity_changed', activityId, details: { changed, placeName: after.placeName } };
+}
+
+/** Tells confirmed, pending and waitlisted divers of a change to the dates, place or status. */
+export async function announceChange(
+  tx: Db,
+  before: ActivityRow,
+  after: ActivityRow,
+): Promise<void> {
+  const notice = noticeOf(before, after);
+  if (!notice) return;
+  const divers = await tx
+    .select({ userId: registrations.userId })
+    .from(registrations)
+    .where(
+      and(eq(registrations.activityId, after.id), inArray(registrations.status, ACTIVE_STATUSES)),
+    );
+  await notify(
+    tx,
+    divers.map(({ userId }) => userId),
+    notice,
+  );
+}

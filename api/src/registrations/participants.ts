@@ -1,0 +1,75 @@
+import type { RegistrationStatus } from '@dive/core/activities';
+import type { Page, PageQuery } from '@dive/core/contract';
+import { unmetRequirements, type Participant } from '@dive/core/registrations';
+import { and, eq, getTableColumns, gt, sql, type SQL } from 'drizzle-orm';
+import * as z from 'zod';
+import { personColumns } from '../accounts/columns';
+import { users } from '../accounts/tables';
+import { requireManaged } from '../activities/access';
+import { activities } from '../activities/tables';
+import { seesDocuments } from '../files/access';
+import type { Context } from '../platform/context';
+import { found, readCursor, toPage } from '../platform/database';
+import { judgedColumns } from './seats';
+import { registrations } from './tables';
+import { waitlistPosition } from './viewer';
+
+const { minCertRank, minDives, requiredDocKinds, endAt, timeZone } = getTableColumns(activities);
+
+/** An organizer sees the card and the logged dives for as long as they see the documents. */
+async function selectParticipants(
+  { db, now }: Context,
+  viewerId: string,
+  where: SQL | undefined,
+  limit: number,
+): Promise<(Participant & { ticket: number })[]> {
+  const rows = await db
+    .select({
+      ...getTableColumns(registrations),
+      ...judgedColumns,
+      waitlistPosition,
+      user: personColumns,
+      demands: { minCertRank, minDives, requiredDocKinds, endAt, timeZone },
+      seesPrivate: sql<boolean>`(${registrations.userId} = ${viewerId} or ${seesDocuments(viewerId, now())})`,
+    })
+    .from(registrations)
+    .innerJoin(users, eq(users.id, registrations.userId))
+    .innerJoin(activities, eq(activities.id, registrations.activityId))
+    .where(where)
+    .orderBy(registrations.ticket)
+    .limit(limit);
+  return rows.map(({ demands, seesPrivate, ...row }) =>
+    seesPrivate
+      ? { ...row, unmet: unmetRequirements(demands, row) }
+      : { ...row, card: null, loggedDives: null, documents: [], unmet: [] },
+  );
+}
+
+export async function readParticipant(
+  context: Context,
+  viewerId: string,
+  id: string,
+): Promise<Participant> {
+  const row = found(await selectParticipants(context, viewerId, eq(registrations.id, id), 1));
+  if (row.userId !== viewerId) await requireManaged(context.db, row.activityId, viewerId);
+  return row;
+}
+
+export async function listParticipants(
+  context: Context,
+  viewerId: string,
+  activityId: string,
+  { status, cursor, limit }: PageQuery & { status?: RegistrationStatus },
+): Promise<Page<Participant>> {
+  await requireManaged(context.db, activityId, viewerId);
+  const wanted = and(
+    eq(registrations.activityId, activityId),
+    status && eq(registrations.status, status),
+    gt(registrations.ticket, readCursor(cursor, z.int()) ?? 0),
+  );
+  return toPage(
+    await selectParticipants(context, viewerId, wanted, limit + 1),
+    limit,
+    (row) => row.ticket,
+  );
+}

@@ -1,0 +1,126 @@
+import { ACTIVE_STATUSES } from '@dive/core/activities';
+import { seatStatus } from '@dive/core/registrations';
+import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { users } from '../accounts/tables';
+import { organizerIds } from '../activities/access';
+import { activities, type ActivityRow } from '../activities/tables';
+import { notify } from '../notifications/notify';
+import { found, type Db } from '../platform/database';
+import { attachedDocuments, highestCard, loggedDives } from './qualifications';
+import { registrations, type RegistrationRow } from './tables';
+
+type Clock = () => string;
+
+export function freeSeats({ capacity, confirmedCount, pendingCount }: ActivityRow): number {
+  return capacity - confirmedCount - pendingCount;
+}
+
+/** What a registered diver is judged on. Select these from `registrations`. */
+export const judgedColumns = {
+  card: highestCard(sql`${registrations}.user_id`),
+  loggedDives: loggedDives(sql`${registrations}.user_id`),
+  documents: attachedDocuments(sql`${registrations}.id`),
+};
+
+async function recount(tx: Db, activityId: string): Promise<ActivityRow> {
+  const counted = (status: RegistrationRow['status']): SQL<number> =>
+    tx.$count(
+      registrations,
+      and(eq(registrations.activityId, activityId), eq(registrations.status, status)),
+    );
+  return found(
+    await tx
+      .update(activities)
+      .set({
+        confirmedCount: counted('confirmed'),
+        pendingCount: counted('pending'),
+        waitlistCount: counted('waitlisted'),
+      })
+      .where(eq(activities.id, activityId))
+      .returning(),
+  );
+}
+
+async function promote(tx: Db, activity: ActivityRow): Promise<void> {
+  const activityId = activity.id;
+  const oldest = await tx
+    .select({ id: registrations.id, userId: registrations.userId, ...judgedColumns })
+    .from(registrations)
+    .where(and(eq(registrations.activityId, activityId), eq(registrations.status, 'waitlisted')))
+    .orderBy(registrations.ticket)
+    .limit(freeSeats(activity));
+
+  for (const status of ['confirmed', 'pending'] as const) {
+    const divers = oldest.filter((diver) => seatStatus(activity, diver) === status);
+    const [first] = divers;
+    if (!first) continue;
+    const ids = divers.map(({ id }) => id);
+    await tx.update(registrations).set({ status }).where(inArray(registrations.id, ids));
+    const userIds = divers.map(({ userId }) => userId);
+    await notify(tx, userIds, { kind: `registration_${status}`, activityId });
+    if (status === 'pending')
+      await tellOrganizers(tx, activity, 'registration_received', first.userId);
+  }
+}
+
+export async function tellOrganizers(
+  tx: Db,
+  activity: ActivityRow,
+  kind: 'registration_received' | 'registration_withdrawn',
+  actorId: string,
+): Promise<void> {
+  const others = (await organizerIds(tx, activity)).filter((id) => id !== actorId);
+  await notify(tx, others, { kind, actorId, activityId: activity.id });
+}
+
+/**
+ * The one path for whatever changes who holds a seat or how many there are. It locks the activity
+ * until `tx` commits, runs `change`, then gives each free seat to whoever has waited longest.
+ */
+export async function withSeats<Result>(
+  tx: Db,
+  activityId: string,
+  now: Clock,
+  change: (locked: ActivityRow) => Promise<Result>,
+): Promise<Result> {
+  const locked = await tx
+    .select()
+    .from(activities)
+    .where(eq(activities.id, activityId))
+    .for('no key update');
+  const result = await change(found(locked));
+  const activity = await recount(tx, activityId);
+  const takesDivers = activity.status === 'published' && now() < activity.startAt;
+  if (takesDivers && activity.waitlistCount > 0 && freeSeats(activity) > 0) {
+    await promote(tx, activity);
+    await recount(tx, activityId);
+  }
+  return result;
+}
+
+/** Taken before any activity's lock, so that a diver cannot register while being deleted. */
+export async function lockDiver(tx: Db, userId: string): Promise<void> {
+  found(
+    await tx.select({ id: users.id }).from(users).where(eq(users.id, userId)).for('no key update'),
+  );
+}
+
+/** Cancels all of a diver's registrations. Call it in the transaction that deletes the account. */
+export async function releaseSeatsOf(
+  tx: Db,
+  userId: string,
+  now: Clock = () => new Date().toISOString(),
+): Promise<void> {
+  await lockDiver(tx, userId);
+  const held = await tx
+    .select({ id: registrations.id, activityId: registrations.activityId })
+    .from(registrations)
+    .where(and(eq(registrations.userId, userId), inArray(registrations.status, ACTIVE_STATUSES)))
+    // Always locked in this order, so that two deletions never wait on each other.
+    .orderBy(registrations.activityId);
+  for (const { id, activityId } of held) {
+    await withSeats(tx, activityId, now, () =>
+      tx.update(registrations).set({ status: 'cancelled' }).where(eq(registrations.id, id)),
+    );
+  }
+}
