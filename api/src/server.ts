@@ -57,7 +57,7 @@ export async function startServer(
     now = () => new Date().toISOString(),
     log = createLog(config),
   } = options;
-  const database = await openDatabase(config, log, options.inMemory);
+  const database = await openDatabase(config, log, options.inMemory ? 'in-memory' : 'serve');
   const context: Context = { config, db: database.db, log, now };
   const features = FEATURES.map((create) => create(context));
   const closeFeatures = (): Promise<unknown> =>

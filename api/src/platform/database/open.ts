@@ -1,47 +1,23 @@
-import { existsSync, renameSync, rmSync } from 'node:fs';
-import { join } from 'node:path';
 import type { Config } from '../config';
 import type { Log } from '../log';
+import { openDataFolder } from './data-folder';
 import { openEmbedded } from './embedded';
-import { lockDataFolder } from './folder-lock';
-import { migrateDatabase } from './migrate';
+import { FolderInUseError } from './folder-lock';
 import { openPostgres } from './postgres';
+import { joinConnection } from './sharing';
 import type { Database } from './types';
 
-async function openMigrated(folder: string | null): Promise<Database> {
-  const database = openEmbedded(folder);
-  try {
-    await migrateDatabase(database.db);
-    return database;
-  } catch (error) {
-    await database.close();
-    throw error;
-  }
-}
-
-// A first start that is killed half way must not leave a folder that can never open.
-async function createFolder(folder: string): Promise<void> {
-  const unfinished = `${folder}.new`;
-  rmSync(unfinished, { recursive: true, force: true });
-  await (await openMigrated(unfinished)).close();
-  renameSync(unfinished, folder);
-}
-
-async function openDataFolder(dataDir: string): Promise<Database> {
-  const unlock = lockDataFolder(dataDir);
-  const folder = join(dataDir, 'database');
-  try {
-    if (!existsSync(folder)) await createFolder(folder);
-    const { db, close } = await openMigrated(folder);
-    return { db, close: () => close().finally(unlock) };
-  } catch (error) {
-    unlock();
-    throw error;
-  }
-}
+/** How the embedded database is used. PostgreSQL is the same for all. */
+export type Use = 'serve' | 'in-memory' | 'alone' | 'beside-server';
 
 /** Opens and migrates PostgreSQL when DATABASE_URL is set, and the embedded database otherwise. */
-export function openDatabase(config: Config, log: Log, inMemory = false): Promise<Database> {
-  if (config.DATABASE_URL) return openPostgres(config.DATABASE_URL, log);
-  return inMemory ? openMigrated(null) : openDataFolder(config.DATA_DIR);
+export async function openDatabase({ DATABASE_URL, DATA_DIR }: Config, log: Log, use: Use = 'beside-server'): Promise<Database> {
+  if (DATABASE_URL) return openPostgres(DATABASE_URL, log);
+  if (use === 'in-memory') return openEmbedded(null);
+  try {
+    return await openDataFolder(DATA_DIR, { shared: use === 'serve' });
+  } catch (error) {
+    if (use !== 'beside-server' || !(error instanceof FolderInUseError)) throw error;
+    return joinConnection(DATA_DIR).catch(() => Promise.reject(error));
+  }
 }

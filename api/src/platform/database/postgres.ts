@@ -5,23 +5,7 @@ import type { Log } from '../log';
 import { migrateDatabase } from './migrate';
 import type { Database } from './types';
 
-const MIGRATION_LOCK = 0x64697665;
-
-async function migrateUnderLock(url: string): Promise<void> {
-  const client = new pg.Client({ connectionString: url, connectionTimeoutMillis: 10_000 });
-  await client.connect().catch((error: Error & { code?: string }) => {
-    throw new OperatorError(`DATABASE_URL cannot be reached: ${error.message || error.code}`);
-  });
-  try {
-    await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
-    await migrateDatabase(drizzle({ client }));
-  } finally {
-    await client.end();
-  }
-}
-
 export async function openPostgres(url: string, log: Log): Promise<Database> {
-  await migrateUnderLock(url);
   const pool = new pg.Pool({
     connectionString: url,
     connectionTimeoutMillis: 30_000,
@@ -30,5 +14,16 @@ export async function openPostgres(url: string, log: Log): Promise<Database> {
   // With no listener, a connection that PostgreSQL drops would end the process.
   pool.on('error', (error) => log.warn({ error }, 'lost a database connection'));
   pool.on('connect', (client) => client.on('error', () => undefined));
-  return { db: drizzle({ client: pool, casing: 'snake_case' }), close: () => pool.end() };
+  const db = drizzle({ client: pool, casing: 'snake_case' });
+
+  try {
+    await pool.query('select 1').catch((error: Error & { code?: string }) => {
+      throw new OperatorError(`DATABASE_URL cannot be reached: ${error.message || error.code}`);
+    });
+    await migrateDatabase(db);
+  } catch (error) {
+    await pool.end();
+    throw error;
+  }
+  return { db, close: () => pool.end() };
 }
