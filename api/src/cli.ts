@@ -1,6 +1,7 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
 import { config as loadEnvFile } from 'dotenv';
+import { addBackupCommands } from './commands/backup';
 import { addDemoCommand } from './commands/demo';
 import { addServeCommands } from './commands/serve';
 import { OperatorError } from './platform/config';
@@ -12,6 +13,7 @@ const program = new Command('dive-community').description(
 );
 addServeCommands(program);
 addDemoCommand(program);
+addBackupCommands(program);
 
 try {
   await program.parseAsync();

@@ -1,0 +1,20 @@
+import { resolve } from 'node:path';
+import { readConfig } from '../platform/config';
+import type { Context } from '../platform/context';
+import { openDatabase, type Use } from '../platform/database/open';
+import { createLog } from '../platform/log';
+
+export type Instance = Pick<Context, 'config' | 'db' | 'log' | 'now'>;
+
+/** Runs an operator's command on the configured instance, whether or not its server is running. */
+export async function withInstance(work: (instance: Instance) => Promise<void>, use?: Use): Promise<void> {
+  const config = readConfig(process.env);
+  const log = createLog(config);
+  const { db, close } = await openDatabase(config, log, use);
+  await work({ config, db, log, now: () => new Date().toISOString() }).finally(close);
+}
+
+/** A path as the operator meant it. npm runs its scripts from the root, wherever it was called. */
+export function operatorPath(path: string): string {
+  return resolve(process.env.INIT_CWD ?? '', path);
+}
