@@ -24,7 +24,8 @@ async function listTables(db: Db): Promise<{ name: string; columns: string }[]> 
 
 export async function holdsData(db: Db): Promise<boolean> {
   for (const { name } of await listTables(db)) {
-    if ((await db.execute(sql`select 1 from ${sql.identifier(name)} limit 1`)).rows.length > 0) return true;
+    if ((await db.execute(sql`select 1 from ${sql.identifier(name)} limit 1`)).rows.length > 0)
+      return true;
   }
   return false;
 }
@@ -39,7 +40,9 @@ export function dumpTables(db: Db, folder: string): Promise<RowCounts> {
           select row_to_json(source)::text as line from (select ${sql.raw(columns)} from ${sql.identifier(name)}) source`);
         let count = 0;
         for (let fetched = ROWS_A_FETCH; fetched === ROWS_A_FETCH; count += fetched) {
-          const { rows } = await tx.execute<{ line: string }>(sql.raw(`fetch ${ROWS_A_FETCH} from dump`));
+          const { rows } = await tx.execute<{ line: string }>(
+            sql.raw(`fetch ${ROWS_A_FETCH} from dump`),
+          );
           await appendFile(fileOf(folder, name), rows.map(({ line }) => `${line}\n`).join(''));
           fetched = rows.length;
         }
@@ -76,7 +79,10 @@ async function prepareStatements(tx: Db, query: SQL): Promise<() => Promise<void
 /** Fills empty tables. As with pg_restore, triggers rest and references are checked at the end. */
 export async function loadTables(tx: Db, folder: string): Promise<RowCounts> {
   const foreignKeys = sql`from pg_constraint where contype = 'f' and connamespace = 'public'::regnamespace`;
-  const dropKeys = await prepareStatements(tx, sql`select format('alter table %s drop constraint %I', conrelid::regclass, conname) as statement ${foreignKeys}`);
+  const dropKeys = await prepareStatements(
+    tx,
+    sql`select format('alter table %s drop constraint %I', conrelid::regclass, conname) as statement ${foreignKeys}`,
+  );
   const addKeys = await prepareStatements(
     tx,
     sql`select format('alter table %s add constraint %I %s', conrelid::regclass, conname, pg_get_constraintdef(oid)) as statement ${foreignKeys}`,

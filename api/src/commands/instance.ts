@@ -7,7 +7,10 @@ import { createLog } from '../platform/log';
 export type Instance = Pick<Context, 'config' | 'db' | 'log' | 'now'>;
 
 /** Runs an operator's command on the configured instance, whether or not its server is running. */
-export async function withInstance(work: (instance: Instance) => Promise<void>, use?: Use): Promise<void> {
+export async function withInstance(
+  work: (instance: Instance) => Promise<void>,
+  use?: Use,
+): Promise<void> {
   const config = readConfig(process.env);
   const log = createLog(config);
   const { db, close } = await openDatabase(config, log, use);

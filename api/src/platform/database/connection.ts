@@ -18,7 +18,12 @@ export function createConnection(run: Connection['run']): Connection {
 
 export function drizzleOver({ turn, run }: Connection): Db {
   const query: Query = async (text, params = [], { rowMode, parsers = {} } = {}) => {
-    const outcome = await run({ text, params, rowMode, rawTypes: Object.keys(parsers).map(Number) });
+    const outcome = await run({
+      text,
+      params,
+      rowMode,
+      rawTypes: Object.keys(parsers).map(Number),
+    });
     if ('rows' in outcome) return outcome;
     throw Object.assign(new Error(outcome.failure.message), outcome.failure);
   };

@@ -23,7 +23,10 @@ async function createDatabase(folder: string): Promise<void> {
 }
 
 /** Opens the embedded database in DATA_DIR, as its only owner. */
-export async function openDataFolder(dataDir: string, { shared }: { shared: boolean }): Promise<Database> {
+export async function openDataFolder(
+  dataDir: string,
+  { shared }: { shared: boolean },
+): Promise<Database> {
   const unlock = lockDataFolder(dataDir);
   const folder = join(dataDir, 'database');
   try {

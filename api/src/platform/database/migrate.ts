@@ -6,14 +6,17 @@ import type { Db } from './types';
 
 const MIGRATION_LOCK = 0x64697665;
 
-const readMigrations = (): MigrationMeta[] => readMigrationFiles({ migrationsFolder: packagePath('api/migrations') });
+const readMigrations = (): MigrationMeta[] =>
+  readMigrationFiles({ migrationsFolder: packagePath('api/migrations') });
 
 /** A schema's version is the number of migrations that made it. */
 export const latestSchemaVersion = (): number => readMigrations().length;
 
 export function refuseNewerSchema(version: number, source: string): void {
   if (version > latestSchemaVersion()) {
-    throw new OperatorError(`${source} holds data from a newer Dive Community. Upgrade the program; nothing was changed.`);
+    throw new OperatorError(
+      `${source} holds data from a newer Dive Community. Upgrade the program; nothing was changed.`,
+    );
   }
 }
 

@@ -11,7 +11,11 @@ import type { Database } from './types';
 export type Use = 'serve' | 'in-memory' | 'alone' | 'beside-server';
 
 /** Opens and migrates PostgreSQL when DATABASE_URL is set, and the embedded database otherwise. */
-export async function openDatabase({ DATABASE_URL, DATA_DIR }: Config, log: Log, use: Use = 'beside-server'): Promise<Database> {
+export async function openDatabase(
+  { DATABASE_URL, DATA_DIR }: Config,
+  log: Log,
+  use: Use = 'beside-server',
+): Promise<Database> {
   if (DATABASE_URL) return openPostgres(DATABASE_URL, log);
   if (use === 'in-memory') return openEmbedded(null);
   try {

@@ -17,7 +17,8 @@ const STALL_MS = 30_000;
 const addressFile = (dataDir: string): string => join(dataDir, 'operator-address');
 
 async function* framesOf<Frame>(socket: WebSocket): AsyncGenerator<Frame, void> {
-  for await (const [bytes] of on(socket, 'message', { close: ['close'] })) yield JSON.parse(String(bytes)) as Frame;
+  for await (const [bytes] of on(socket, 'message', { close: ['close'] }))
+    yield JSON.parse(String(bytes)) as Frame;
 }
 
 async function serveCommand(socket: WebSocket, { turn, run }: Connection): Promise<void> {
@@ -28,7 +29,8 @@ async function serveCommand(socket: WebSocket, { turn, run }: Connection): Promi
     for await (const statement of framesOf<Statement>(socket)) {
       clearTimeout(stall);
       endTurn ??= await turn.acquire();
-      if (/^(begin|commit|rollback)$/.test(statement.text)) inTransaction = statement.text === 'begin';
+      if (/^(begin|commit|rollback)$/.test(statement.text))
+        inTransaction = statement.text === 'begin';
       socket.send(JSON.stringify(await run(statement)));
       if (inTransaction) {
         stall = setTimeout(() => socket.terminate(), STALL_MS);
@@ -45,11 +47,17 @@ async function serveCommand(socket: WebSocket, { turn, run }: Connection): Promi
 }
 
 /** Returns the function that stops sharing. */
-export async function shareConnection(connection: Connection, dataDir: string): Promise<() => Promise<void>> {
+export async function shareConnection(
+  connection: Connection,
+  dataDir: string,
+): Promise<() => Promise<void>> {
   const secret = `/${randomBytes(32).toString('hex')}`;
   const verifyClient: VerifyClientCallbackSync = ({ req }) => req.url === secret;
   const server = new WebSocketServer({ host: '127.0.0.1', port: 0, verifyClient });
-  server.on('connection', (socket) => void serveCommand(socket, connection).catch(() => socket.terminate()));
+  server.on(
+    'connection',
+    (socket) => void serveCommand(socket, connection).catch(() => socket.terminate()),
+  );
   await once(server, 'listening');
   const { port } = server.address() as AddressInfo;
   await writeFile(addressFile(dataDir), `ws://127.0.0.1:${port}${secret}`, { mode: 0o600 });
