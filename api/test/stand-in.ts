@@ -5,8 +5,10 @@ import { join } from 'node:path';
 import { signUp } from '../src/accounts/service';
 import { readConfig } from '../src/platform/config';
 import { startServer } from '../src/server';
+import { setup as buildPlaces } from './build-places';
 import { FIXED_USER } from './remote';
 
+await buildPlaces();
 const DATA_DIR = mkdtempSync(join(tmpdir(), 'dive-stand-in-'));
 const server = await startServer(readConfig({ PORT: '0', LOG_LEVEL: 'error', DATA_DIR }), {
   inMemory: true,
