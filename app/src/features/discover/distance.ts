@@ -1,6 +1,8 @@
 import { distanceKm, type Position } from '@dive/core/geo';
 import { currentLanguage } from '@/lib/i18n';
 
+export const RADII_KM = [25, 50, 100, 250, 500, 1000];
+
 const formats = new Map<string, Intl.NumberFormat>();
 
 /** "9 km" or "1,250 km". Nothing finer: an origin is a town's centre or a rounded position. */

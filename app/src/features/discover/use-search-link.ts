@@ -1,0 +1,30 @@
+import { useLocalSearchParams, useNavigation } from 'expo-router';
+import { useLayoutEffect, useRef } from 'react';
+import { useMemory } from './memory';
+import { useStoredSearch } from './search';
+import { fromLink, toLink, type LinkParams } from './search-link';
+
+const currentLink = (): LinkParams =>
+  toLink(useStoredSearch.getState(), useMemory.getState().hasLocated);
+
+/** Keeps the search in the page's address, and takes over the search of a link that is opened. */
+export function useSearchLink(): void {
+  const navigation = useNavigation<{ setParams(params: LinkParams): void }>();
+  const params = useLocalSearchParams();
+  const link = toLink(useStoredSearch(), useMemory((memory) => memory.hasLocated));
+  const shown = JSON.stringify(
+    Object.fromEntries(Object.keys(link).map((name) => [name, params[name]?.toString()])),
+  );
+  const wanted = JSON.stringify(link);
+  const lastShown = useRef('{}');
+  const written = useRef('');
+
+  useLayoutEffect(() => {
+    const isOpened = shown !== lastShown.current && shown !== written.current && shown !== '{}';
+    lastShown.current = shown;
+    // On a reload the two agree, and the stored search also has what a link leaves out.
+    if (isOpened && shown !== wanted) useStoredSearch.setState(fromLink(JSON.parse(shown)));
+    written.current = JSON.stringify(currentLink());
+    if (written.current !== shown) navigation.setParams(currentLink());
+  }, [shown, wanted, navigation]);
+}
