@@ -1,12 +1,103 @@
-import type { ReactNode } from 'react';
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen } from '@/components';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { COLUMN, IconButton, Screen } from '@/components';
+import { Bell } from '@/features/notifications/Bell';
+import { useIsWide } from '@/theme';
+import { changeSearch } from './changes';
+import { FilterChips } from './filters/FilterChips';
+import { FilterSheet, type Panel } from './filters/FilterSheet';
+import { ResultList } from './list/ResultList';
+import { ResultMap } from './map/ResultMap';
+import { useResults } from './results';
+import { countFilters, useSearch } from './search';
+import { SearchBar } from './SearchBar';
+import { useSearchLink } from './use-search-link';
+
+const CONTROLS_HEIGHT = 114;
+const HIDDEN = { display: 'none' } as const;
 
 export function DiscoverScreen(): ReactNode {
   const { t } = useTranslation();
+  useSearchLink();
+  const search = useSearch();
+  const results = useResults(search);
+  const isWide = useIsWide();
+  const [isTyping, setIsTyping] = useState(false);
+  const [sheet, setSheet] = useState({ open: false, panel: 'all' as Panel });
+  const [controlsHeight, setControlsHeight] = useState(CONTROLS_HEIGHT);
+  const mapFills = !isWide && search.view === 'map';
+  const filterCount = countFilters(search);
+  const openPanel = (panel: Panel): void => setSheet({ open: true, panel });
+
+  function measureControls({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (!isTyping && layout.height > 0) setControlsHeight(layout.height);
+  }
+
   return (
-    <Screen tabRoot title={t('common.tabs.browse')}>
-      {null}
+    <Screen
+      tabRoot
+      scroll={false}
+      title={t('common.tabs.browse')}
+      savedAt={results.paged.query.dataUpdatedAt}
+      actions={
+        <>
+          <IconButton icon="plus" label={t('discover.newActivity')} onPress={() => router.push('/activity/new')} />
+          <Bell />
+        </>
+      }
+    >
+      <View className="flex-1 flex-row">
+        <View className={isWide ? 'w-[420px] border-r border-line' : 'flex-1'}>
+          <View
+            onLayout={measureControls}
+            pointerEvents="box-none"
+            className={isTyping ? 'z-10 flex-1 bg-page' : 'z-10'}
+          >
+            <SearchBar search={search} isOpen={isTyping} onOpenChange={setIsTyping}>
+              <IconButton
+                square
+                icon="filter"
+                label={filterCount ? t('discover.filters.withCount', { count: filterCount }) : t('discover.filters.title')}
+                badge={filterCount}
+                badgeTone="accent"
+                onPress={() => openPanel('all')}
+              />
+              {!isWide && (
+                <IconButton
+                  square
+                  filled
+                  icon={mapFills ? 'list' : 'map'}
+                  label={t(mapFills ? 'discover.showList' : 'discover.showMap')}
+                  onPress={() => changeSearch({ view: mapFills ? 'list' : 'map' })}
+                />
+              )}
+            </SearchBar>
+            {!isTyping && (
+              <View className={`${COLUMN} pt-2`}>
+                <FilterChips search={search} onOpen={openPanel} />
+              </View>
+            )}
+          </View>
+          {/* Hidden and not removed, so that it keeps its scroll position. */}
+          <View className="flex-1" style={isTyping || mapFills ? HIDDEN : undefined}>
+            <ResultList search={search} results={results} besideMap={isWide} />
+          </View>
+          {mapFills && (
+            <View style={[StyleSheet.absoluteFill, isTyping && HIDDEN]}>
+              <ResultMap search={search} listed={results.paged.items} coveredTop={controlsHeight} />
+            </View>
+          )}
+        </View>
+        {isWide && <ResultMap besideList search={search} listed={results.paged.items} />}
+      </View>
+      <FilterSheet
+        {...sheet}
+        search={search}
+        count={results.count}
+        onClose={() => setSheet({ ...sheet, open: false })}
+      />
     </Screen>
   );
 }

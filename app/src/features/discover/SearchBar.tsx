@@ -1,0 +1,79 @@
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Platform, View, type TextInput } from 'react-native';
+import { Button, COLUMN, SearchField } from '@/components';
+import { changeSearch, lookIn } from './changes';
+import type { Search } from './search';
+import { submit } from './suggestions/reading';
+import { Suggestions } from './suggestions/Suggestions';
+import { wordWhere } from './word-where';
+
+interface SearchBarProps {
+  search: Search;
+  /** While it is, the suggestions fill the bar's parent. */
+  isOpen: boolean;
+  onOpenChange(isOpen: boolean): void;
+  /** The buttons beside the closed field. */
+  children: ReactNode;
+}
+
+export function SearchBar({ search, isOpen, onOpenChange, children }: SearchBarProps): ReactNode {
+  const { t } = useTranslation();
+  const field = useRef<TextInput>(null);
+  const [typed, setTyped] = useState<string | null>(null);
+  const { text, where } = search;
+
+  function close(): void {
+    field.current?.blur();
+    setTyped(null);
+    onOpenChange(false);
+  }
+
+  function clear(): void {
+    if (typed === null && text) changeSearch({ text: '' });
+    else if (typed === null) lookIn(null);
+    setTyped(null);
+    if (isOpen) {
+      setTyped('');
+      field.current?.focus();
+    }
+  }
+
+  const closeByBackButton = useEffectEvent(close);
+  useEffect(() => {
+    if (!isOpen || Platform.OS !== 'android') return;
+    const backButton = BackHandler.addEventListener('hardwareBackPress', () => {
+      closeByBackButton();
+      return true;
+    });
+    return () => backButton.remove();
+  }, [isOpen]);
+
+  return (
+    <>
+      <View className={`${COLUMN} flex-row items-center gap-2 pt-3.5`}>
+        <View className="flex-1">
+          <SearchField
+            ref={field}
+            label={t('discover.search.label')}
+            value={typed ?? (text || (where ? wordWhere(where) : ''))}
+            selectTextOnFocus
+            onFocus={() => onOpenChange(true)}
+            onChangeText={(changed) => {
+              setTyped(changed);
+              onOpenChange(true);
+            }}
+            onClear={clear}
+            onKeyPress={({ nativeEvent }) => nativeEvent.key === 'Escape' && close()}
+            onSubmitEditing={() => {
+              close();
+              if (typed !== null) void submit(typed.trim());
+            }}
+          />
+        </View>
+        {isOpen ? <Button variant="link" label={t('common.cancel')} onPress={close} /> : children}
+      </View>
+      {isOpen && <Suggestions typed={typed?.trim() ?? ''} onDone={close} />}
+    </>
+  );
+}

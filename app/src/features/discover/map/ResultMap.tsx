@@ -1,0 +1,105 @@
+import type { ActivityCard } from '@dive/core/activities';
+import type { Marker } from '@dive/core/discover';
+import type { Bounds } from '@dive/core/geo';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Chip, IconButton } from '@/components';
+import { GeoMap } from '@/features/map/GeoMap';
+import type { GeoMapHandle, Viewport } from '@/features/map/types';
+import { lookIn } from '../changes';
+import { standsFor, useHighlight } from '../highlight';
+import { searchNearMe, useNearMe } from '../near-me';
+import { filtersOf } from '../results';
+import type { Search } from '../search';
+import { MarkerCards } from './MarkerCards';
+import { useCamera } from './use-camera';
+import { useMarkers } from './use-markers';
+
+/** Closer than this nothing more comes apart, so a cluster opens as a list. */
+const CLOSEST_ZOOM = 16;
+const CARD_MARGIN = 14;
+
+interface ResultMapProps {
+  search: Search;
+  listed: ActivityCard[];
+  besideList?: boolean;
+  /** The height of the controls that lie over the map. */
+  coveredTop?: number;
+}
+
+const open = (opened: Marker | null): void => useHighlight.setState({ opened });
+
+function searchArea({ bounds, center }: Viewport): void {
+  const rounded = (degrees: number): number => Number(degrees.toFixed(4));
+  const [lat, lon] = [rounded(center.lat), rounded(center.lon)];
+  lookIn({ kind: 'area', label: '', lat, lon, extent: bounds.map(rounded) as Bounds });
+}
+
+export function ResultMap({ search, listed, besideList, coveredTop = 0 }: ResultMapProps): ReactNode {
+  const { t } = useTranslation();
+  const map = useRef<GeoMapHandle>(null);
+  const [view, setView] = useState<Viewport>();
+  const [cardsHeight, setCardsHeight] = useState(0);
+  const { camera, isMoved, noteMove } = useCamera(map, search, listed);
+  const filters = filtersOf(search);
+  const { markers, retry } = useMarkers(filters, view?.bounds, listed);
+  const { card, opened } = useHighlight();
+  const isLocating = useNearMe((nearMe) => nearMe.busy);
+  const lit = card ? markers.find((marker) => standsFor(marker, card)) : opened;
+  const coveredBottom = opened ? cardsHeight + CARD_MARGIN : 0;
+
+  const asked = JSON.stringify(filters);
+  useEffect(() => () => useHighlight.setState(useHighlight.getInitialState()), [asked]);
+
+  function press(marker: Marker): void {
+    const canZoom = (view?.zoom ?? 0) < CLOSEST_ZOOM - 0.1;
+    if (marker.kind !== 'cluster' || !canZoom) return open(marker);
+    useHighlight.setState(useHighlight.getInitialState());
+    noteMove();
+    map.current?.show({ bounds: marker.bounds, maxZoom: CLOSEST_ZOOM });
+  }
+
+  return (
+    <View className="flex-1">
+      <GeoMap
+        ref={map}
+        label={t('discover.map.label')}
+        initialCamera={camera}
+        markers={markers}
+        selectedKey={lit?.key}
+        inset={{ top: coveredTop, bottom: coveredBottom }}
+        onMarkerPress={press}
+        onMarkerHover={(marker) => besideList && useHighlight.setState({ marker })}
+        onPress={() => open(null)}
+        onViewChange={(shown) => {
+          setView(shown);
+          if (shown.byUser) noteMove();
+        }}
+      />
+      <View pointerEvents="box-none" className="absolute inset-x-0 items-center" style={{ top: coveredTop + 4 }}>
+        {retry && <Chip icon="alert-triangle" label={t('discover.map.failed')} onPress={retry} />}
+        {view && isMoved && (besideList || search.where) ? (
+          <Chip icon="search" label={t('discover.map.searchArea')} onPress={() => searchArea(view)} />
+        ) : null}
+      </View>
+      <View className="absolute right-5" style={{ bottom: coveredBottom + CARD_MARGIN }}>
+        <IconButton
+          icon={isLocating ? 'loader' : 'navigation'}
+          label={t('discover.nearMe.label')}
+          onPress={searchNearMe}
+        />
+      </View>
+      {opened && (
+        <View
+          testID="marker-cards"
+          className="absolute max-h-[52%] w-full max-w-[460px] self-center px-5"
+          style={{ bottom: CARD_MARGIN }}
+          onLayout={({ nativeEvent }) => setCardsHeight(nativeEvent.layout.height)}
+        >
+          <MarkerCards marker={opened} filters={filters} listed={listed} onClose={() => open(null)} />
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,68 @@
+import { normaliseBounds } from '@dive/core/basemap';
+import { discoverRoutes } from '@dive/core/discover';
+import { EARTH_RADIUS_KM, radians, type Bounds, type Position } from '@dive/core/geo';
+import { useEffect, useEffectEvent, useState, type RefObject } from 'react';
+import { WORLD } from '@/features/map/camera';
+import type { Camera, GeoMapHandle } from '@/features/map/types';
+import { useRouteQuery } from '@/lib/api';
+import { useMemory } from '../memory';
+import { useNearMe } from '../near-me';
+import type { Search, Where } from '../search';
+
+const KM_A_DEGREE = radians(1) * EARTH_RADIUS_KM;
+const UNLIMITED_SHOWN_KM = 100;
+/** A lone activity is shown with its coast and a town or two. */
+const CLOSEST_OVERVIEW = 9;
+
+function around({ lat, lon, extent }: Where, radiusKm: number | null): Bounds {
+  if (extent && !radiusKm) return extent;
+  const tall = (radiusKm ?? UNLIMITED_SHOWN_KM) / KM_A_DEGREE;
+  const wide = tall / Math.cos(radians(lat));
+  return normaliseBounds([lon - wide, lat - tall, lon + wide, lat + tall]);
+}
+
+function boxOf(positions: Position[]): Bounds | undefined {
+  if (positions.length === 0) return undefined;
+  const lats = positions.map(({ lat }) => lat);
+  const lons = positions.map(({ lon }) => lon);
+  return [Math.min(...lons), Math.min(...lats), Math.max(...lons), Math.max(...lats)];
+}
+
+interface CameraControl {
+  camera: Camera;
+  /** The diver has moved the map away from what was searched. */
+  isMoved: boolean;
+  noteMove(): void;
+}
+
+/**
+ * Points the map at the search: its place, or after a refused "Near me" the place searched last,
+ * or else what its words found, or all that is coming up.
+ */
+export function useCamera(
+  map: RefObject<GeoMapHandle | null>,
+  { where, radiusKm, text }: Search,
+  listed: Position[],
+): CameraControl {
+  const refusals = useNearMe((nearMe) => nearMe.refusals);
+  const lastPlace = useMemory((memory) => memory.lastPlace);
+  const upcoming = useRouteQuery(discoverRoutes.extent, {}, { offline: true }).data?.bounds;
+  const place = where ?? (refusals > 0 ? lastPlace : null);
+  const overview = (text ? boxOf(listed.slice(0, 20)) : undefined) ?? upcoming;
+  const fallback = overview ? { bounds: overview, maxZoom: CLOSEST_OVERVIEW } : WORLD;
+  const camera = place ? { bounds: around(place, radiusKm) } : fallback;
+
+  // A new `where` counts even with the same values: "Near me" again goes back there.
+  const subject = [where, radiusKm, text, refusals];
+  const [movedFrom, setMovedFrom] = useState<unknown[]>();
+  const isMoved = subject.every((part, index) => part === movedFrom?.[index]);
+
+  const follow = useEffectEvent(() => {
+    const isInView = where?.kind === 'area' && !radiusKm;
+    if (!isMoved && !isInView) map.current?.show(camera);
+  });
+  const target = JSON.stringify(camera);
+  useEffect(() => follow(), [target, where, text, refusals]);
+
+  return { camera, isMoved, noteMove: () => setMovedFrom(subject) };
+}
