@@ -2,7 +2,7 @@ import { cva } from 'class-variance-authority';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, Pressable } from 'react-native';
 import { useColors } from '@/theme';
-import { CountBadge } from './CountBadge';
+import { CountBadge, type CountBadgeProps } from './CountBadge';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -83,6 +83,7 @@ interface IconButtonProps {
   square?: boolean;
   disabled?: boolean;
   badge?: number;
+  badgeTone?: CountBadgeProps['tone'];
 }
 
 export function IconButton({
@@ -93,6 +94,7 @@ export function IconButton({
   square = false,
   disabled,
   badge,
+  badgeTone,
 }: IconButtonProps): ReactNode {
   return (
     <Pressable
@@ -103,7 +105,7 @@ export function IconButton({
       className={iconLook({ filled, square, disabled })}
     >
       <Icon name={icon} size={20} tone={filled ? 'onAccent' : 'title'} />
-      <CountBadge count={badge} />
+      <CountBadge count={badge} tone={badgeTone} />
     </Pressable>
   );
 }

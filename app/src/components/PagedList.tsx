@@ -1,7 +1,8 @@
+import type { Route } from '@dive/core/contract';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
-import type { Paged } from '@/lib/api';
+import { refresh, type Paged } from '@/lib/api';
 import { COLUMN } from './Screen';
 import { QueryFallback, Skeleton } from './States';
 
@@ -11,6 +12,8 @@ interface PagedListProps<Item> extends Partial<Omit<FlashListProps<Item>, 'data'
   /** Scrolls with the list, above it. */
   header?: ReactNode;
   empty: ReactNode;
+  /** What else a pull to refresh reloads. */
+  alsoRefreshes?: Route[];
   ref?: Ref<FlashListRef<Item>>;
 }
 
@@ -20,6 +23,7 @@ export function PagedList<Item>({
   render,
   header,
   empty,
+  alsoRefreshes = [],
   ...list
 }: PagedListProps<Item>): ReactNode {
   const { query, items } = paged;
@@ -28,6 +32,7 @@ export function PagedList<Item>({
   function pull(): void {
     if (query.isPaused) return;
     setPulling(true);
+    void refresh(...alsoRefreshes);
     void query.refetch().finally(() => setPulling(false));
   }
 

@@ -30,13 +30,10 @@ export function SearchBar({ search, isOpen, onOpenChange, children }: SearchBarP
   }
 
   function clear(): void {
-    if (typed === null && text) changeSearch({ text: '' });
-    else if (typed === null) lookIn(null);
-    setTyped(null);
-    if (isOpen) {
-      setTyped('');
-      field.current?.focus();
-    }
+    if (text) changeSearch({ text: '' });
+    else lookIn(null);
+    setTyped(isOpen ? '' : null);
+    if (isOpen) field.current?.focus();
   }
 
   const closeByBackButton = useEffectEvent(close);
@@ -65,10 +62,7 @@ export function SearchBar({ search, isOpen, onOpenChange, children }: SearchBarP
             }}
             onClear={clear}
             onKeyPress={({ nativeEvent }) => nativeEvent.key === 'Escape' && close()}
-            onSubmitEditing={() => {
-              close();
-              if (typed !== null) void submit(typed.trim());
-            }}
+            onSubmitEditing={() => (typed === null ? close() : void submit(typed.trim()).then(close))}
           />
         </View>
         {isOpen ? <Button variant="link" label={t('common.cancel')} onPress={close} /> : children}

@@ -6,6 +6,7 @@ import { isOnline, useConnection } from '@/stores/connection';
 import { changeSearch, searchPlace, searchText, whereOf } from '../changes';
 import type { DateChoice } from '../date-choice';
 import { splitDates } from '../date-phrase';
+import { useStoredSearch } from '../search';
 
 /** What typed text means: words, the dates at their end, and what has those words as its name. */
 export interface Reading {
@@ -48,8 +49,11 @@ async function find(q: string): Promise<Suggestions | undefined> {
 
 /** The Search key: the best place, unless the words fit an activity and name no place exactly. */
 export async function submit(typed: string): Promise<void> {
+  const before = useStoredSearch.getState();
   const { text, dates } = meaningOf(typed, await find(typed));
   const found = await find(text);
+  // A suggestion that was tapped during the wait stands.
+  if (useStoredSearch.getState() !== before) return;
   const place = found?.places[0];
   if (dates) changeSearch({ dates });
   if (place && (isNamed(place, text) || found.activities.length === 0)) searchPlace(whereOf(place));
