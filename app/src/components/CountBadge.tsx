@@ -12,7 +12,9 @@ export interface CountBadgeProps {
 export function CountBadge({ count, tone = 'red' }: CountBadgeProps): ReactNode {
   if (!count) return null;
   return (
-    <View className={`absolute -right-1.5 -top-1 min-w-[18px] items-center rounded-full px-1 py-0.5 ${tone === 'red' ? 'bg-red' : 'bg-accent'}`}>
+    <View
+      className={`absolute -right-1.5 -top-1 min-w-[18px] items-center rounded-full px-1 py-0.5 ${tone === 'red' ? 'bg-red' : 'bg-accent'}`}
+    >
       <Text variant="tab" tone="onAccent" maxFontSizeMultiplier={1.2}>
         {count > 99 ? '99+' : count}
       </Text>

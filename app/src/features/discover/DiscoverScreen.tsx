@@ -43,7 +43,11 @@ export function DiscoverScreen(): ReactNode {
       savedAt={results.paged.query.dataUpdatedAt}
       actions={
         <>
-          <IconButton icon="plus" label={t('discover.newActivity')} onPress={() => router.push('/activity/new')} />
+          <IconButton
+            icon="plus"
+            label={t('discover.newActivity')}
+            onPress={() => router.push('/activity/new')}
+          />
           <Bell />
         </>
       }
@@ -59,7 +63,11 @@ export function DiscoverScreen(): ReactNode {
               <IconButton
                 square
                 icon="filter"
-                label={filterCount ? t('discover.filters.withCount', { count: filterCount }) : t('discover.filters.title')}
+                label={
+                  filterCount
+                    ? t('discover.filters.withCount', { count: filterCount })
+                    : t('discover.filters.title')
+                }
                 badge={filterCount}
                 badgeTone="accent"
                 onPress={() => openPanel('all')}

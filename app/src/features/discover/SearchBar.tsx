@@ -62,7 +62,9 @@ export function SearchBar({ search, isOpen, onOpenChange, children }: SearchBarP
             }}
             onClear={clear}
             onKeyPress={({ nativeEvent }) => nativeEvent.key === 'Escape' && close()}
-            onSubmitEditing={() => (typed === null ? close() : void submit(typed.trim()).then(close))}
+            onSubmitEditing={() =>
+              typed === null ? close() : void submit(typed.trim()).then(close)
+            }
           />
         </View>
         {isOpen ? <Button variant="link" label={t('common.cancel')} onPress={close} /> : children}

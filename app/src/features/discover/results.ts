@@ -54,7 +54,11 @@ export function useResults(search: Search): Results {
   const earlier = useIsOnline() ? undefined : savedInsteadOf(wanted);
   const query = earlier ?? wanted;
   const { sort: _, near, ...filters } = query;
-  const paged = usePagedQuery(discoverRoutes.list, { query }, { offline: true, keepPrevious: true });
+  const paged = usePagedQuery(
+    discoverRoutes.list,
+    { query },
+    { offline: true, keepPrevious: true },
+  );
   const counted = useRouteQuery(
     discoverRoutes.count,
     { query: { ...filters, near: filters.radiusKm ? near : undefined } },

@@ -11,7 +11,8 @@ const joined = (values: (string | number)[] | null | undefined): string | undefi
  */
 export function toLink(current: Search, hasLocated: boolean): LinkParams {
   const { text, dates, types, flags, view, radiusKm, sort } = current;
-  const isPublic = current.where?.kind === 'place' || (current.where?.kind === 'area' && !hasLocated);
+  const isPublic =
+    current.where?.kind === 'place' || (current.where?.kind === 'area' && !hasLocated);
   const where = isPublic ? current.where : null;
   return {
     place: where?.label || undefined,

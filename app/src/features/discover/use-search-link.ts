@@ -11,7 +11,10 @@ const currentLink = (): LinkParams =>
 export function useSearchLink(): void {
   const navigation = useNavigation<{ setParams(params: LinkParams): void }>();
   const params = useLocalSearchParams();
-  const link = toLink(useStoredSearch(), useMemory((memory) => memory.hasLocated));
+  const link = toLink(
+    useStoredSearch(),
+    useMemory((memory) => memory.hasLocated),
+  );
   const shown = JSON.stringify(
     Object.fromEntries(Object.keys(link).map((name) => [name, params[name]?.toString()])),
   );

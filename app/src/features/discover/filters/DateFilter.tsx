@@ -99,7 +99,8 @@ export function ExactDates({ dates, onChange }: DateFilterProps): ReactNode {
 
   function change(end: keyof DayRange, day: string | null): void {
     const wanted = { from: day, to: day, ...range, [end]: day };
-    const next = dateChoice.safeParse(wanted).data ?? dateChoice.safeParse({ from: day, to: day }).data;
+    const next =
+      dateChoice.safeParse(wanted).data ?? dateChoice.safeParse({ from: day, to: day }).data;
     setTyping(next ? undefined : { end, day });
     if (next) onChange(next);
   }

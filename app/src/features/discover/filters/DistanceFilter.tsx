@@ -8,7 +8,13 @@ import type { Search } from '../search';
 import { wordWhere } from '../word-where';
 import { Choices } from './Choices';
 
-export function DistanceFilter({ search, onChosen }: { search: Search; onChosen?(): void }): ReactNode {
+export function DistanceFilter({
+  search,
+  onChosen,
+}: {
+  search: Search;
+  onChosen?(): void;
+}): ReactNode {
   const { t } = useTranslation();
   const busy = useNearMe((nearMe) => nearMe.busy);
   const { where, radiusKm } = search;

@@ -13,20 +13,36 @@ import type { Panel } from './FilterSheet';
 function ActiveChip({ label, onClear }: { label: string; onClear(): void }): ReactNode {
   const { t } = useTranslation();
   const spokenLabel = t('discover.filters.remove', { label });
-  return <Chip selected label={label} spokenLabel={spokenLabel} trailingIcon="x" onPress={onClear} />;
+  return (
+    <Chip selected label={label} spokenLabel={spokenLabel} trailingIcon="x" onPress={onClear} />
+  );
 }
 
 /** A filter that is off opens its choices; one that is on clears with a tap. */
-export function FilterChips({ search, onOpen }: { search: Search; onOpen(panel: Panel): void }): ReactNode {
+export function FilterChips({
+  search,
+  onOpen,
+}: {
+  search: Search;
+  onOpen(panel: Panel): void;
+}): ReactNode {
   const { t } = useTranslation();
   const isLocating = useNearMe((nearMe) => nearMe.busy);
   const { where, text, dates, radiusKm, types, flags } = search;
 
-  const chip = (panel: Exclude<Panel, 'all'>, value: string, cleared: Partial<Search>): ReactNode =>
+  const chip = (
+    panel: Exclude<Panel, 'all'>,
+    value: string,
+    cleared: Partial<Search>,
+  ): ReactNode =>
     value ? (
       <ActiveChip label={value} onClear={() => changeSearch(cleared)} />
     ) : (
-      <Chip label={t(`discover.filters.${panel}`)} trailingIcon="chevron-down" onPress={() => onOpen(panel)} />
+      <Chip
+        label={t(`discover.filters.${panel}`)}
+        trailingIcon="chevron-down"
+        onPress={() => onOpen(panel)}
+      />
     );
 
   return (
@@ -37,7 +53,11 @@ export function FilterChips({ search, onOpen }: { search: Search; onOpen(panel: 
       {where ? (
         chip('distance', radiusKm ? formatKm(radiusKm) : '', { radiusKm: null })
       ) : (
-        <Chip icon={isLocating ? 'loader' : 'navigation'} label={t('discover.nearMe.label')} onPress={searchNearMe} />
+        <Chip
+          icon={isLocating ? 'loader' : 'navigation'}
+          label={t('discover.nearMe.label')}
+          onPress={searchNearMe}
+        />
       )}
       {chip('type', types.map((type) => t(`activities.types.${type}`)).join(', '), { types: [] })}
       {FLAG_NAMES.map((flag) => (

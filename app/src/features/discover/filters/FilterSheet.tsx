@@ -96,7 +96,11 @@ export function FilterSheet({ open, panel, search, count, onClose }: FilterSheet
   };
 
   return (
-    <Sheet open={open} onClose={onClose} title={t(`discover.filters.${panel === 'all' ? 'title' : panel}`)}>
+    <Sheet
+      open={open}
+      onClose={onClose}
+      title={t(`discover.filters.${panel === 'all' ? 'title' : panel}`)}
+    >
       {panels[panel]}
       <View className="flex-row flex-wrap gap-3">
         {panel === 'all' && countFilters(search) > 0 && (
@@ -108,7 +112,11 @@ export function FilterSheet({ open, panel, search, count, onClose }: FilterSheet
         )}
         <Button
           className="grow"
-          label={count === undefined ? t('discover.filters.show') : t('discover.filters.showCount', { count })}
+          label={
+            count === undefined
+              ? t('discover.filters.show')
+              : t('discover.filters.showCount', { count })
+          }
           onPress={onClose}
         />
       </View>

@@ -30,13 +30,17 @@ function Step({ search, changes, icon, label }: StepProps): ReactNode {
 export function NoResults({ search }: { search: Search }): ReactNode {
   const { t } = useTranslation();
   const { where, radiusKm, dates, text, types, flags } = search;
-  const anywhere = { ...listInputOf({ ...search, radiusKm: null, sort: 'nearest' }), bounds: undefined };
+  const anywhere = {
+    ...listInputOf({ ...search, radiusKm: null, sort: 'nearest' }),
+    bounds: undefined,
+  };
   const nearest = useRouteQuery(
     discoverRoutes.list,
     { query: { ...anywhere, limit: 1 } },
     { enabled: where !== null },
   ).data?.items[0];
-  const wider = where && nearest && radiusKm && RADII_KM.find((km) => km > distanceKm(where, nearest));
+  const wider =
+    where && nearest && radiusKm && RADII_KM.find((km) => km > distanceKm(where, nearest));
   const isNarrowed = Boolean(where ?? text) || countFilters(search) > 0;
   const step = (icon: IconName, label: string, changes: Partial<Search>): ReactNode => (
     <Step search={search} icon={icon} label={label} changes={changes} />
@@ -51,7 +55,11 @@ export function NoResults({ search }: { search: Search }): ReactNode {
           message={t(isNarrowed ? 'discover.empty.message' : 'discover.empty.noneMessage')}
         />
       </View>
-      {wider ? step('maximize-2', t('discover.empty.wider', { radius: formatKm(wider) }), { radiusKm: wider }) : null}
+      {wider
+        ? step('maximize-2', t('discover.empty.wider', { radius: formatKm(wider) }), {
+            radiusKm: wider,
+          })
+        : null}
       {dates && step('calendar', t('discover.empty.otherDates'), { dates: null })}
       {types.length + flags.length > 0 &&
         step('filter', t('discover.filters.clear'), { dates: null, types: [], flags: [] })}

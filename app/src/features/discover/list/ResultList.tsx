@@ -60,7 +60,8 @@ export function ResultList({ search, results, besideMap }: ResultListProps): Rea
 
   const reveal = useEffectEvent((id: string) => {
     const index = paged.items.findIndex((activity) => activity.id === id);
-    if (besideMap && index >= 0) void list.current?.scrollToIndex({ index, animated: true, viewPosition: 0.5 });
+    if (besideMap && index >= 0)
+      void list.current?.scrollToIndex({ index, animated: true, viewPosition: 0.5 });
   });
   useEffect(
     () =>

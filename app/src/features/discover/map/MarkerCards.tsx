@@ -28,7 +28,11 @@ function SiteCard({ id, name }: { id: string; name: string }): ReactNode {
 }
 
 function PinCard({ id, known }: { id: string; known?: ActivityCard }): ReactNode {
-  const { data, error } = useRouteQuery(activityRoutes.get, { params: { id } }, { enabled: !known });
+  const { data, error } = useRouteQuery(
+    activityRoutes.get,
+    { params: { id } },
+    { enabled: !known },
+  );
   const activity = known ?? data;
   if (activity) return <MeasuredCard activity={activity} />;
   return error ? <Notice tone="amber" message={errorMessage(error)} /> : <Skeleton cards={1} />;
@@ -57,8 +61,14 @@ function StackCards(props: MarkerCardsProps<Exclude<Marker, { kind: 'pin' }>>): 
     { query: { ...filters, bounds } },
     { enabled: marker.activityCount > 0 },
   );
-  const sites = usePagedQuery(siteRoutes.list, { query: { bounds } }, { enabled: marker.siteCount > 0 });
-  const cards = activities.query.data ? activities.items : listed.filter((card) => standsFor(marker, card));
+  const sites = usePagedQuery(
+    siteRoutes.list,
+    { query: { bounds } },
+    { enabled: marker.siteCount > 0 },
+  );
+  const cards = activities.query.data
+    ? activities.items
+    : listed.filter((card) => standsFor(marker, card));
   return (
     <View className="shrink overflow-hidden rounded-3xl border border-line bg-pageEnd">
       <View className="flex-row items-center gap-2 border-b border-line bg-card py-2 pl-4 pr-2">

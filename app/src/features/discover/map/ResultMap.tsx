@@ -14,7 +14,7 @@ import { filtersOf } from '../results';
 import type { Search } from '../search';
 import { MarkerCards } from './MarkerCards';
 import { useCamera } from './use-camera';
-import { useMarkers } from './use-markers';
+import { useMarkers, type DrawnMarker } from './use-markers';
 
 /** Closer than this nothing more comes apart, so a cluster opens as a list. */
 const CLOSEST_ZOOM = 16;
@@ -36,7 +36,12 @@ function searchArea({ bounds, center }: Viewport): void {
   lookIn({ kind: 'area', label: '', lat, lon, extent: bounds.map(rounded) as Bounds });
 }
 
-export function ResultMap({ search, listed, besideList, coveredTop = 0 }: ResultMapProps): ReactNode {
+export function ResultMap({
+  search,
+  listed,
+  besideList,
+  coveredTop = 0,
+}: ResultMapProps): ReactNode {
   const { t } = useTranslation();
   const map = useRef<GeoMapHandle>(null);
   const [view, setView] = useState<Viewport>();
@@ -62,7 +67,7 @@ export function ResultMap({ search, listed, besideList, coveredTop = 0 }: Result
 
   return (
     <View className="flex-1">
-      <GeoMap
+      <GeoMap<DrawnMarker>
         ref={map}
         label={t('discover.map.label')}
         initialCamera={camera}
@@ -77,10 +82,18 @@ export function ResultMap({ search, listed, besideList, coveredTop = 0 }: Result
           if (shown.byUser) noteMove();
         }}
       />
-      <View pointerEvents="box-none" className="absolute inset-x-0 items-center" style={{ top: coveredTop + 4 }}>
+      <View
+        pointerEvents="box-none"
+        className="absolute inset-x-0 items-center"
+        style={{ top: coveredTop + 4 }}
+      >
         {retry && <Chip icon="alert-triangle" label={t('discover.map.failed')} onPress={retry} />}
         {view && isMoved && (besideList || search.where) ? (
-          <Chip icon="search" label={t('discover.map.searchArea')} onPress={() => searchArea(view)} />
+          <Chip
+            icon="search"
+            label={t('discover.map.searchArea')}
+            onPress={() => searchArea(view)}
+          />
         ) : null}
       </View>
       <View className="absolute right-5" style={{ bottom: coveredBottom + CARD_MARGIN }}>
@@ -97,7 +110,12 @@ export function ResultMap({ search, listed, besideList, coveredTop = 0 }: Result
           style={{ bottom: CARD_MARGIN }}
           onLayout={({ nativeEvent }) => setCardsHeight(nativeEvent.layout.height)}
         >
-          <MarkerCards marker={opened} filters={filters} listed={listed} onClose={() => open(null)} />
+          <MarkerCards
+            marker={opened}
+            filters={filters}
+            listed={listed}
+            onClose={() => open(null)}
+          />
         </View>
       )}
     </View>

@@ -19,7 +19,8 @@ function lookOf(marker: Marker): MarkerLook {
 
 export function labelOf(marker: Marker, t: TFunction): string {
   if (marker.kind === 'pin') {
-    const type = marker.type === 'site' ? t('discover.map.site') : t(`activities.types.${marker.type}`);
+    const type =
+      marker.type === 'site' ? t('discover.map.site') : t(`activities.types.${marker.type}`);
     return `${type}: ${marker.name}`;
   }
   const { activityCount, siteCount } = marker;

@@ -57,7 +57,9 @@ function Starters({ choose }: { choose: Choose }): ReactNode {
             icon="clock"
             tone="muted"
             title={recentLabel(recent)}
-            onPress={choose(() => (recent.where ? searchPlace(recent.where) : searchText(recent.text)))}
+            onPress={choose(() =>
+              recent.where ? searchPlace(recent.where) : searchText(recent.text),
+            )}
           />
         ))}
       </Group>
@@ -85,7 +87,8 @@ function Matches({ typed, choose }: { typed: string; choose: Choose }): ReactNod
       if (dates) changeSearch({ dates });
       action?.();
     });
-  const line = (...parts: (string | null | undefined)[]): string => parts.filter(Boolean).join(' · ');
+  const line = (...parts: (string | null | undefined)[]): string =>
+    parts.filter(Boolean).join(' · ');
 
   return (
     <>

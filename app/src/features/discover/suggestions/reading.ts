@@ -17,7 +17,10 @@ export interface Reading {
 
 const asking = (q: string): { query: { q: string } } => ({ query: { q } });
 const plain = (name: string): string =>
-  name.normalize('NFD').replace(/[\u0300-\u036f\s,-]/g, '').toLowerCase();
+  name
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f\s,-]/g, '')
+    .toLowerCase();
 const isNamed = (place: Place | undefined, text: string): boolean =>
   place !== undefined && [place.name, place.label].some((name) => plain(name) === plain(text));
 
@@ -44,7 +47,9 @@ export function useReading(typed: string): Reading & { error: unknown; isSettled
 async function find(q: string): Promise<Suggestions | undefined> {
   if (q === '' || !isOnline(useConnection.getState())) return undefined;
   const options = routeQuery(discoverRoutes.suggest, asking(q));
-  return queryClient.fetchQuery({ ...options, retry: false, networkMode: 'always' }).catch(() => undefined);
+  return queryClient
+    .fetchQuery({ ...options, retry: false, networkMode: 'always' })
+    .catch(() => undefined);
 }
 
 /** The Search key: the best place, unless the words fit an activity and name no place exactly. */
