@@ -26,7 +26,7 @@ export function createDeviceStore<State extends object>(
     persist(() => schema.parse({}), {
       name: PREFIX + name,
       storage: createJSONStorage(() => storage),
-      merge: (kept, initial) => schema.safeParse(kept).data ?? initial,
+      merge: (kept) => schema.safeParse(kept).data ?? schema.parse({}),
     }),
   );
   restorers.push(store.persist.rehydrate);
