@@ -1,4 +1,4 @@
-import type { ActivityCard as CardData } from '@dive/core/activities';
+import { lastDayOf, type ActivityCard as CardData } from '@dive/core/activities';
 import { daysBetween, toWallClock, type WallClock } from '@dive/core/time';
 import { router } from 'expo-router';
 import type { TFunction } from 'i18next';
@@ -6,6 +6,7 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Avatar, Card, PillRow, Text } from '@/components';
+import { StandingPills } from '@/features/registrations/StandingPills';
 import { formatDay, formatDayRange, today } from '@/lib/dates';
 import { AvailabilityPills } from './AvailabilityPills';
 
@@ -49,7 +50,7 @@ export const ActivityCard = memo(function ActivityCard({
   const { t } = useTranslation();
   const { id, type, title, placeName, priceText, organizer } = activity;
   const start = toWallClock(activity.startAt, activity.timeZone);
-  const end = toWallClock(activity.endAt, activity.timeZone);
+  const end = { ...toWallClock(activity.endAt, activity.timeZone), day: lastDayOf(activity) };
 
   return (
     <Card highlighted={highlighted} onPress={() => router.push(`/activity/${id}`)}>
@@ -70,6 +71,7 @@ export const ActivityCard = memo(function ActivityCard({
       </View>
       <PillRow>
         <AvailabilityPills activity={activity} />
+        <StandingPills activity={activity} />
       </PillRow>
       <View className="flex-row items-center gap-2">
         {organizer && <Avatar name={organizer.name} imageUrl={organizer.imageUrl} size={24} />}

@@ -1,29 +1,27 @@
-import type { ActivityCard } from '@dive/core/activities';
+import { phaseOf, type ActivityCard } from '@dive/core/activities';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pill } from '@/components';
 
+const CLOSED_LOOKS = {
+  draft: { tone: 'muted', icon: 'edit-3' },
+  cancelled: { tone: 'red', icon: 'x-circle' },
+  finished: { tone: 'muted', icon: 'check' },
+  inProgress: { tone: 'good', icon: 'activity' },
+  closed: { tone: 'muted', icon: 'lock' },
+} as const;
+
 /** Whether an activity still has room, or why it takes nobody. */
 export function AvailabilityPills({ activity }: { activity: ActivityCard }): ReactNode {
   const { t } = useTranslation();
-  const { status, startAt, endAt, regDeadline, freeSpots, capacity, waitlistCount } = activity;
-  const now = new Date().toISOString();
+  const { freeSpots, capacity, waitlistCount } = activity;
+  const phase = phaseOf(activity, new Date().toISOString());
 
-  if (status === 'draft')
-    return <Pill tone="muted" icon="edit-3" label={t('activities.states.draft')} />;
-  if (status === 'cancelled')
-    return <Pill tone="red" icon="x-circle" label={t('activities.states.cancelled')} />;
-  if (status === 'finished' || endAt <= now)
-    return <Pill tone="muted" icon="check" label={t('activities.states.finished')} />;
-  if ((regDeadline ?? startAt) <= now) {
-    return (
-      <>
-        {startAt <= now && (
-          <Pill tone="good" icon="activity" label={t('activities.states.inProgress')} />
-        )}
-        <Pill tone="muted" icon="lock" label={t('activities.states.closed')} />
-      </>
-    );
+  if (phase !== 'open') {
+    const states = phase === 'inProgress' ? ([phase, 'closed'] as const) : [phase];
+    return states.map((state) => (
+      <Pill key={state} {...CLOSED_LOOKS[state]} label={t(`activities.states.${state}`)} />
+    ));
   }
   if (freeSpots > 0)
     return <Pill icon="users" label={t('activities.spotsLeft', { count: freeSpots, capacity })} />;
