@@ -30,10 +30,14 @@ export const publicFacts = {
   >`case when ${users}.interests_public then ${users}.interests else '{}' end`,
 };
 
+/** The account with that id is not suspended. It reads the few that are, not the account. */
+export function isActive(userId: SQL): SQL<boolean> {
+  return sql`${userId} not in (select gone.id from ${users} gone where gone.suspended_at is not null)`;
+}
+
 /** A subquery of the viewer's friends whose accounts are not suspended. */
 export function activeFriendIdsOf(viewerId: string | null): SQL {
-  return sql`(select friend.id from ${friendIdsOf(viewerId)} friend
-    where friend.id not in (select gone.id from ${users} gone where gone.suspended_at is not null))`;
+  return sql`(select friend.id from ${friendIdsOf(viewerId)} friend where ${isActive(sql`friend.id`)})`;
 }
 
 /** For a query on `users`. As a filter, the viewer's friends are hashed once for all rows. */
@@ -58,9 +62,7 @@ export function tieStanding(viewerId: string | null): SQL<Standing> {
 }
 
 /** Select these from `users`, with `visibleTo`, for a `Diver`. */
-export function diverColumns(
-  viewerId: string | null,
-): typeof personColumns & {
+export function diverColumns(viewerId: string | null): typeof personColumns & {
   [Key in Exclude<keyof Diver, keyof typeof personColumns>]: SQL<Diver[Key]>;
 } {
   const ofPair = sql`from ${friendships} tie where ${isPair(viewerId, diverId, sql`tie`)}`;

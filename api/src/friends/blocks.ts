@@ -1,0 +1,66 @@
+import { id as uuid, instant, type Page, type PageQuery } from '@dive/core/contract';
+import type { Block } from '@dive/core/friends';
+import { PREF_OF_KIND, type NotificationKind } from '@dive/core/notifications';
+import { and, desc, eq, sql } from 'drizzle-orm';
+import * as z from 'zod';
+import { personColumns } from '../accounts/columns';
+import { users } from '../accounts/tables';
+import { found, readCursor, toPage, type Db } from '../platform/database';
+import { isPair, lockPair } from './conditions';
+import { sever } from './friendship';
+import { requireOther } from './lookup';
+import { retract } from './retract';
+import { blocks, friendships } from './tables';
+
+const SOCIAL_KINDS = (Object.keys(PREF_OF_KIND) as NotificationKind[]).filter(
+  (kind) => PREF_OF_KIND[kind] === 'friendRequests',
+);
+
+export async function blockDiver(db: Db, viewerId: string, username: string): Promise<Block> {
+  const diver = await requireOther(db, username, viewerId);
+  return db.transaction(async (tx) => {
+    await lockPair(tx, viewerId, diver.id);
+    const [tie] = await tx.select().from(friendships).where(isPair(viewerId, diver.id));
+    if (tie) await sever(tx, tie);
+    await retract(tx, [viewerId, diver.id], SOCIAL_KINDS);
+    const rows = await tx
+      .insert(blocks)
+      .values({ blockerId: viewerId, blockedId: diver.id })
+      .onConflictDoUpdate({
+        target: [blocks.blockerId, blocks.blockedId],
+        set: { blockedId: diver.id },
+      })
+      .returning();
+    return { ...found(rows), diver };
+  });
+}
+
+export async function unblockDiver(db: Db, viewerId: string, id: string): Promise<void> {
+  found(
+    await db
+      .delete(blocks)
+      .where(and(eq(blocks.id, id), eq(blocks.blockerId, viewerId)))
+      .returning(),
+  );
+}
+
+export async function listBlocks(
+  db: Db,
+  viewerId: string,
+  { cursor, limit }: PageQuery,
+): Promise<Page<Block>> {
+  const after = readCursor(cursor, z.tuple([instant, uuid]));
+  const rows = await db
+    .select({ id: blocks.id, createdAt: blocks.createdAt, diver: personColumns })
+    .from(blocks)
+    .innerJoin(users, eq(users.id, blocks.blockedId))
+    .where(
+      and(
+        eq(blocks.blockerId, viewerId),
+        after && sql`(${blocks.createdAt}, ${blocks.id}) < (${after[0]}, ${after[1]})`,
+      ),
+    )
+    .orderBy(desc(blocks.createdAt), desc(blocks.id))
+    .limit(limit + 1);
+  return toPage(rows, limit, (row) => [row.createdAt, row.id]);
+}

@@ -1,0 +1,35 @@
+import { Refusal } from '@dive/core/contract';
+import type { NewReport, Report } from '@dive/core/moderation';
+import { and, eq, isNull, ne } from 'drizzle-orm';
+import { users } from '../accounts/tables';
+import { activities } from '../activities/tables';
+import { found, type Db } from '../platform/database';
+import { reports } from './tables';
+
+/** A block does not stand in the way: whoever harasses and then blocks can still be reported. */
+async function requireTarget(db: Db, { targetType, targetId }: NewReport): Promise<void> {
+  if (targetType === 'user') {
+    found(await db.select({ id: users.id }).from(users).where(eq(users.id, targetId)));
+  }
+  if (targetType === 'activity') {
+    const isShown = and(eq(activities.id, targetId), ne(activities.status, 'draft'));
+    found(await db.select({ id: activities.id }).from(activities).where(isShown));
+  }
+}
+
+/** Reporting the same thing again rewrites the report that is still open. */
+export async function fileReport(db: Db, reporterId: string, report: NewReport): Promise<Report> {
+  if (report.targetId === reporterId) throw new Refusal(422, 'not_with_yourself');
+  await requireTarget(db, report);
+  return found(
+    await db
+      .insert(reports)
+      .values({ ...report, reporterId })
+      .onConflictDoUpdate({
+        target: [reports.reporterId, reports.targetType, reports.targetId],
+        targetWhere: isNull(reports.resolvedAt),
+        set: { reason: report.reason, note: report.note },
+      })
+      .returning(),
+  );
+}
