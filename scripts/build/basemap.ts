@@ -1,14 +1,96 @@
-import { mkdir } from 'node:fs/promises';
+import { mkdir, writeFile } from 'node:fs/promises';
+import { gzipSync } from 'node:zlib';
+import { SHAPES_MAX_ZOOM, type Tile } from '@dive/core/basemap';
+import { GeoJSONVT, type GeoJSONVTFeature } from '@maplibre/geojson-vt';
+import { fromGeojsonVt } from '@maplibre/vt-pbf';
+import type { Geometry } from 'geojson';
+import { ENTRY_BYTES, entryOf, INDEX_FILE, PACK_FOLDER, TILES_FILE } from '../../api/src/basemap/pack';
+import { readBorders, readLakes, readLand } from './basemap-shapes';
 import type { BuildStep } from './step';
 
-const output = 'dist/basemap';
+/** At the last zoom, one unit is 19 m or less, which is finer than the data. */
+const EXTENT = 8192;
+/** A lake appears once it is more than a speck. */
+const LAKE_SIZES = [
+  { fromZoom: 0, minSquareKm: 1500 },
+  { fromZoom: 3, minSquareKm: 150 },
+  { fromZoom: 5, minSquareKm: 15 },
+  { fromZoom: 7, minSquareKm: 1 },
+];
+/** Tiles of open sea or plain land are this small, and repeat. */
+const PLAIN_TILE_BYTES = 100;
+
+type Layer = (tile: Tile) => GeoJSONVTFeature[];
+
+function layerOf(geometries: Geometry[], fromZoom = 0): Layer {
+  const features = geometries.map((geometry) => ({
+    type: 'Feature' as const,
+    geometry,
+    properties: null,
+  }));
+  const cutter = new GeoJSONVT(
+    { type: 'FeatureCollection', features },
+    { maxZoom: SHAPES_MAX_ZOOM, extent: EXTENT, buffer: 64, tolerance: 6 },
+  );
+  return ({ z, x, y }) => (z < fromZoom ? [] : (cutter.getTile(z, x, y)?.features ?? []));
+}
+
+function lakeLayer(): Layer {
+  const lakes = readLakes();
+  const bySize = LAKE_SIZES.map(({ fromZoom, minSquareKm }, rank) => {
+    const below = LAKE_SIZES[rank - 1]?.minSquareKm ?? Infinity;
+    const ofSize = lakes.filter(({ squareKm }) => squareKm >= minSquareKm && squareKm < below);
+    return layerOf(
+      ofSize.map(({ shape }) => shape),
+      fromZoom,
+    );
+  });
+  return (tile) => bySize.flatMap((layer) => layer(tile));
+}
+
+function* everyTile(): Generator<Tile> {
+  for (let z = 0; z <= SHAPES_MAX_ZOOM; z += 1) {
+    for (let y = 0; y < 2 ** z; y += 1) for (let x = 0; x < 2 ** z; x += 1) yield { z, x, y };
+  }
+}
+
+async function writePack(layers: Record<string, Layer>): Promise<void> {
+  const index = Buffer.alloc(entryOf({ z: SHAPES_MAX_ZOOM + 1, x: 0, y: 0 }));
+  const stored: Buffer[] = [];
+  const plainEntries = new Map<string, number>();
+  let offset = 0;
+  for (const tile of everyTile()) {
+    const filled = Object.entries(layers)
+      .map(([name, layer]) => [name, { features: layer(tile) }] as const)
+      .filter(([, { features }]) => features.length > 0);
+    const bytes = fromGeojsonVt(Object.fromEntries(filled), { version: 2, extent: EXTENT });
+    const entry = entryOf(tile);
+    if (bytes.length <= PLAIN_TILE_BYTES) {
+      const twin = plainEntries.get(bytes.join());
+      if (twin !== undefined) {
+        index.copyWithin(entry, twin, twin + ENTRY_BYTES);
+        continue;
+      }
+      plainEntries.set(bytes.join(), entry);
+    }
+    // Copied, since zlib's result holds on to a whole 16 KB chunk.
+    const gzipped = Buffer.from(gzipSync(bytes));
+    index.writeUInt32LE(offset, entry);
+    index.writeUInt32LE(gzipped.length, entry + 4);
+    stored.push(gzipped);
+    offset += gzipped.length;
+  }
+  await mkdir(PACK_FOLDER, { recursive: true });
+  await writeFile(TILES_FILE, Buffer.concat(stored));
+  await writeFile(INDEX_FILE, index);
+}
 
 export const basemapStep: BuildStep = {
   name: 'the basemap',
   target: 'data',
-  inputs: ['scripts/build/basemap.ts'],
-  output,
-  async run() {
-    await mkdir(output, { recursive: true });
-  },
+  inputs: ['scripts/build/basemap.ts', 'scripts/build/basemap-shapes.ts', 'api/src/basemap/pack.ts'],
+  variant: `to zoom ${SHAPES_MAX_ZOOM}`,
+  output: PACK_FOLDER,
+  run: () =>
+    writePack({ lakes: lakeLayer(), land: layerOf(readLand()), borders: layerOf([readBorders()]) }),
 };

@@ -1,4 +1,5 @@
-import { date, doublePrecision, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { CURRENTS } from '@dive/core/sites';
+import { date, doublePrecision, index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { authorId, ownerId } from '../accounts/columns';
 import { files } from '../files/tables';
 import { createdAt, primaryId } from '../platform/database/columns';
@@ -15,7 +16,13 @@ export const sites = pgTable('sites', {
   credit: text(),
   createdBy: authorId(),
   createdAt: createdAt(),
-});
+}, (table) => [
+  // Also the order of the list.
+  uniqueIndex('sites_once').on(table.searchText, table.lat, table.lon),
+  index().on(table.lat, table.lon),
+  index().using('gin', table.searchText.op('gin_trgm_ops')),
+  index().on(table.createdBy),
+]);
 
 const siteId = () =>
   uuid()
@@ -31,11 +38,12 @@ export const siteConditions = pgTable(
     observedOn: date().notNull(),
     visibilityM: doublePrecision(),
     waterTempC: doublePrecision(),
-    current: text({ enum: ['none', 'weak', 'moderate', 'strong'] }).notNull(),
+    /** Null when it was not noted, which must never read as "no current". */
+    current: text({ enum: CURRENTS }),
     note: text().notNull().default(''),
     createdAt: createdAt(),
   },
-  (table) => [index().on(table.siteId, table.observedOn, table.createdAt)],
+  (table) => [index().on(table.siteId, table.observedOn, table.createdAt), index().on(table.userId)],
 );
 
 export const sitePhotos = pgTable(
@@ -50,5 +58,5 @@ export const sitePhotos = pgTable(
     caption: text(),
     createdAt: createdAt(),
   },
-  (table) => [index().on(table.siteId, table.createdAt), index().on(table.fileId)],
+  (table) => [index().on(table.siteId, table.createdAt), uniqueIndex().on(table.fileId, table.siteId), index().on(table.userId)],
 );

@@ -1,0 +1,106 @@
+import { latitude, longitude, Refusal, text, type Page, type RouteRequest } from '@dive/core/contract';
+import { distanceKm, type Bounds } from '@dive/core/geo';
+import {
+  NAMESAKE_KM,
+  type NewSite,
+  type Site,
+  type SiteDetail,
+  type siteRoutes,
+} from '@dive/core/sites';
+import { and, between, eq, gte, like, lte, or, sql, type SQL } from 'drizzle-orm';
+import * as z from 'zod';
+import { nearestTown } from '../places/towns';
+import { found, readCursor, toPage, type Db } from '../platform/database';
+import { searchText } from '../platform/search-text';
+import { latestReadings } from './conditions';
+import { sites } from './tables';
+
+const KM_PER_DEGREE = 111;
+const NEAR_TOWN_KM = 60;
+const MOST_NAMESAKES = 5;
+/** Of pg_trgm's measure, from 0 to 1. It lets a typo or an added word through. */
+const LIKE_NAME = 0.55;
+
+const siteColumns = {
+  id: sites.id,
+  name: sites.name,
+  lat: sites.lat,
+  lon: sites.lon,
+  maxDepthM: sites.maxDepthM,
+  credit: sites.credit,
+  createdBy: sites.createdBy,
+};
+
+type Query<Name extends 'list' | 'namesakes'> = RouteRequest<(typeof siteRoutes)[Name]>['query'];
+
+/** Bounded, since a few scripts grow many times over in Latin letters and an index entry cannot. */
+export const siteSearchText = (name: string): string => searchText(name).slice(0, 250);
+
+function within([west, south, east, north]: Bounds): SQL | undefined {
+  const joined = west <= east ? and : or;
+  return and(between(sites.lat, south, north), joined(gte(sites.lon, west), lte(sites.lon, east)));
+}
+
+function named(q: string): SQL | undefined {
+  const words = searchText(q);
+  if (words === '') return sql`false`;
+  return and(...words.split(' ').map((word) => like(sites.searchText, `%${word}%`)));
+}
+
+export async function listSites(db: Db, query: Query<'list'>): Promise<Page<Site>> {
+  const { bounds, q, cursor, limit } = query;
+  const after = readCursor(cursor, z.tuple([text(250), latitude, longitude]));
+  const order = sql`${sites.searchText}, ${sites.lat}, ${sites.lon}`;
+  const rows = await db
+    .select({ ...siteColumns, searchText: sites.searchText })
+    .from(sites)
+    .where(and(bounds && within(bounds), q ? named(q) : undefined, after && sql`(${order}) > ${after}`))
+    .orderBy(order)
+    .limit(limit + 1);
+  return toPage(rows, limit, (row) => [row.searchText, row.lat, row.lon]);
+}
+
+export async function findNamesakes(
+  db: Db,
+  { name, ...position }: Query<'namesakes'>,
+): Promise<Page<Site & { distanceKm: number }>> {
+  const given = siteSearchText(name);
+  const reach = NAMESAKE_KM / KM_PER_DEGREE;
+  const likeness = sql`greatest(word_similarity(${given}, ${sites.searchText}),
+    word_similarity(${sites.searchText}, ${given}))`;
+  const eastWest = sql`(180 - abs(180 - abs(${sites.lon} - ${position.lon}))) * cos(radians(${sites.lat}))`;
+  const rows = await db
+    .select(siteColumns)
+    .from(sites)
+    .where(
+      and(
+        between(sites.lat, position.lat - reach, position.lat + reach),
+        lte(eastWest, reach),
+        gte(likeness, LIKE_NAME),
+      ),
+    );
+  const items = rows
+    .map((site) => ({ ...site, distanceKm: distanceKm(position, site) }))
+    .filter((site) => site.distanceKm <= NAMESAKE_KM)
+    .sort((a, b) => a.distanceKm - b.distanceKm);
+  return { items: items.slice(0, MOST_NAMESAKES), nextCursor: null };
+}
+
+export async function createSite(db: Db, userId: string, given: NewSite): Promise<Site> {
+  const [site] = await db
+    .insert(sites)
+    .values({ ...given, searchText: siteSearchText(given.name), createdBy: userId })
+    .onConflictDoNothing()
+    .returning(siteColumns);
+  if (!site) throw new Refusal(409, 'site_exists', { field: 'name' });
+  return site;
+}
+
+export async function readSite(db: Db, id: string, viewerId: string | null): Promise<SiteDetail> {
+  const [rows, latest] = await Promise.all([
+    db.select(siteColumns).from(sites).where(eq(sites.id, id)),
+    latestReadings(db, id, viewerId),
+  ]);
+  const site = found(rows);
+  return { ...site, latest, near: nearestTown(site, NEAR_TOWN_KM)?.label ?? null };
+}
