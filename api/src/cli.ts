@@ -3,6 +3,7 @@ import { Command } from 'commander';
 import { config as loadEnvFile } from 'dotenv';
 import { addBackupCommands } from './commands/backup';
 import { addDemoCommand } from './commands/demo';
+import { addImportSitesCommand } from './commands/import-sites';
 import { addServeCommands } from './commands/serve';
 import { OperatorError } from './platform/config';
 
@@ -14,6 +15,7 @@ const program = new Command('dive-community').description(
 addServeCommands(program);
 addDemoCommand(program);
 addBackupCommands(program);
+addImportSitesCommand(program);
 
 try {
   await program.parseAsync();
