@@ -230,7 +230,7 @@ CREATE TABLE "site_conditions" (
 	"observed_on" date NOT NULL,
 	"visibility_m" double precision,
 	"water_temp_c" double precision,
-	"current" text NOT NULL,
+	"current" text,
 	"note" text DEFAULT '' NOT NULL,
 	"created_at" timestamp (3) with time zone DEFAULT clock_timestamp() NOT NULL
 );
@@ -321,5 +321,11 @@ CREATE INDEX "registration_documents_file_id_index" ON "registration_documents" 
 CREATE INDEX "registrations_user_id_index" ON "registrations" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "registrations_activity_id_status_ticket_index" ON "registrations" USING btree ("activity_id","status","ticket");--> statement-breakpoint
 CREATE INDEX "site_conditions_site_id_observed_on_created_at_index" ON "site_conditions" USING btree ("site_id","observed_on","created_at");--> statement-breakpoint
+CREATE INDEX "site_conditions_user_id_index" ON "site_conditions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "site_photos_site_id_created_at_index" ON "site_photos" USING btree ("site_id","created_at");--> statement-breakpoint
-CREATE INDEX "site_photos_file_id_index" ON "site_photos" USING btree ("file_id");
+CREATE UNIQUE INDEX "site_photos_file_id_site_id_index" ON "site_photos" USING btree ("file_id","site_id");--> statement-breakpoint
+CREATE INDEX "site_photos_user_id_index" ON "site_photos" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "sites_once" ON "sites" USING btree ("search_text","lat","lon");--> statement-breakpoint
+CREATE INDEX "sites_lat_lon_index" ON "sites" USING btree ("lat","lon");--> statement-breakpoint
+CREATE INDEX "sites_search_text_index" ON "sites" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "sites_created_by_index" ON "sites" USING btree ("created_by");

@@ -4,7 +4,13 @@ import { SHAPES_MAX_ZOOM, type Tile } from '@dive/core/basemap';
 import { GeoJSONVT, type GeoJSONVTFeature } from '@maplibre/geojson-vt';
 import { fromGeojsonVt } from '@maplibre/vt-pbf';
 import type { Geometry } from 'geojson';
-import { ENTRY_BYTES, entryOf, INDEX_FILE, PACK_FOLDER, TILES_FILE } from '../../api/src/basemap/pack';
+import {
+  ENTRY_BYTES,
+  entryOf,
+  INDEX_FILE,
+  PACK_FOLDER,
+  TILES_FILE,
+} from '../../api/src/basemap/pack';
 import { readBorders, readLakes, readLand } from './basemap-shapes';
 import type { BuildStep } from './step';
 
@@ -54,17 +60,26 @@ function* everyTile(): Generator<Tile> {
   }
 }
 
-async function writePack(layers: Record<string, Layer>): Promise<void> {
+/** Cutting takes much memory, so each layer is turned into bytes before the next is read. */
+function encodeLayer(name: string, layer: Layer): Map<number, Buffer> {
+  const encoded = new Map<number, Buffer>();
+  for (const tile of everyTile()) {
+    const features = layer(tile);
+    if (features.length === 0) continue;
+    const bytes = fromGeojsonVt({ [name]: { features } }, { version: 2, extent: EXTENT });
+    encoded.set(entryOf(tile), Buffer.from(bytes));
+  }
+  return encoded;
+}
+
+async function writePack(layers: Map<number, Buffer>[]): Promise<void> {
   const index = Buffer.alloc(entryOf({ z: SHAPES_MAX_ZOOM + 1, x: 0, y: 0 }));
   const stored: Buffer[] = [];
   const plainEntries = new Map<string, number>();
   let offset = 0;
-  for (const tile of everyTile()) {
-    const filled = Object.entries(layers)
-      .map(([name, layer]) => [name, { features: layer(tile) }] as const)
-      .filter(([, { features }]) => features.length > 0);
-    const bytes = fromGeojsonVt(Object.fromEntries(filled), { version: 2, extent: EXTENT });
-    const entry = entryOf(tile);
+  for (let entry = 0; entry < index.length; entry += ENTRY_BYTES) {
+    // A vector tile is its layers, end to end.
+    const bytes = Buffer.concat(layers.flatMap((layer) => layer.get(entry) ?? []));
     if (bytes.length <= PLAIN_TILE_BYTES) {
       const twin = plainEntries.get(bytes.join());
       if (twin !== undefined) {
@@ -88,9 +103,17 @@ async function writePack(layers: Record<string, Layer>): Promise<void> {
 export const basemapStep: BuildStep = {
   name: 'the basemap',
   target: 'data',
-  inputs: ['scripts/build/basemap.ts', 'scripts/build/basemap-shapes.ts', 'api/src/basemap/pack.ts'],
+  inputs: [
+    'scripts/build/basemap.ts',
+    'scripts/build/basemap-shapes.ts',
+    'api/src/basemap/pack.ts',
+  ],
   variant: `to zoom ${SHAPES_MAX_ZOOM}`,
   output: PACK_FOLDER,
   run: () =>
-    writePack({ lakes: lakeLayer(), land: layerOf(readLand()), borders: layerOf([readBorders()]) }),
+    writePack([
+      encodeLayer('lakes', lakeLayer()),
+      encodeLayer('land', layerOf(readLand())),
+      encodeLayer('borders', layerOf([readBorders()])),
+    ]),
 };

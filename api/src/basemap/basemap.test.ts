@@ -10,7 +10,9 @@ const server = useServer({ MAP_STYLE_URL: 'https://maps.example.org/style.json' 
 async function tileAt(source: string, z: number, lat: number, lon: number) {
   const world = project({ lat, lon });
   const [x, y] = [world.x * 2 ** z, world.y * 2 ** z];
-  const { bytes } = await server.guest.get(`/basemap/${source}/${z}/${Math.floor(x)}/${Math.floor(y)}`);
+  const { bytes } = await server.guest.get(
+    `/basemap/${source}/${z}/${Math.floor(x)}/${Math.floor(y)}`,
+  );
   const { layers } = new VectorTile(new PbfReader(bytes));
   const featuresOf = (name: string) =>
     Array.from({ length: layers[name]?.length ?? 0 }, (_, at) => layers[name].feature(at));
@@ -22,7 +24,9 @@ function covers(feature, point: { x: number; y: number }) {
   const crossings = feature.loadGeometry().flatMap((ring) =>
     ring.slice(1).filter((to, at) => {
       const from = ring[at];
-      return from.y > y !== to.y > y && x < from.x + ((y - from.y) / (to.y - from.y)) * (to.x - from.x);
+      return (
+        from.y > y !== to.y > y && x < from.x + ((y - from.y) / (to.y - from.y)) * (to.x - from.x)
+      );
     }),
   );
   return crossings.length % 2 === 1;
@@ -37,7 +41,7 @@ test.each([
   ['Taveuni, east of 180°', -16.8, -179.93, 'land'],
   ['Lake Superior', 47.6, -87.5, 'water'],
   ['Lake Malawi', -12, 34.5, 'water'],
-  ['Lake Garda', 45.58, 10.64, 'water'],
+  ['Lake Constance', 47.62, 9.4, 'water'],
   ['the Caspian Sea', 42, 50.5, 'water'],
 ])('%s (%d, %d) is drawn as %s', async (_, lat, lon, expected) => {
   for (const z of [5, 8]) {
@@ -59,7 +63,10 @@ test('a browser may keep a tile, and a client that takes no gzip gets the same o
   const gzipped = await server.guest.get(path);
   const plain = await server.guest.send('GET', path, undefined, { 'accept-encoding': 'identity' });
   expect(gzipped.headers.get('cache-control')).toMatch(/^public, max-age=\d{7}/);
-  expect([gzipped, plain].map(({ headers }) => headers.get('content-encoding'))).toEqual(['gzip', null]);
+  expect([gzipped, plain].map(({ headers }) => headers.get('content-encoding'))).toEqual([
+    'gzip',
+    null,
+  ]);
   expect(plain.bytes.equals(gzipped.bytes)).toBe(true);
 });
 
@@ -69,7 +76,11 @@ test.each(['shapes/9/0/0', 'shapes/1/2/0', 'shapes/1/0/-1', 'shapes/a/0/0', 'tow
 );
 
 test("the operator's style is announced, and its host allowed", async () => {
-  expect((await server.guest.get('/basemap')).body.styleUrl).toBe('https://maps.example.org/style.json');
+  expect((await server.guest.get('/basemap')).body.styleUrl).toBe(
+    'https://maps.example.org/style.json',
+  );
   const page = await fetch(`${server.url}/api/docs/`);
-  expect(page.headers.get('content-security-policy')).toMatch(/connect-src [^;]*maps\.example\.org/);
+  expect(page.headers.get('content-security-policy')).toMatch(
+    /connect-src [^;]*maps\.example\.org/,
+  );
 });

@@ -14,7 +14,11 @@ export function townTile(tile: Tile): Buffer {
       Math.floor((x * across - tile.x) * EXTENT),
       Math.floor((y * across - tile.y) * EXTENT),
     ];
-    return { type: 1 as const, geometry: [point], tags: { name: town.name, rank: -town.population } };
+    return {
+      type: 1 as const,
+      geometry: [point],
+      tags: { name: town.name, rank: -town.population },
+    };
   });
   return Buffer.from(fromGeojsonVt({ towns: { features } }, { version: 2, extent: EXTENT }));
 }

@@ -57,7 +57,11 @@ export function addPhoto(
   });
 }
 
-export async function deletePhoto(context: Context, userId: string, photoId: string): Promise<void> {
+export async function deletePhoto(
+  context: Context,
+  userId: string,
+  photoId: string,
+): Promise<void> {
   const { db } = context;
   const photo = found(await db.select().from(photos).where(eq(photos.id, photoId)));
   if (photo.userId !== userId) throw new Refusal(403, 'forbidden');

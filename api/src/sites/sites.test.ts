@@ -17,7 +17,12 @@ beforeAll(async () => {
 afterEach(() => server.setClock());
 
 async function addSite(values: object = {}) {
-  const reply = await mia.post('/sites', { name: `Site ${++siteCount}`, lat: 28.5, lon: 34.5, ...values });
+  const reply = await mia.post('/sites', {
+    name: `Site ${++siteCount}`,
+    lat: 28.5,
+    lon: 34.5,
+    ...values,
+  });
   expect(reply.status).toBe(201);
   return reply.body;
 }
@@ -26,7 +31,9 @@ async function everyPage(path: string, diver = server.guest) {
   const items = [];
   let cursor = '';
   do {
-    const { body } = await diver.get(`${path}${path.includes('?') ? '&' : '?'}limit=2&cursor=${cursor}`);
+    const { body } = await diver.get(
+      `${path}${path.includes('?') ? '&' : '?'}limit=2&cursor=${cursor}`,
+    );
     items.push(...body.items);
     cursor = body.nextCursor;
   } while (cursor);
@@ -40,7 +47,10 @@ describe('sites', () => {
     await addSite({ name: 'Rainbow Reef', lat: -16.8, lon: 179.95 });
     await addSite({ name: 'Łeba 100% wreck', lat: -16.8, lon: -179.95 });
     await addSite({ name: 'Rainbow Reef', lat: -16.8, lon: 0 });
-    expect(await namesAt('/sites?bounds=179,-17,-179,-16')).toEqual(['Łeba 100% wreck', 'Rainbow Reef']);
+    expect(await namesAt('/sites?bounds=179,-17,-179,-16')).toEqual([
+      'Łeba 100% wreck',
+      'Rainbow Reef',
+    ]);
     expect(await namesAt('/sites?bounds=-180,-17,180,-16')).toHaveLength(3);
     expect(await namesAt('/sites?q=WRECK+leba')).toEqual(['Łeba 100% wreck']);
     expect(await namesAt('/sites?q=rainbow&bounds=-1,-17,1,-16')).toEqual(['Rainbow Reef']);
@@ -51,7 +61,10 @@ describe('sites', () => {
     const fieldsOf = ({ status, body }) => [status, Object.keys(body.error.fields)];
     expect(fieldsOf(await server.guest.get('/sites?bounds=1,2,3'))).toEqual([422, ['bounds']]);
     expect(fieldsOf(await server.guest.get('/sites?cursor=x'))).toEqual([422, ['cursor']]);
-    expect(fieldsOf(await mia.post('/sites', { name: ' ', lat: 91, lon: 0 }))).toEqual([422, ['name', 'lat']]);
+    expect(fieldsOf(await mia.post('/sites', { name: ' ', lat: 91, lon: 0 }))).toEqual([
+      422,
+      ['name', 'lat'],
+    ]);
     expect((await server.guest.post('/sites', { name: 'A', lat: 1, lon: 1 })).status).toBe(401);
     for (const part of ['', '/conditions', '/photos', '/activities']) {
       expect((await server.guest.get(`/sites/${NO_SITE}${part}`)).status).toBe(404);
@@ -63,7 +76,8 @@ describe('sites', () => {
     const hole = { name: 'Blue Hole', lat: 10, lon: 179.999 };
     await addSite(hole);
     await addSite({ ...hole, name: 'Coral Garden' });
-    const hints = (name: string, lon: number) => namesAt(`/sites/namesakes?name=${name}&lat=10&lon=${lon}`);
+    const hints = (name: string, lon: number) =>
+      namesAt(`/sites/namesakes?name=${name}&lat=10&lon=${lon}`);
     expect(await hints('the blue hole', -179.99)).toEqual(['Blue Hole']);
     expect(await hints('Blu Hole', 179.99)).toEqual(['Blue Hole']);
     expect(await hints('Blue Hole', 179.9)).toEqual([]);
@@ -75,7 +89,13 @@ describe('sites', () => {
   test('list their published activities that have not ended, soonest first', async () => {
     const { id: siteId } = await addSite();
     const at = (title: string, days: number, values = {}) =>
-      publish(server, mia, { title, siteId, startAt: server.inDays(days), endAt: server.inDays(days + 2), ...values });
+      publish(server, mia, {
+        title,
+        siteId,
+        startAt: server.inDays(days),
+        endAt: server.inDays(days + 2),
+        ...values,
+      });
     await Promise.all([at('Later', 9), at('Under way', 4), at('Next', 6), at('Over', 1)]);
     await at('Draft', 7, { status: 'draft' });
     await at('Elsewhere', 7, { siteId: null });
@@ -90,7 +110,12 @@ describe('the conditions log', () => {
     const { id } = await addSite();
     const log = `/sites/${id}/conditions`;
     await mia.post(log, { observedOn: '2020-03-02', visibilityM: 0, waterTempC: -1.5, note: 'b' });
-    await sam.post(log, { observedOn: '2020-03-01', visibilityM: 25, current: 'strong', note: 'c' });
+    await sam.post(log, {
+      observedOn: '2020-03-01',
+      visibilityM: 25,
+      current: 'strong',
+      note: 'c',
+    });
     await sam.post(log, { observedOn: '2020-03-03', note: 'a' });
     expect((await everyPage(log)).map(({ note }) => note)).toEqual(['a', 'b', 'c']);
     expect((await server.guest.get(`/sites/${id}`)).body).toMatchObject({
@@ -105,7 +130,9 @@ describe('the conditions log', () => {
     expect((await mia.post(log, { current: 'none' })).body.observedOn).toBe('2021-03-13');
     const future = await mia.post(log, { observedOn: '2021-03-14', note: 'Calm' });
     expect(future.body.error.code).toBe('observed_in_future');
-    expect((await mia.post(log, { note: ' ' })).body.error.fields.note).toMatch(/reading or a note/);
+    expect((await mia.post(log, { note: ' ' })).body.error.fields.note).toMatch(
+      /reading or a note/,
+    );
     expect((await server.guest.post(log, { note: 'Calm' })).status).toBe(401);
   });
 
@@ -141,7 +168,9 @@ describe('photos', () => {
 
     await mia.post(photos, { fileId });
     const { body: photo } = await mia.post(photos, { fileId, caption: 'The arch' });
-    expect(await everyPage(photos)).toMatchObject([{ caption: 'The arch', author: { id: mia.id } }]);
+    expect(await everyPage(photos)).toMatchObject([
+      { caption: 'The arch', author: { id: mia.id } },
+    ]);
     expect(await thumbnail()).toBe(200);
 
     expect((await sam.delete(`/site-photos/${photo.id}`)).status).toBe(403);

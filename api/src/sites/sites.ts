@@ -1,4 +1,4 @@
-import { latitude, longitude, Refusal, text, type Page, type RouteRequest } from '@dive/core/contract';
+import { latitude, longitude, Refusal, text, type Page } from '@dive/core/contract';
 import { distanceKm, type Bounds } from '@dive/core/geo';
 import {
   NAMESAKE_KM,
@@ -31,7 +31,7 @@ const siteColumns = {
   createdBy: sites.createdBy,
 };
 
-type Query<Name extends 'list' | 'namesakes'> = RouteRequest<(typeof siteRoutes)[Name]>['query'];
+type Query<R extends { query: z.ZodType }> = z.output<R['query']>;
 
 /** Bounded, since a few scripts grow many times over in Latin letters and an index entry cannot. */
 export const siteSearchText = (name: string): string => searchText(name).slice(0, 250);
@@ -47,14 +47,16 @@ function named(q: string): SQL | undefined {
   return and(...words.split(' ').map((word) => like(sites.searchText, `%${word}%`)));
 }
 
-export async function listSites(db: Db, query: Query<'list'>): Promise<Page<Site>> {
+export async function listSites(db: Db, query: Query<typeof siteRoutes.list>): Promise<Page<Site>> {
   const { bounds, q, cursor, limit } = query;
   const after = readCursor(cursor, z.tuple([text(250), latitude, longitude]));
   const order = sql`${sites.searchText}, ${sites.lat}, ${sites.lon}`;
   const rows = await db
     .select({ ...siteColumns, searchText: sites.searchText })
     .from(sites)
-    .where(and(bounds && within(bounds), q ? named(q) : undefined, after && sql`(${order}) > ${after}`))
+    .where(
+      and(bounds && within(bounds), q ? named(q) : undefined, after && sql`(${order}) > ${after}`),
+    )
     .orderBy(order)
     .limit(limit + 1);
   return toPage(rows, limit, (row) => [row.searchText, row.lat, row.lon]);
@@ -62,7 +64,7 @@ export async function listSites(db: Db, query: Query<'list'>): Promise<Page<Site
 
 export async function findNamesakes(
   db: Db,
-  { name, ...position }: Query<'namesakes'>,
+  { name, ...position }: Query<typeof siteRoutes.namesakes>,
 ): Promise<Page<Site & { distanceKm: number }>> {
   const given = siteSearchText(name);
   const reach = NAMESAKE_KM / KM_PER_DEGREE;

@@ -16,10 +16,15 @@ test.each([
 
 test('whatever is in view is within the normalised bounds', () => {
   fc.assert(
-    fc.property(between(-900, 900), between(0.01, 500), between(0.01, 0.99), (west, span, share) => {
-      const bounds = normaliseBounds([west, -10, west + span, 10]);
-      return contains(bounds, { lat: 0, lon: wrapLongitude(west + span * share) });
-    }),
+    fc.property(
+      between(-900, 900),
+      between(0.01, 500),
+      between(0.01, 0.99),
+      (west, span, share) => {
+        const bounds = normaliseBounds([west, -10, west + span, 10]);
+        return contains(bounds, { lat: 0, lon: wrapLongitude(west + span * share) });
+      },
+    ),
     { seed: 3 },
   );
 });

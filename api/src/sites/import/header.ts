@@ -49,7 +49,12 @@ function headerOf(titles: string[], line: number, delimiter: string): Header {
     SPELLINGS[column]
       .map((spelling) => plain.findIndex((title) => spelling.test(title)))
       .find((at) => at >= 0) ?? -1;
-  const columns = { name: place('name'), lat: place('lat'), lon: place('lon'), depth: place('depth') };
+  const columns = {
+    name: place('name'),
+    lat: place('lat'),
+    lon: place('lon'),
+    depth: place('depth'),
+  };
   const depthInFeet = /(ft|feet)$/.test(plain[columns.depth] ?? '');
   return { line, delimiter, titles, columns, depthInFeet };
 }

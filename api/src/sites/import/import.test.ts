@@ -12,9 +12,15 @@ import { readRecords } from './records';
 const server = useServer();
 beforeEach(() => server.db.delete(sites).then(() => {}));
 
-const load = (file: string | Buffer, options = {}) => importSites(server.db, Buffer.from(file), options);
+const load = (file: string | Buffer, options = {}) =>
+  importSites(server.db, Buffer.from(file), options);
 const stored = async () =>
-  (await server.guest.get('/sites?limit=100')).body.items.map(({ name, lat, lon, maxDepthM }) => [name, lat, lon, maxDepthM]);
+  (await server.guest.get('/sites?limit=100')).body.items.map(({ name, lat, lon, maxDepthM }) => [
+    name,
+    lat,
+    lon,
+    maxDepthM,
+  ]);
 
 const PLAIN = 'name,lat,lon,max_depth\nCañón,28.5,-34.25,30.5\n';
 
@@ -22,8 +28,14 @@ test.each([
   ['plain', PLAIN],
   ['with a byte order mark and CRLF', `\ufeff${PLAIN.replaceAll('\n', '\r\n')}`],
   ['as UTF-16 with tabs', Buffer.from(`\ufeff${PLAIN.replaceAll(',', '\t')}`, 'utf16le')],
-  ['with semicolons and decimal commas', 'sep=;\nSite Name;Latitude;Longitude;Max. depth (m)\nCañón;28,5;−34,25;30,5 m'],
-  ['under a title, with empty rows', 'Club sites, 2027\n,,\n\n LNG , "Lat (°)",Dive site,Depth\n,,,\n-34.25, 28.5 , Cañón ,30.5\n\n'],
+  [
+    'with semicolons and decimal commas',
+    'sep=;\nSite Name;Latitude;Longitude;Max. depth (m)\nCañón;28,5;−34,25;30,5 m',
+  ],
+  [
+    'under a title, with empty rows',
+    'Club sites, 2027\n,,\n\n LNG , "Lat (°)",Dive site,Depth\n,,,\n-34.25, 28.5 , Cañón ,30.5\n\n',
+  ],
   ['in degrees, minutes and feet', `name,lat,long,depth (ft)\nCañón,28°30'0"N,34° 15' W,100`],
 ])('a file saved %s gives the same site', async (_, file) => {
   expect(await load(file)).toMatchObject({ added: 1, problems: [] });
@@ -110,12 +122,16 @@ test('whatever a spreadsheet writes is read back, with the line that each record
 test('the command reads a file from where npm was called, and refuses one past 50 MB', async () => {
   const { env, remove } = await emptyInstance();
   onTestFinished(remove);
-  const run = (...args: string[]) => runCommand(['import-sites', ...args], { ...env, INIT_CWD: env.DATA_DIR }).ended;
+  const run = (...args: string[]) =>
+    runCommand(['import-sites', ...args], { ...env, INIT_CWD: env.DATA_DIR }).ended;
   writeFileSync(join(env.DATA_DIR, 'sites.csv'), `${PLAIN}Far,100,1,\n`);
   expect(await run('sites.csv', '--credit', 'The club')).toEqual({
     status: 0,
     output: expect.stringMatching(/^Line 3: skipped.*\nSites added: 1\./),
   });
   truncateSync(join(env.DATA_DIR, 'sites.csv'), 51 * 1024 * 1024);
-  expect(await run('sites.csv')).toEqual({ status: 1, output: expect.stringMatching(/larger than 50 MB/) });
+  expect(await run('sites.csv')).toEqual({
+    status: 1,
+    output: expect.stringMatching(/larger than 50 MB/),
+  });
 });

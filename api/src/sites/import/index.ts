@@ -35,7 +35,9 @@ export interface ImportReport {
 
 export function requireImportSize(bytes: number): void {
   if (bytes <= MAX_MEGABYTES * 1024 * 1024) return;
-  throw new OperatorError(`The file is larger than ${MAX_MEGABYTES} MB. Split it, and import each part.`);
+  throw new OperatorError(
+    `The file is larger than ${MAX_MEGABYTES} MB. Split it, and import each part.`,
+  );
 }
 
 function decode(bytes: Uint8Array, encoding = 'utf-8'): Buffer {
@@ -106,7 +108,13 @@ export async function importSites(
 }
 
 /** The report as the operator reads it. */
-export function wordReport({ added, known, skipped, withoutDepth, problems }: ImportReport): string {
+export function wordReport({
+  added,
+  known,
+  skipped,
+  withoutDepth,
+  problems,
+}: ImportReport): string {
   const unlisted = skipped + withoutDepth - problems.length;
   return [
     ...problems.map(({ line, message }) => `Line ${line}: ${message}.`),

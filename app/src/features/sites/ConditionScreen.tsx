@@ -44,7 +44,12 @@ export function ConditionScreen(): ReactNode {
   return (
     <FormScreen title={t('sites.conditions.add')} form={form}>
       <Card title={useSite(id).data?.name}>
-        <PickerField control={control} name="observedOn" mode="date" label={t('sites.conditions.date')} />
+        <PickerField
+          control={control}
+          name="observedOn"
+          mode="date"
+          label={t('sites.conditions.date')}
+        />
         <View className="flex-row gap-3">
           <NumberField
             control={control}
@@ -60,7 +65,12 @@ export function ConditionScreen(): ReactNode {
             {...SIGNED_KEYPAD}
           />
         </View>
-        <ChoiceField control={control} name="current" label={t('sites.conditions.current')} options={currents} />
+        <ChoiceField
+          control={control}
+          name="current"
+          label={t('sites.conditions.current')}
+          options={currents}
+        />
         <TextField
           control={control}
           name="note"

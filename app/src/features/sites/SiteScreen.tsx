@@ -2,7 +2,16 @@ import { siteRoutes, type SiteDetail } from '@dive/core/sites';
 import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Pill, PillRow, QueryFallback, Screen, SectionLabel, Text } from '@/components';
+import {
+  Button,
+  Card,
+  Pill,
+  PillRow,
+  QueryFallback,
+  Screen,
+  SectionLabel,
+  Text,
+} from '@/components';
 import { ActivityCard } from '@/features/activities/ActivityCard';
 import { MapPreview } from '@/features/map/MapPreview';
 import { usePagedQuery } from '@/lib/api';
