@@ -78,6 +78,57 @@ CREATE TABLE "activities" (
 	CONSTRAINT "activities_never_overbooked" CHECK ("activities"."confirmed_count" + "activities"."pending_count" <= "activities"."capacity")
 );
 --> statement-breakpoint
+CREATE TABLE "known_words" (
+	"word" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "listing_changes" (
+	"weight" smallint NOT NULL,
+	"category" smallint NOT NULL,
+	"lat" double precision NOT NULL,
+	"lon" double precision NOT NULL,
+	"start_day" integer NOT NULL,
+	"end_day" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "listings" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"type" text NOT NULL,
+	"has_spots" boolean NOT NULL,
+	"lat" double precision NOT NULL,
+	"lon" double precision NOT NULL,
+	"start_at" timestamp (3) with time zone NOT NULL,
+	"end_at" timestamp (3) with time zone NOT NULL,
+	"start_day" integer NOT NULL,
+	"end_day" integer NOT NULL,
+	"words" text NOT NULL,
+	"category" smallint GENERATED ALWAYS AS (case type when 'dive' then 1 << has_spots::int when 'event' then 4 << has_spots::int when 'course' then 16 << has_spots::int else 64 end) STORED,
+	"point" "cube" GENERATED ALWAYS AS (cube(array[cosd(lat) * cosd(lon), cosd(lat) * sind(lon), sind(lat)])) STORED,
+	"shelf_0" integer GENERATED ALWAYS AS ((case when type = 'site' then 3 when end_day - start_day <= 1 then 0 when end_day - start_day <= 9 then 1 when end_day - start_day <= 400 then 2 end)) STORED,
+	"shelf_1" integer GENERATED ALWAYS AS ((((floor(lon / 32)::int + 2048) * 4096 + floor(lat / 32)::int + 2048) * 4 + case when type = 'site' then 3 when end_day - start_day <= 1 then 0 when end_day - start_day <= 9 then 1 when end_day - start_day <= 400 then 2 end)) STORED,
+	"shelf_2" integer GENERATED ALWAYS AS ((((floor(lon / 8)::int + 2048) * 4096 + floor(lat / 8)::int + 2048) * 4 + case when type = 'site' then 3 when end_day - start_day <= 1 then 0 when end_day - start_day <= 9 then 1 when end_day - start_day <= 400 then 2 end)) STORED,
+	"shelf_3" integer GENERATED ALWAYS AS ((((floor(lon / 2)::int + 2048) * 4096 + floor(lat / 2)::int + 2048) * 4 + case when type = 'site' then 3 when end_day - start_day <= 1 then 0 when end_day - start_day <= 9 then 1 when end_day - start_day <= 400 then 2 end)) STORED,
+	"shelf_4" integer GENERATED ALWAYS AS ((((floor(lon / 0.5)::int + 2048) * 4096 + floor(lat / 0.5)::int + 2048) * 4 + case when type = 'site' then 3 when end_day - start_day <= 1 then 0 when end_day - start_day <= 9 then 1 when end_day - start_day <= 400 then 2 end)) STORED,
+	"shelf_5" integer GENERATED ALWAYS AS ((((floor(lon / 0.125)::int + 2048) * 4096 + floor(lat / 0.125)::int + 2048) * 4 + case when type = 'site' then 3 when end_day - start_day <= 1 then 0 when end_day - start_day <= 9 then 1 when end_day - start_day <= 400 then 2 end)) STORED
+);
+--> statement-breakpoint
+CREATE TABLE "tallies" (
+	"size" double precision NOT NULL,
+	"cell" integer NOT NULL,
+	"first_day" integer NOT NULL,
+	"category" smallint NOT NULL,
+	"total" integer NOT NULL,
+	"lat_sum" double precision NOT NULL,
+	"lon_sum" double precision NOT NULL,
+	"west" double precision,
+	"south" double precision,
+	"east" double precision,
+	"north" double precision,
+	"begun" integer[],
+	"ended" integer[],
+	CONSTRAINT "tallies_size_cell_first_day_category_pk" PRIMARY KEY("size","cell","first_day","category")
+);
+--> statement-breakpoint
 CREATE TABLE "files" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"owner_id" uuid NOT NULL,
@@ -298,6 +349,14 @@ CREATE INDEX "users_suspended" ON "users" USING btree ("id") WHERE "users"."susp
 CREATE INDEX "activities_publisher_user_id_start_at_index" ON "activities" USING btree ("publisher_user_id","start_at");--> statement-breakpoint
 CREATE INDEX "activities_org_id_start_at_index" ON "activities" USING btree ("org_id","start_at");--> statement-breakpoint
 CREATE INDEX "activities_site_id_start_at_index" ON "activities" USING btree ("site_id","start_at");--> statement-breakpoint
+CREATE INDEX "activities_end_at_index" ON "activities" USING btree ("end_at") WHERE "activities"."status" = 'published';--> statement-breakpoint
+CREATE INDEX "known_words_word_index" ON "known_words" USING btree ("word" text_pattern_ops);--> statement-breakpoint
+CREATE INDEX "listings_start_at_id_index" ON "listings" USING btree ("start_at","id") WHERE category < 64;--> statement-breakpoint
+CREATE INDEX "listings_end_at_index" ON "listings" USING btree ("end_at");--> statement-breakpoint
+CREATE INDEX "listings_point_index" ON "listings" USING gist ("point") WHERE category < 64;--> statement-breakpoint
+CREATE INDEX "listings_activity_words" ON "listings" USING gin ("words" gin_trgm_ops) WITH (fastupdate=false) WHERE category < 64;--> statement-breakpoint
+CREATE INDEX "listings_site_words" ON "listings" USING gin ("words" gin_trgm_ops) WITH (fastupdate=false) WHERE category = 64;--> statement-breakpoint
+CREATE INDEX "tallies_emptied" ON "tallies" USING btree ("cell") WHERE total = 0;--> statement-breakpoint
 CREATE INDEX "files_owner_id_index" ON "files" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_index" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "friendships_one_per_pair" ON "friendships" USING btree (least("requester_id", "addressee_id"),greatest("requester_id", "addressee_id"));--> statement-breakpoint

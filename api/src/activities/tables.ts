@@ -64,6 +64,9 @@ export const activities = pgTable(
     index().on(table.publisherUserId, table.startAt),
     index().on(table.orgId, table.startAt),
     index().on(table.siteId, table.startAt),
+    index()
+      .on(table.endAt)
+      .where(sql`${table.status} = 'published'`),
   ],
 );
 

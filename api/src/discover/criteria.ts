@@ -1,0 +1,82 @@
+import { ACTIVITY_TYPES } from '@dive/core/activities';
+import type { Filters } from '@dive/core/discover';
+import { EARTH_RADIUS_KM } from '@dive/core/geo';
+import { DAY_MS } from '@dive/core/time';
+import { sql, type SQL } from 'drizzle-orm';
+import { reachOf, type Area } from './area';
+import { personalConditions } from './personal';
+import { given } from './statements';
+import { categoryOf, SITE_CATEGORY } from './tables';
+import { hasWords, wordsOf, wordValues } from './words';
+
+/** Filters, ready for the queries on `listings`. */
+export interface Criteria {
+  area: Area;
+  /** For the placeholders in `matches` and `extra`. Unset filters have values that pass everything. */
+  values: { categories: number; fromDay: number; toDay: number; now: string };
+  /** Conditions that neither the shelves' indexes nor the tallies can answer. */
+  extra: SQL[];
+}
+
+// Before and after every day that the API accepts.
+export const FIRST_DAY = -30_000;
+export const LAST_DAY = 90_000;
+
+function categoriesOf({ type, spots }: Filters): number {
+  let mask = 0;
+  for (const one of type?.length ? type : ACTIVITY_TYPES) {
+    mask |= categoryOf(one, true) | (spots ? 0 : categoryOf(one, false));
+  }
+  return mask;
+}
+
+// PostgreSQL refuses to square a number as small as 1e-200.
+const snapped = (degrees = 0): number => (Math.abs(degrees) < 1e-30 ? 0 : degrees);
+
+export function criteriaOf(filters: Filters, viewerId: string | null, now: string): Criteria {
+  const { near, radiusKm, from, to, q } = filters;
+  const [west, south, east, north] = filters.bounds ?? reachOf(filters);
+  const words = q ? wordsOf(q) : [];
+  const values = {
+    now,
+    categories: categoriesOf(filters),
+    fromDay: from ? Date.parse(from) / DAY_MS : FIRST_DAY,
+    toDay: to ? Date.parse(to) / DAY_MS : LAST_DAY,
+    west,
+    south,
+    east,
+    north,
+    crosses: west > east,
+    lat: snapped(near?.lat),
+    lon: snapped(near?.lon),
+    maxHaversine:
+      radiusKm === undefined || radiusKm >= Math.PI * EARTH_RADIUS_KM
+        ? null
+        : Math.sin(radiusKm / EARTH_RADIUS_KM / 2) ** 2,
+    ...(q && wordValues(words)),
+  };
+  const extra = personalConditions(filters, viewerId);
+  if (q) extra.push(hasWords(words.length, given));
+  return { area: filters, values, extra };
+}
+
+export function siteCriteria(bounds: Area['bounds'], now: string): Criteria {
+  const criteria = criteriaOf({ bounds }, null, now);
+  return { ...criteria, values: { ...criteria.values, categories: SITE_CATEGORY } };
+}
+
+const number = (name: string): SQL => given(name, 'float8');
+
+/** Grows with the distance from `near`. */
+export const haversine = sql`(sin(radians(lat - ${number('lat')}) / 2) ^ 2
+  + cos(radians(lat)) * cos(radians(${number('lat')})) * sin(radians(lon - ${number('lon')}) / 2) ^ 2)`;
+
+export const inCategories = sql`category & ${given('categories', 'int2')} <> 0`;
+export const onDays = sql`end_day >= ${given('fromDay', 'int')} and start_day <= ${given('toDay', 'int')}`;
+
+/** Every filter but `extra`. `coalesce` keeps the planner from guessing at so many conditions. */
+export const matches = sql`coalesce(${onDays} and ${inCategories}
+  and lat >= ${number('south')} and lat <= ${number('north')}
+  and (lon >= ${number('west')})::int + (lon <= ${number('east')})::int + ${given('crosses', 'bool')}::int = 2
+  and end_at > ${given('now', 'timestamptz')}
+  and (${number('maxHaversine')} is null or ${haversine} <= ${number('maxHaversine')}), false)`;

@@ -1,0 +1,239 @@
+import { contains, distanceKm } from '@dive/core/geo';
+import { eq } from 'drizzle-orm';
+import { beforeAll, beforeEach, describe, expect, test } from 'vitest';
+import { DAHAB, publish } from '../../test/activities';
+import { useServer, type Diver } from '../../test/server';
+import { activities } from '../activities/tables';
+import { friendships } from '../friends/tables';
+import { searchText } from '../platform/search-text';
+import { registrations } from '../registrations/tables';
+import { sites } from '../sites/tables';
+import { foldChanges } from './tallies';
+
+const server = useServer();
+const WORLD = '-180,-90,180,90';
+let organizer: Diver;
+
+beforeAll(async () => {
+  organizer = await server.diver();
+});
+beforeEach(async () => {
+  server.setClock('2031-03-01T00:00:00Z');
+  await server.db.delete(activities);
+  await server.db.delete(sites);
+});
+
+const add = (title: string, values: object = {}) =>
+  publish(server, organizer, { title, ...values });
+
+async function addSite(name: string, { lat, lon } = DAHAB) {
+  const values = { name, searchText: searchText(name), lat, lon };
+  return (await server.db.insert(sites).values(values).returning())[0];
+}
+
+async function get(path: string, client = server.guest) {
+  const reply = await client.get(path);
+  expect(reply.status, JSON.stringify(reply.body)).toBe(200);
+  return reply.body;
+}
+
+const titles = async (query: string, client = server.guest) =>
+  (await get(`/activities?${query}`, client)).items.map((item) => item.title);
+const markers = async (query: string) => (await get(`/activities/map?${query}`)).markers;
+
+describe('the list', () => {
+  test('holds published activities only, soonest first', async () => {
+    await add('Later', { startAt: server.inDays(20), endAt: server.inDays(21) });
+    await add('Sooner');
+    await add('Draft', { status: 'draft' });
+    const cancelled = await add('Cancelled');
+    await organizer.patch(`/activities/${cancelled.id}`, { status: 'cancelled' });
+    expect(await titles('')).toEqual(['Sooner', 'Later']);
+    expect((await get('/activities')).items[0]).toMatchObject({
+      freeSpots: 8,
+      timeZone: 'Africa/Cairo',
+      organizer: { username: organizer.username },
+    });
+  });
+
+  test('keeps a trip in progress, on the map too, until the moment it ends', async () => {
+    const trip = await add('Trip', {
+      startAt: '2031-03-10T06:00:00Z',
+      endAt: '2031-03-17T14:00:00Z',
+    });
+    await foldChanges(server.db);
+    server.setClock('2031-03-12T12:00:00Z');
+    const dates = 'from=2031-03-13&to=2031-03-14';
+    expect(await titles(dates)).toEqual(['Trip']);
+    expect(await markers(`bounds=${WORLD}&${dates}`)).toMatchObject([
+      { kind: 'pin', id: trip.id, type: 'dive', name: 'Trip', lat: DAHAB.lat, lon: DAHAB.lon },
+    ]);
+    server.setClock('2031-03-17T14:00:00Z');
+    expect(await titles('')).toEqual([]);
+    expect(await markers(`bounds=${WORLD}`)).toEqual([]);
+    expect(await get('/activities/count')).toEqual({ count: 0 });
+  });
+
+  test('matches dates in the site’s own time', async () => {
+    await add('13th', { startAt: '2031-03-13T21:00:00+02:00', endAt: '2031-03-14T00:00:00+02:00' });
+    await add('14th', { startAt: '2031-03-14T00:00:00+02:00', endAt: '2031-03-14T01:00:00+02:00' });
+    expect(await titles('from=2031-03-13&to=2031-03-13')).toEqual(['13th']);
+    expect(await titles('from=2031-03-14')).toEqual(['14th']);
+  });
+
+  test('works across 180°', async () => {
+    const at = (lon: number) => ({ lat: -16.8, lon, placeName: 'Taveuni' });
+    const [west, east] = [await add('West', at(179.95)), await add('East', at(-179.95))];
+    const greenwich = await add('Greenwich', at(0));
+    expect(distanceKm(west, east)).toBeCloseTo(10.6, 1);
+    expect(await titles('bounds=179,-17,-179,-16')).toEqual(['West', 'East']);
+    expect(await markers('bounds=179.9,-17,-179.9,-16.7')).toHaveLength(2);
+    expect(await titles('near=-16.8,-179.95&radiusKm=11&sort=nearest')).toEqual(['East', 'West']);
+    expect(await titles('near=-16.8,-179.95&radiusKm=10')).toEqual(['East']);
+    await organizer.patch(`/activities/${greenwich.id}`, { status: 'cancelled' });
+    expect(await get('/activities/extent')).toEqual({ bounds: [179.95, -16.8, -179.95, -16.8] });
+  });
+
+  test.each(['sort=soonest', 'sort=nearest&near=28,34', 'sort=nearest&near=28,34&q=same'])(
+    'pages through ties with no repeat or gap while others come and go (%s)',
+    async (query) => {
+      const startAt = server.inDays(5);
+      const ids = [];
+      for (let count = 0; count < 7; count++) ids.push((await add('Same', { startAt })).id);
+      const first = await get(`/activities?${query}&limit=3`);
+      await organizer.patch(`/activities/${first.items[2].id}`, { status: 'cancelled' });
+      await add('Same', { startAt: server.inDays(1) });
+      const second = await get(`/activities?${query}&limit=3&cursor=${first.nextCursor}`);
+      const third = await get(`/activities?${query}&limit=3&cursor=${second.nextCursor}`);
+      const seen = [first, second, third].flatMap(({ items }) => items.map(({ id }) => id));
+      expect(seen).toEqual(ids.sort());
+      expect(third.nextCursor).toBeNull();
+    },
+  );
+
+  test('takes several types in either spelling, and words as plain text', async () => {
+    await add('Łeba wreck');
+    await add('Nitrox 100%', { type: 'course' });
+    await add('Film night', { type: 'event' });
+    expect(await titles('type=dive,Course')).toEqual(['Łeba wreck', 'Nitrox 100%']);
+    expect(await titles('type=event&type=course&spots=false')).toHaveLength(2);
+    expect(await titles('q=WRECK+leba')).toEqual(['Łeba wreck']);
+    expect(await titles('q=%25')).toEqual([]);
+    expect(await titles('q=&type=')).toHaveLength(3);
+  });
+
+  test('shows where friends are going only if they chose to show it', async () => {
+    const [me, friend, stranger] = await Promise.all([1, 2, 3].map(() => server.diver()));
+    await server.db
+      .insert(friendships)
+      .values({ requesterId: me.id, addresseeId: friend.id, status: 'accepted' });
+    for (const [title, { id: userId }, showGoing] of [
+      ['Shown', friend, true],
+      ['Kept private', friend, false],
+      ['Stranger', stranger, true],
+    ] as const) {
+      const { id: activityId } = await add(title);
+      await server.db
+        .insert(registrations)
+        .values({ activityId, userId, showGoing, status: 'confirmed' });
+    }
+    expect(await titles('friendsGoing=true', me)).toEqual(['Shown']);
+    expect(await get('/activities/count?friendsGoing=true', me)).toEqual({ count: 1 });
+    expect((await server.guest.get('/activities?friendsGoing=true')).status).toBe(401);
+  });
+
+  test.each([
+    ['bounds=1,2,3', 'bounds'],
+    ['bounds=0,50,10,40', 'bounds'],
+    ['bounds=0,,10,40', 'bounds'],
+    ['near=91,0', 'near'],
+    ['radiusKm=5', 'near'],
+    ['sort=nearest', 'near'],
+    ['near=0,0&radiusKm=-1', 'radiusKm'],
+    ['type=picnic', 'type'],
+    ['from=2031-02-30', 'from'],
+    ['from=2031-03-05&to=2031-03-04', 'to'],
+    ['q=%00', 'q'],
+    ['limit=101', 'limit'],
+    ['cursor=abc', 'cursor'],
+  ])('refuses %s and names the field', async (query, field) => {
+    const { status, body } = await server.guest.get(`/activities?${query}`);
+    expect([status, Object.keys(body.error.fields)]).toEqual([422, [field]]);
+  });
+
+  test.each([
+    'near=1e-200,0&radiusKm=1e-200&sort=nearest',
+    'near=1e-320,1e-320&radiusKm=100',
+    'near=90,180&radiusKm=20040&sort=nearest',
+    'bounds=-5e-324,-5e-324,5e-324,0&near=0,0&sort=nearest',
+    'from=1900-01-01&to=2200-12-31',
+  ])('answers the extreme %s', async (query) => {
+    await add('Null Island', { lat: 1e-320, lon: 0 });
+    await foldChanges(server.db);
+    expect(await titles(query)).toHaveLength(
+      (await get(`/activities/count?${query.replace('&sort=nearest', '')}`)).count,
+    );
+  });
+});
+
+describe('the map', () => {
+  test.each([WORLD, '34,28,35,29', '34.5206,28.4983,34.5208,28.4985'])(
+    'makes one pin of three activities and their site, seen in %s',
+    async (view) => {
+      const site = await addSite('Lighthouse');
+      for (const title of ['A', 'B', 'C']) await add(title, { siteId: site.id });
+      const found = await markers(`bounds=${view}`);
+      expect(found).toMatchObject([{ kind: 'stack', activityCount: 3, siteCount: 1 }]);
+      expect(await titles(`bounds=${found[0].bounds}`)).toEqual(['A', 'B', 'C']);
+      expect(contains(found[0].bounds, site)).toBe(true);
+    },
+  );
+
+  test('parts a cluster when zoomed to its bounds', async () => {
+    await add('Lighthouse');
+    await add('Canyon', { lat: 28.55, lon: 34.52, type: 'course' });
+    const [cluster] = await markers(`bounds=${WORLD}`);
+    expect(cluster).toMatchObject({ kind: 'cluster', activityCount: 2 });
+    const pins = await markers(`bounds=${cluster.bounds}`);
+    expect(pins.map(({ type }) => type).sort()).toEqual(['course', 'dive']);
+  });
+
+  test('shows sites whatever the filters, and follows them when they move', async () => {
+    const site = await addSite('Blue Hole');
+    await server.db.update(sites).set({ lat: 36.05, lon: 14.19 }).where(eq(sites.id, site.id));
+    expect(await markers(`bounds=${WORLD}&type=course&from=2031-04-01`)).toMatchObject([
+      { kind: 'pin', type: 'site', id: site.id, name: 'Blue Hole', lat: 36.05 },
+    ]);
+    expect(await markers(`bounds=${WORLD}&sites=false`)).toEqual([]);
+    expect(await get('/activities/extent')).toEqual({ bounds: null });
+  });
+});
+
+describe('suggestions', () => {
+  const suggest = (q: string) => get(`/search?q=${encodeURIComponent(q)}`);
+
+  test.each(['tromso', 'TROMSØ', 'trom', 'trmoso', 'tromsso', 'tronso', 'tomso', 'wrek tromso'])(
+    'find Tromsø by "%s"',
+    async (q) => {
+      await addSite('Tromsø wreck', { ...DAHAB, lat: 69.65, lon: 18.96 });
+      await add('Wreck dive in Tromsø');
+      await add('Secret wreck in Tromsø', { status: 'draft' });
+      await add('Reef clean-up');
+      expect(await suggest(q)).toMatchObject({
+        sites: [{ name: 'Tromsø wreck' }],
+        activities: [{ title: 'Wreck dive in Tromsø' }],
+      });
+    },
+  );
+
+  test('give a repeated activity once, with its next date', async () => {
+    await add('Night dive', { startAt: server.inDays(9) });
+    const next = await add('Night dive', { startAt: server.inDays(2) });
+    expect((await suggest('night')).activities).toMatchObject([{ id: next.id }]);
+  });
+
+  test.each(['', '%', '_ _', 'x'.repeat(200)])('find nothing for "%s"', async (q) => {
+    await add('Night dive');
+    expect(await suggest(q)).toEqual({ places: [], sites: [], activities: [] });
+  });
+});

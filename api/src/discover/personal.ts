@@ -1,0 +1,19 @@
+import { Refusal } from '@dive/core/contract';
+import type { Filters } from '@dive/core/discover';
+import { sql, type SQL } from 'drizzle-orm';
+import { users } from '../accounts/tables';
+import { friendIdsOf } from '../friends/conditions';
+import { registrations } from '../registrations/tables';
+
+function friendsGoing(viewerId: string): SQL {
+  return sql`listings.id in (select going.activity_id from ${registrations} going
+    join ${users} friend on friend.id = going.user_id and friend.suspended_at is null
+    where going.user_id in ${friendIdsOf(viewerId)} and going.status = 'confirmed' and going.show_going)`;
+}
+
+/** The conditions on `listings` that depend on who asks. */
+export function personalConditions(filters: Filters, viewerId: string | null): SQL[] {
+  if (!filters.qualify && !filters.friendsGoing) return [];
+  if (!viewerId) throw new Refusal(401, 'sign_in_required');
+  return [...(filters.friendsGoing ? [friendsGoing(viewerId)] : [])];
+}

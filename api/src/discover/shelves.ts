@@ -1,0 +1,71 @@
+import { DAY_MS } from '@dive/core/time';
+import { sql, type SQL } from 'drizzle-orm';
+import { reachOf } from './area';
+import { matches, type Criteria } from './criteria';
+import { cellKey, cellsTouching, finestSize, type Cell, type CellSize } from './grid';
+import { given, unseen, type Values } from './statements';
+import { isActivity, LANE_DAYS, LANES, shelfColumn, SITE_CATEGORY, SITE_LANE } from './tables';
+
+/** Where to look for listings: some cells of one size, or with no size the whole world. */
+export interface Cover {
+  size: CellSize | undefined;
+  cells: Cell[];
+}
+
+export function coverOf({ area }: Criteria, cellLimit: number): Cover {
+  const reach = reachOf(area);
+  const size = finestSize(reach, cellLimit);
+  return { size, cells: size ? cellsTouching(reach, size) : [] };
+}
+
+const ACTIVITY_LANES = LANE_DAYS.map((_, lane) => lane);
+
+// A local day is at most this far from the same day in UTC.
+const ZONE_MS = 15 * 3_600_000;
+
+/** The values for `onShelf` and `listingsIn`. Activities that start before `notBefore` are passed over. */
+export function shelfValues(
+  { values }: Criteria,
+  { size, cells }: Cover,
+  notBefore = -Infinity,
+): Values {
+  const lanes = values.categories === SITE_CATEGORY ? [SITE_LANE] : ACTIVITY_LANES;
+  const shelves = [];
+  for (const key of size ? cells.map(cellKey) : [0]) {
+    for (const lane of lanes) shelves.push(key * LANES + lane);
+  }
+  const earliest = [...LANE_DAYS, 0].map(
+    (days) => Math.max(notBefore, (values.fromDay - days) * DAY_MS - ZONE_MS) / 1000,
+  );
+  return {
+    ...values,
+    shelves: `{${shelves.join()}}`,
+    earliest: `{${earliest.join()}}`,
+    latest: ((values.toDay + 1) * DAY_MS + ZONE_MS) / 1000,
+  };
+}
+
+export const eachShelf = sql`unnest(${unseen('shelves', 'int[]')}) shelf`;
+
+/** The matching listings on one of `eachShelf`, as one range of one index. */
+export function onShelf({ size }: Cover): SQL {
+  return sql`from listings where ${sql.raw(shelfColumn(size))} = shelf
+    and start_at >= to_timestamp((${given('earliest', 'float8[]')})[shelf % ${sql.raw(`${LANES}`)} + 1])
+    and start_at < to_timestamp(${unseen('latest', 'float8')}) and ${matches}`;
+}
+
+/** The name that a statement on `listingsIn` is prepared under, if one plan serves every call. */
+export function shapeOf(purpose: string, { extra }: Criteria, { size }: Cover): string | null {
+  return extra.length > 0 ? null : `${purpose}_${shelfColumn(size)}`;
+}
+
+/** A subquery of the matching listings, in no order. With `extra`, the planner picks the index. */
+export function listingsIn({ extra }: Criteria, cover: Cover): SQL {
+  const columns = sql`id, start_at, lat, lon`;
+  if (extra.length === 0) {
+    return sql`(select shelved.* from ${eachShelf}, lateral (select ${columns} ${onShelf(cover)} offset 0) shelved) found`;
+  }
+  const shelved = sql`${sql.raw(shelfColumn(cover.size))} = any (${given('shelves', 'int[]')})`;
+  const conditions = [isActivity, matches, ...extra, ...(cover.size ? [shelved] : [])];
+  return sql`(select ${columns} from listings where ${sql.join(conditions, sql` and `)}) found`;
+}

@@ -1,0 +1,107 @@
+import { setImmediate } from 'node:timers/promises';
+import type { Suggestions } from '@dive/core/discover';
+import { sql, type SQL } from 'drizzle-orm';
+import { activities } from '../activities/tables';
+import { searchPlaces } from '../places/search';
+import { nearestTown } from '../places/towns';
+import type { Context } from '../platform/context';
+import type { Db } from '../platform/database';
+import { searchText } from '../platform/search-text';
+import { sites } from '../sites/tables';
+import { given, run, type Values } from './statements';
+import { isActivity, isSite } from './tables';
+import { mendedReadings } from './typos';
+import { hasWords, wordsOf, wordValues } from './words';
+
+const PER_GROUP = 5;
+const perGroup = sql.raw(`${PER_GROUP}`);
+
+const startsAsTyped = sql`starts_with(words, ' ' || ${given('typed', 'text')})`;
+
+function matchingSites(wordCount: number): SQL {
+  return sql`(with matching as materialized (select id, words from listings where ${isSite} and ${hasWords(wordCount)})
+    select id, row_number() over (order by ${startsAsTyped} desc, length(words), words) as place
+    from (select * from matching limit 200) some_of_them order by place limit ${perGroup}) best`;
+}
+
+/** Common words are found among the next few activities, and only rarer ones through the index. */
+function matchingActivities(wordCount: number): SQL {
+  const matches = sql`${hasWords(wordCount)} and coalesce(end_at > ${given('now', 'timestamptz')}, false)`;
+  return sql`(with soon as (
+      select id, start_at, words from (
+        select id, start_at, end_at, words from listings where ${isActivity} order by start_at, id limit 300
+      ) next_few where ${matches} limit ${perGroup}
+    ), anywhere as materialized (select id, start_at, words from listings where ${isActivity} and ${matches})
+    select id, row_number() over (order by ${startsAsTyped} desc, start_at) as place from (
+      select distinct on (words) * from (
+        select * from soon union all
+        (select * from anywhere where (select count(*) from soon) < ${perGroup} limit 100)
+      ) candidates order by words, start_at
+    ) each_once order by place limit ${perGroup}) best`;
+}
+
+async function findListed(
+  db: Db,
+  words: string[],
+  given: Values,
+): Promise<Omit<Suggestions, 'places'>> {
+  const values = { ...given, ...wordValues(words) };
+  const wordCount = Math.min(words.length, 2);
+  const { id, type, title, placeName, startAt, timeZone, lat, lon } = activities;
+  const [foundSites, foundActivities] = await Promise.all([
+    run(
+      db,
+      `suggested_sites_${wordCount}`,
+      () =>
+        db
+          .select({ id: sites.id, name: sites.name, lat: sites.lat, lon: sites.lon })
+          .from(sites)
+          .innerJoin(matchingSites(wordCount), sql`best.id = ${sites.id}`)
+          .orderBy(sql`best.place`),
+      values,
+    ),
+    run(
+      db,
+      `suggested_activities_${wordCount}`,
+      () =>
+        db
+          .select({ id, type, title, placeName, startAt, timeZone, lat, lon })
+          .from(activities)
+          .innerJoin(matchingActivities(wordCount), sql`best.id = ${activities.id}`)
+          .orderBy(sql`best.place`),
+      values,
+    ),
+  ]);
+  return {
+    sites: foundSites.map((site) => ({ ...site, area: nearestTown(site)?.label ?? null })),
+    activities: foundActivities,
+  };
+}
+
+const isEmpty = (found: Omit<Suggestions, 'places'>): boolean =>
+  found.sites.length + found.activities.length === 0;
+
+async function suggestListed(
+  { db, now }: Context,
+  q: string,
+): Promise<Omit<Suggestions, 'places'>> {
+  const values = { typed: searchText(q), now: now() };
+  if (values.typed.length < 2) return { sites: [], activities: [] };
+  const words = wordsOf(q);
+  const asTyped = await findListed(db, words, values);
+  if (!isEmpty(asTyped)) return asTyped;
+  for (const reading of await mendedReadings(db, words)) {
+    const mended = await findListed(db, reading, values);
+    if (!isEmpty(mended)) return mended;
+  }
+  return asTyped;
+}
+
+export async function suggest(context: Context, q: string): Promise<Suggestions> {
+  // Places are searched in this process, once the database has been set to work.
+  const [listed, places] = await Promise.all([
+    suggestListed(context, q),
+    setImmediate().then(() => searchPlaces(q, PER_GROUP)),
+  ]);
+  return { places, ...listed };
+}
