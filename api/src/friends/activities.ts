@@ -8,15 +8,14 @@ import { activities } from '../activities/tables';
 import type { Context } from '../platform/context';
 import { readCursor, toPage } from '../platform/database';
 import { registrations } from '../registrations/tables';
+import { areFriends } from './conditions';
 import { requireVisible } from './lookup';
 import { activeFriendIdsOf } from './public-columns';
 
-/** For a query on `activities`: a friend, or that one friend, has a seat and chose to show it. */
-function friendIsGoing(viewerId: string, friendId?: string): SQL {
-  const friends = sql`select id from ${activeFriendIdsOf(viewerId)} ids
-    where ${friendId ? sql`id = ${friendId}` : sql`true`}`;
+/** For a query on `activities`: one of these divers has a seat and chose to show it. */
+function isShownBy(diverIds: SQL): SQL {
   return sql`${activities.id} = any(array(select seat.activity_id from ${registrations} seat
-    where seat.user_id = any(array(${friends})) and seat.status = 'confirmed' and seat.show_going))`;
+    where seat.user_id = any(array(${diverIds})) and seat.status = 'confirmed' and seat.show_going))`;
 }
 
 async function listComing(
@@ -50,7 +49,7 @@ export function listFriendsActivities(
   viewerId: string,
   page: PageQuery,
 ): Promise<Page<ActivityCard>> {
-  return listComing(context, viewerId, friendIsGoing(viewerId), page);
+  return listComing(context, viewerId, isShownBy(activeFriendIdsOf(viewerId)), page);
 }
 
 export async function listGoing(
@@ -60,7 +59,8 @@ export async function listGoing(
   page: PageQuery,
 ): Promise<Page<ActivityCard>> {
   const diver = await requireVisible(context.db, username, viewerId);
-  return listComing(context, viewerId, friendIsGoing(viewerId, diver.id), page);
+  const maySee = diver.id === viewerId ? undefined : areFriends(viewerId, diver.id);
+  return listComing(context, viewerId, and(maySee, isShownBy(sql`select ${diver.id}::uuid`)), page);
 }
 
 /** An organization's activities are left out: their cards do not name who published them. */

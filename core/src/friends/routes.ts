@@ -113,7 +113,7 @@ export const diverRoutes = {
   going: route({
     method: 'get',
     path: '/users/:username/going',
-    summary: 'Coming activities that a friend chose to show. Empty for anyone else',
+    summary: 'Coming activities that a diver chose to show. Empty unless we are friends',
     access: 'user',
     params: byUsername,
     query: pageQuery,

@@ -1,3 +1,6 @@
+import { useFriendCounts } from './queries';
+
+/** Friend requests and partnership proposals that wait for my answer. */
 export function useCommunityBadge(): number {
-  return 0;
+  return useFriendCounts()?.received ?? 0;
 }

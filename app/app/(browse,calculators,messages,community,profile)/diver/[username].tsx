@@ -1,0 +1,1 @@
+export { DiverScreen as default } from '@/features/friends/diver/DiverScreen';

@@ -1,0 +1,1 @@
+export { AllFriendsScreen as default } from '@/features/friends/AllFriendsScreen';

@@ -1,0 +1,56 @@
+import { blockRoutes, type Block } from '@dive/core/friends';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Avatar, Button, Card, EmptyState, PagedList, Row, Screen, SignedInOnly } from '@/components';
+import { call, queryClient, useAction, usePagedQuery } from '@/lib/api';
+import { showToast } from '@/stores/toast';
+
+export function BlockedScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { query, items } = usePagedQuery(blockRoutes.list, { query: {} });
+  const [lifted, setLifted] = useState<string[]>([]);
+  const unblock = useAction({
+    write: ({ id }: Block) => call(blockRoutes.remove, { params: { id } }),
+    optimistic: ({ id }) => {
+      setLifted((ids) => [...ids, id]);
+      return () => setLifted((ids) => ids.filter((other) => other !== id));
+    },
+    onDone: (_, { diver }) => {
+      showToast(t('friends.blocked.lifted', { name: diver.displayName }));
+      void queryClient.invalidateQueries();
+    },
+  });
+  const about = { icon: 'slash', message: t('friends.blocked.hint') } as const;
+
+  return (
+    <Screen title={t('friends.blocked.title')} scroll={false}>
+      <SignedInOnly {...about} title={t('friends.blocked.title')}>
+        <PagedList
+          paged={{ query, items: items.filter(({ id }) => !lifted.includes(id)) }}
+          render={(block) => {
+            const { displayName, username, avatarUrl } = block.diver;
+            return (
+              <Card>
+                <Row
+                  title={displayName}
+                  caption={`@${username}`}
+                  leading={<Avatar name={displayName} imageUrl={avatarUrl} />}
+                  trailing={
+                    <Button
+                      compact
+                      variant="outline"
+                      label={t('friends.blocked.unblock')}
+                      spokenLabel={t('friends.spoken.unblock', { name: displayName })}
+                      onPress={() => unblock.run(block)}
+                    />
+                  }
+                />
+              </Card>
+            );
+          }}
+          empty={<EmptyState {...about} title={t('friends.blocked.none')} />}
+        />
+      </SignedInOnly>
+    </Screen>
+  );
+}

@@ -1,0 +1,97 @@
+import type { Diver } from '@dive/core/friends';
+import type { TFunction } from 'i18next';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, IconButton, Text } from '@/components';
+import { DiverRow } from './DiverRow';
+import { useExpectedDiver } from './expected';
+import { openChat } from './open-chat';
+import { useFriendAction } from './use-friend-action';
+
+function NextStep({ diver }: { diver: Diver }): ReactNode {
+  const { t } = useTranslation();
+  const act = useFriendAction(diver);
+  const named = { name: diver.displayName };
+  switch (diver.standing) {
+    case 'self':
+      return null;
+    case 'none':
+      return (
+        <Button
+          compact
+          label={t('common.add')}
+          icon="user-plus"
+          spokenLabel={t('friends.spoken.add', named)}
+          onPress={() => act('request')}
+        />
+      );
+    case 'sent':
+      return (
+        <Button
+          compact
+          variant="outline"
+          label={t('friends.withdraw')}
+          spokenLabel={t('friends.spoken.withdraw', named)}
+          onPress={() => act('end')}
+        />
+      );
+    case 'received':
+    case 'partner_received': {
+      const asPartner = diver.standing === 'partner_received';
+      return (
+        <>
+          <IconButton
+            icon="x"
+            label={t('friends.spoken.decline', named)}
+            onPress={() => act(asPartner ? 'dropPartner' : 'decline')}
+          />
+          <Button
+            compact
+            label={t('friends.accept')}
+            spokenLabel={t('friends.spoken.accept', named)}
+            onPress={() => act(asPartner ? 'acceptPartner' : 'accept')}
+          />
+        </>
+      );
+    }
+    default:
+      return <MessageButton diver={diver} />;
+  }
+}
+
+function MessageButton({ diver }: { diver: Diver }): ReactNode {
+  const { t } = useTranslation();
+  const label = t('friends.spoken.message', { name: diver.displayName });
+  return <IconButton icon="message-circle" label={label} onPress={openChat(diver)} />;
+}
+
+/** "Rescue · 2 mutual friends". */
+function diverFacts({ rank, mutualCount }: Diver, t: TFunction): string[] {
+  return [
+    ...(rank ? [t(`profile.ranks.${rank}`)] : []),
+    ...(mutualCount > 0 ? [t('friends.mutualCount', { count: mutualCount })] : []),
+  ];
+}
+
+interface StandingRowProps {
+  diver: Diver;
+  caption?: string;
+  /** For a list of all kinds of diver, whose heading does not say how they stand to me. */
+  mixed?: boolean;
+}
+
+/** A diver with the next thing that I can do about them. */
+export function StandingRow({ diver: fetched, caption, mixed }: StandingRowProps): ReactNode {
+  const { t } = useTranslation();
+  const diver = useExpectedDiver(fetched);
+  const { standing } = diver;
+  const facts = [...(mixed ? [`@${diver.username}`] : []), ...diverFacts(diver, t)];
+  const isProposal = standing === 'partner_sent' || standing === 'partner_received';
+  return (
+    <DiverRow diver={diver} caption={caption ?? facts.join(' · ')} trailing={<NextStep diver={diver} />}>
+      {standing !== 'none' && (mixed || isProposal) && (
+        <Text variant="pill">{t(`friends.standing.${standing}`)}</Text>
+      )}
+    </DiverRow>
+  );
+}

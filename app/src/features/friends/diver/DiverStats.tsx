@@ -1,0 +1,35 @@
+import type { PublicProfile } from '@dive/core/friends';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card, Text } from '@/components';
+import { formatDay, today } from '@/lib/dates';
+
+/** The month within this year; before that, the year. */
+function wordLastDive(day: string): string {
+  const year = day.slice(0, 4);
+  return year === today().slice(0, 4) ? formatDay(day, 'shortMonth') : year;
+}
+
+export function DiverStats({ profile }: { profile: PublicProfile }): ReactNode {
+  const { t } = useTranslation();
+  const { loggedDives, lastDiveOn, mutualCount } = profile;
+  const stats = [
+    { label: t('friends.profile.loggedDives'), value: loggedDives },
+    { label: t('friends.profile.lastDive'), value: lastDiveOn && wordLastDive(lastDiveOn) },
+    { label: t('friends.profile.mutual'), value: mutualCount || null },
+  ].filter(({ value }) => value !== null);
+  if (loggedDives === null && lastDiveOn === null) return null;
+  return (
+    <Card>
+      <View className="flex-row">
+        {stats.map(({ label, value }, place) => (
+          <View key={label} accessible className={`flex-1 items-center px-1 ${place > 0 ? 'border-l border-line' : ''}`}>
+            <Text variant="detail">{value}</Text>
+            <Text variant="caption" className="text-center">{label}</Text>
+          </View>
+        ))}
+      </View>
+    </Card>
+  );
+}
