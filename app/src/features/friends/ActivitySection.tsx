@@ -6,7 +6,13 @@ import { ActivityCard } from '../activities/ActivityCard';
 import { ShowMore } from './ShowMore';
 
 /** Activity cards under a label. With none, it takes no room. */
-export function ActivitySection({ label, paged }: { label: string; paged: Paged<CardData> }): ReactNode {
+export function ActivitySection({
+  label,
+  paged,
+}: {
+  label: string;
+  paged: Paged<CardData>;
+}): ReactNode {
   const { items, query } = paged;
   if (items.length === 0 && !query.isError) return null;
   return (

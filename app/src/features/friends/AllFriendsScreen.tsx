@@ -9,7 +9,11 @@ export function AllFriendsScreen(): ReactNode {
   const { field, paged, nobody } = useFriendSearch();
   return (
     <Screen title={t('friends.groups.friends')} scroll={false}>
-      <SignedInOnly icon="users" title={t('friends.guest.title')} message={t('friends.guest.message')}>
+      <SignedInOnly
+        icon="users"
+        title={t('friends.guest.title')}
+        message={t('friends.guest.message')}
+      >
         <PagedList
           paged={paged}
           header={<SearchField {...field} />}

@@ -1,7 +1,16 @@
 import { blockRoutes, type Block } from '@dive/core/friends';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar, Button, Card, EmptyState, PagedList, Row, Screen, SignedInOnly } from '@/components';
+import {
+  Avatar,
+  Button,
+  Card,
+  EmptyState,
+  PagedList,
+  Row,
+  Screen,
+  SignedInOnly,
+} from '@/components';
 import { call, queryClient, useAction, usePagedQuery } from '@/lib/api';
 import { showToast } from '@/stores/toast';
 

@@ -21,7 +21,12 @@ export function FriendPicker({ onPick, trailing }: FriendPickerProps): ReactNode
       {!query.data && <QueryFallback query={query} />}
       {query.data && items.length === 0 && <Text tone="muted">{nobody}</Text>}
       {items.map(({ diver }) => (
-        <DiverRow key={diver.id} diver={diver} onPress={() => onPick(diver)} trailing={trailing?.(diver)} />
+        <DiverRow
+          key={diver.id}
+          diver={diver}
+          onPress={() => onPick(diver)}
+          trailing={trailing?.(diver)}
+        />
       ))}
       <ShowMore query={query} />
     </>

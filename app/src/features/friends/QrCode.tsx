@@ -12,7 +12,9 @@ const { card: PAPER, title: INK } = tokens.light;
 export function QrCode({ value, label }: { value: string; label: string }): ReactNode {
   const { size, outline } = useMemo(() => {
     const code = encode(value, { ecc: 'M', border: QUIET_ZONE });
-    const squares = code.data.flatMap((row, y) => row.map((isDark, x) => (isDark ? `M${x} ${y}h1v1h-1z` : '')));
+    const squares = code.data.flatMap((row, y) =>
+      row.map((isDark, x) => (isDark ? `M${x} ${y}h1v1h-1z` : '')),
+    );
     return { size: code.size, outline: squares.join('') };
   }, [value]);
   return (

@@ -88,7 +88,11 @@ export function StandingRow({ diver: fetched, caption, mixed }: StandingRowProps
   const facts = [...(mixed ? [`@${diver.username}`] : []), ...diverFacts(diver, t)];
   const isProposal = standing === 'partner_sent' || standing === 'partner_received';
   return (
-    <DiverRow diver={diver} caption={caption ?? facts.join(' · ')} trailing={<NextStep diver={diver} />}>
+    <DiverRow
+      diver={diver}
+      caption={caption ?? facts.join(' · ')}
+      trailing={<NextStep diver={diver} />}
+    >
       {standing !== 'none' && (mixed || isProposal) && (
         <Text variant="pill">{t(`friends.standing.${standing}`)}</Text>
       )}

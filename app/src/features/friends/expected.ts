@@ -53,7 +53,11 @@ interface Group {
 /** One of my lists, with those who are on their way into it and without those leaving. */
 export function useGroup(group: FriendGroup, limit: number): Group {
   const expected = useExpected();
-  const { query, items } = usePagedQuery(friendRoutes.list, { query: { group, limit } }, { offline: true });
+  const { query, items } = usePagedQuery(
+    friendRoutes.list,
+    { query: { group, limit } },
+    { offline: true },
+  );
   const fetched = items.map(({ diver }) => expected[diver.id] ?? diver);
   const arriving = Object.values(expected).filter((diver) => !fetched.includes(diver));
   const divers = [...arriving, ...fetched].filter(({ standing }) =>

@@ -7,7 +7,10 @@ import { afterSignIn } from '@/stores/session';
 import { showToast } from '@/stores/toast';
 
 /** Asks, then blocks. A block reaches into every feature, so all that was fetched is reloaded. */
-export function useBlock({ username, displayName: name }: Person, onBlocked: () => void): () => void {
+export function useBlock(
+  { username, displayName: name }: Person,
+  onBlocked: () => void,
+): () => void {
   const { t } = useTranslation();
   const { run } = useAction({
     write: () => call(blockRoutes.create, { body: { username } }),

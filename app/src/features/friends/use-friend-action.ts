@@ -1,4 +1,9 @@
-import { friendRoutes, type Diver, type FriendshipChanges, type Standing } from '@dive/core/friends';
+import {
+  friendRoutes,
+  type Diver,
+  type FriendshipChanges,
+  type Standing,
+} from '@dive/core/friends';
 import { call, refresh, useAction } from '@/lib/api';
 import { settle, showAtOnce } from './expected';
 import { FRIEND_READS } from './queries';

@@ -19,7 +19,11 @@ export function useFriendSearch(): FriendSearch {
   const q = useDebounced(typed.trim());
   return {
     field: { label: t('friends.picker.search'), value: typed, onChangeText: setTyped },
-    paged: usePagedQuery(friendRoutes.list, { query: { group: 'accepted', q } }, { keepPrevious: true }),
+    paged: usePagedQuery(
+      friendRoutes.list,
+      { query: { group: 'accepted', q } },
+      { keepPrevious: true },
+    ),
     nobody: t(q ? 'friends.picker.noMatch' : 'friends.picker.none'),
   };
 }

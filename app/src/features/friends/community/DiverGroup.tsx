@@ -14,7 +14,13 @@ interface DiverGroupProps<Known> {
 }
 
 /** Divers in one card under a label. With none, it takes no room. */
-export function DiverGroup<Known extends Diver>({ label, count, divers, captionOf, children }: DiverGroupProps<Known>): ReactNode {
+export function DiverGroup<Known extends Diver>({
+  label,
+  count,
+  divers,
+  captionOf,
+  children,
+}: DiverGroupProps<Known>): ReactNode {
   if (divers.length === 0) return null;
   return (
     <>

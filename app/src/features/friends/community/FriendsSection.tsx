@@ -29,7 +29,11 @@ function MyCircle({ onShowLink }: SectionProps): ReactNode {
 
   return (
     <>
-      <DiverGroup label={t('friends.groups.received')} count={counts?.received} divers={received.divers}>
+      <DiverGroup
+        label={t('friends.groups.received')}
+        count={counts?.received}
+        divers={received.divers}
+      >
         <ShowMore query={received.query} />
       </DiverGroup>
       {partners.divers.length + friends.divers.length === 0 && (
@@ -40,13 +44,25 @@ function MyCircle({ onShowLink }: SectionProps): ReactNode {
           action={{ label: t('friends.empty.action'), onPress: onShowLink }}
         />
       )}
-      <DiverGroup label={t('friends.groups.partners')} count={counts?.partners} divers={partners.divers}>
+      <DiverGroup
+        label={t('friends.groups.partners')}
+        count={counts?.partners}
+        divers={partners.divers}
+      >
         <ShowMore query={partners.query} />
       </DiverGroup>
       <ActivitySection label={t('friends.groups.going')} paged={going} />
-      <DiverGroup label={t('friends.groups.friends')} count={counts?.friends} divers={friends.divers}>
+      <DiverGroup
+        label={t('friends.groups.friends')}
+        count={counts?.friends}
+        divers={friends.divers}
+      >
         {friends.query.hasNextPage && (
-          <Button variant="link" label={t('friends.seeAll')} onPress={() => router.push('/friends')} />
+          <Button
+            variant="link"
+            label={t('friends.seeAll')}
+            onPress={() => router.push('/friends')}
+          />
         )}
       </DiverGroup>
       <DiverGroup
@@ -66,7 +82,11 @@ function MyCircle({ onShowLink }: SectionProps): ReactNode {
 export function FriendsSection(props: SectionProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <SignedInOnly icon="users" title={t('friends.guest.title')} message={t('friends.guest.message')}>
+    <SignedInOnly
+      icon="users"
+      title={t('friends.guest.title')}
+      message={t('friends.guest.message')}
+    >
       <MyCircle {...props} />
     </SignedInOnly>
   );

@@ -18,12 +18,27 @@ function MyLink(): ReactNode {
       <Text tone="muted">{t('friends.link.intro')}</Text>
       <QrCode value={link} label={t('friends.link.code')} />
       <View className="items-center">
-        <Text variant="card" className="text-center">{me.data.displayName}</Text>
-        <Text variant="caption" selectable className="max-w-full text-center">{link}</Text>
+        <Text variant="card" className="text-center">
+          {me.data.displayName}
+        </Text>
+        <Text variant="caption" selectable className="max-w-full text-center">
+          {link}
+        </Text>
       </View>
       <View className="flex-row gap-2">
-        <Button variant="outline" icon="copy" label={t('friends.link.copy')} onPress={() => copyText(link)} className="flex-1" />
-        <Button icon="share-2" label={t('common.share')} onPress={() => shareText(t('friends.link.message', { link }))} className="flex-1" />
+        <Button
+          variant="outline"
+          icon="copy"
+          label={t('friends.link.copy')}
+          onPress={() => copyText(link)}
+          className="flex-1"
+        />
+        <Button
+          icon="share-2"
+          label={t('common.share')}
+          onPress={() => shareText(t('friends.link.message', { link }))}
+          className="flex-1"
+        />
       </View>
     </>
   );

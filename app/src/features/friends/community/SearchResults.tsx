@@ -18,7 +18,13 @@ export function SearchResults({ term }: { term: string }): ReactNode {
           <StandingRow mixed diver={diver} />
         </Card>
       )}
-      empty={<EmptyState icon="search" title={t('friends.search.none', { q })} message={t('friends.search.hint')} />}
+      empty={
+        <EmptyState
+          icon="search"
+          title={t('friends.search.none', { q })}
+          message={t('friends.search.hint')}
+        />
+      }
     />
   );
 }

@@ -42,7 +42,13 @@ export function DiverActions({ diver }: { diver: Diver }): ReactNode {
       />
       {offers.map(({ move, label, variant }, place) => (
         // Keyed by place, so that keyboard focus stays on the button as it changes.
-        <Button key={place} variant={variant} label={t(`friends.${label}`)} onPress={() => act(move)} className="min-w-[40%] grow" />
+        <Button
+          key={place}
+          variant={variant}
+          label={t(`friends.${label}`)}
+          onPress={() => act(move)}
+          className="min-w-[40%] grow"
+        />
       ))}
     </View>
   );

@@ -16,14 +16,22 @@ export function DiverIdentity({ profile }: { profile: PublicProfile }): ReactNod
       <View className="flex-row items-center gap-3.5">
         <Avatar name={displayName} imageUrl={diver.avatarUrl} size={80} />
         <View className="flex-1 gap-1">
-          <Text variant="detail" role="heading" aria-level={2}>{displayName}</Text>
+          <Text variant="detail" role="heading" aria-level={2}>
+            {displayName}
+          </Text>
           <Text variant="caption">{homeName ? `@${username} · ${homeName}` : `@${username}`}</Text>
           <PillRow>
             {isFriend(standing) && (
-              <Pill tone="good" icon="check" label={t(`friends.standing.${standing === 'partner' ? 'partner' : 'friend'}`)} />
+              <Pill
+                tone="good"
+                icon="check"
+                label={t(`friends.standing.${standing === 'partner' ? 'partner' : 'friend'}`)}
+              />
             )}
             {rank && <Pill label={t(`profile.ranks.${rank}`)} />}
-            {isOpen && standing !== 'none' && <Pill tone="amber" icon="clock" label={t(`friends.standing.${standing}`)} />}
+            {isOpen && standing !== 'none' && (
+              <Pill tone="amber" icon="clock" label={t(`friends.standing.${standing}`)} />
+            )}
           </PillRow>
         </View>
       </View>

@@ -36,23 +36,54 @@ export function DiverMenu({ diver: fetched }: { diver: Diver }): ReactNode {
 
   return (
     <>
-      <IconButton icon="more-horizontal" label={t('friends.profile.more')} onPress={() => setSheet('menu')} />
+      <IconButton
+        icon="more-horizontal"
+        label={t('friends.profile.more')}
+        onPress={() => setSheet('menu')}
+      />
       <Sheet open={sheet === 'menu'} onClose={close} title={name}>
-        <Row icon="share-2" title={t('friends.profile.share')} onPress={choose(() => shareText(profileLink(diver.username)))} />
+        <Row
+          icon="share-2"
+          title={t('friends.profile.share')}
+          onPress={choose(() => shareText(profileLink(diver.username)))}
+        />
         {standing === 'partner' && (
-          <Row icon="anchor" title={t('friends.dropPartner.action')} onPress={choose(() => askThen('dropPartner'))} />
+          <Row
+            icon="anchor"
+            title={t('friends.dropPartner.action')}
+            onPress={choose(() => askThen('dropPartner'))}
+          />
         )}
         {isFriend(standing) && (
-          <Row icon="user-minus" title={t('friends.end.action')} onPress={choose(() => askThen('end'))} />
+          <Row
+            icon="user-minus"
+            title={t('friends.end.action')}
+            onPress={choose(() => askThen('end'))}
+          />
         )}
         {standing !== 'self' && (
           <>
-            <Row icon="flag" tone="amber" title={t('friends.profile.report')} onPress={() => setSheet('report')} />
-            <Row icon="slash" tone="red" title={t('friends.block.action')} onPress={choose(block)} />
+            <Row
+              icon="flag"
+              tone="amber"
+              title={t('friends.profile.report')}
+              onPress={() => setSheet('report')}
+            />
+            <Row
+              icon="slash"
+              tone="red"
+              title={t('friends.block.action')}
+              onPress={choose(block)}
+            />
           </>
         )}
       </Sheet>
-      <ReportSheet open={sheet === 'report'} onClose={close} targetType="user" targetId={diver.id} />
+      <ReportSheet
+        open={sheet === 'report'}
+        onClose={close}
+        targetType="user"
+        targetId={diver.id}
+      />
     </>
   );
 }

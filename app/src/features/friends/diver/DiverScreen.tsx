@@ -29,7 +29,10 @@ function Profile({ profile }: { profile: PublicProfile }): ReactNode {
       <DiverStats profile={profile} />
       <PublicCards profile={profile} />
       {seesPlans && (
-        <ActivitySection label={t(isMine ? 'friends.profile.goingMine' : 'friends.profile.going')} paged={going} />
+        <ActivitySection
+          label={t(isMine ? 'friends.profile.goingMine' : 'friends.profile.going')}
+          paged={going}
+        />
       )}
       <ActivitySection label={t('friends.profile.organizing')} paged={organizing} />
       <MutualFriends diver={profile} />

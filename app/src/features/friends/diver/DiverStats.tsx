@@ -24,9 +24,15 @@ export function DiverStats({ profile }: { profile: PublicProfile }): ReactNode {
     <Card>
       <View className="flex-row">
         {stats.map(({ label, value }, place) => (
-          <View key={label} accessible className={`flex-1 items-center px-1 ${place > 0 ? 'border-l border-line' : ''}`}>
+          <View
+            key={label}
+            accessible
+            className={`flex-1 items-center px-1 ${place > 0 ? 'border-l border-line' : ''}`}
+          >
             <Text variant="detail">{value}</Text>
-            <Text variant="caption" className="text-center">{label}</Text>
+            <Text variant="caption" className="text-center">
+              {label}
+            </Text>
           </View>
         ))}
       </View>

@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { Card, Pill, PillRow, Row, SectionLabel } from '@/components';
 import { formatDay, today } from '@/lib/dates';
 
-const joined = (...parts: (string | null | undefined)[]): string => parts.filter(Boolean).join(' · ');
+const joined = (...parts: (string | null | undefined)[]): string =>
+  parts.filter(Boolean).join(' · ');
 
 function Group({ label, children }: { label: string; children: ReactNode[] }): ReactNode {
   if (children.length === 0) return null;
@@ -26,7 +27,11 @@ export function PublicCards({ profile }: { profile: PublicProfile }): ReactNode 
           key={id}
           icon="award"
           title={level}
-          caption={joined(agency, rank ? null : t('friends.profile.specialty'), issuedOn?.slice(0, 4))}
+          caption={joined(
+            agency,
+            rank ? null : t('friends.profile.specialty'),
+            issuedOn?.slice(0, 4),
+          )}
         />
       ))}
     </Group>
@@ -47,7 +52,12 @@ export function PublicDetails({ profile }: { profile: PublicProfile }): ReactNod
                 <Pill key={name} label={t(`profile.interests.${name as Interest}`)} />
               ))}
               {languages.map((code) => (
-                <Pill key={code} tone="muted" icon="globe" label={SPOKEN_LANGUAGE_NAMES[code as SpokenLanguage]} />
+                <Pill
+                  key={code}
+                  tone="muted"
+                  icon="globe"
+                  label={SPOKEN_LANGUAGE_NAMES[code as SpokenLanguage]}
+                />
               ))}
             </PillRow>
           </Card>
