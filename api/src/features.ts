@@ -16,9 +16,10 @@ import { profileFeature } from './profile';
 import { registrationsFeature } from './registrations';
 import { sitesFeature } from './sites';
 import type { Context, Feature } from './platform/context';
+import type { Events } from './platform/events';
 import { health } from './platform/health';
 
-export const FEATURES: ((context: Context) => Feature)[] = [
+export const FEATURES: ((context: Context, events: Events) => Feature)[] = [
   health,
   accountsFeature,
   activitiesFeature,

@@ -6,6 +6,7 @@ import { FEATURES } from './features';
 import { OperatorError, type Config } from './platform/config';
 import type { Context } from './platform/context';
 import { openDatabase } from './platform/database/open';
+import { openEvents } from './platform/events/open';
 import { createHttpServer } from './platform/http/app';
 import { startJobs } from './platform/jobs';
 import { createLog, type Log } from './platform/log';
@@ -59,7 +60,8 @@ export async function startServer(
   } = options;
   const database = await openDatabase(config, log, options.inMemory ? 'in-memory' : 'serve');
   const context: Context = { config, db: database.db, log, now };
-  const features = FEATURES.map((create) => create(context));
+  const events = await openEvents(config, database, log);
+  const features = FEATURES.map((create) => create(context, events));
   const closeFeatures = (): Promise<unknown> =>
     Promise.all(features.map((feature) => feature.close?.()));
 
@@ -77,11 +79,13 @@ export async function startServer(
       context,
       async close() {
         await Promise.all([drain(server), closeFeatures(), stopJobs()]);
+        await events.close();
         await database.close();
       },
     };
   } catch (error) {
     await closeFeatures();
+    await events.close();
     await database.close();
     throw error;
   }

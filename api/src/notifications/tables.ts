@@ -1,8 +1,8 @@
-import type { NotificationDetails, NotificationKind } from '@dive/core/notifications';
+import { DEVICE_PLATFORMS, type NotificationDetails, type NotificationKind } from '@dive/core/notifications';
 import { sql } from 'drizzle-orm';
-import { index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { ownerId } from '../accounts/columns';
-import { users } from '../accounts/tables';
+import { sessions, users } from '../accounts/tables';
 import { activities } from '../activities/tables';
 import { organizations } from '../organizations/tables';
 import { createdAt, instant, primaryId } from '../platform/database/columns';
@@ -18,14 +18,46 @@ export const notifications = pgTable(
     orgId: uuid().references(() => organizations.id, { onDelete: 'cascade' }),
     details: jsonb().$type<NotificationDetails>().notNull().default({}),
     createdAt: createdAt(),
+    /** A server process is delivering it. Past this instant, another may. */
+    claimedUntil: instant(),
     deliveredAt: instant(),
     readAt: instant(),
   },
   (table) => [
     index().on(table.userId, table.createdAt, table.id),
     index().on(table.actorId),
+    index().on(table.activityId),
+    index().on(table.orgId),
+    index('notifications_unread').on(table.userId).where(sql`${table.readAt} is null`),
+    uniqueIndex('notifications_one_per_conversation').on(table.userId, table.actorId).where(sql`${table.kind} = 'message'`),
     index('notifications_undelivered')
       .on(table.createdAt)
       .where(sql`${table.deliveredAt} is null`),
   ],
+);
+
+const switchedOn = () => boolean().notNull().default(true);
+
+/** With no row, every switch is on. */
+export const notificationPrefs = pgTable('notification_prefs', {
+  userId: ownerId().primaryKey(),
+  changeToActivity: switchedOn(),
+  registrationUpdates: switchedOn(),
+  messages: switchedOn(),
+  friendRequests: switchedOn(),
+  discussionReplies: switchedOn(),
+  serviceReminders: switchedOn(),
+});
+
+export const deviceTokens = pgTable(
+  'device_tokens',
+  {
+    token: text().primaryKey(),
+    userId: ownerId(),
+    sessionId: uuid()
+      .notNull()
+      .references(() => sessions.id, { onDelete: 'cascade' }),
+    platform: text({ enum: DEVICE_PLATFORMS }).notNull(),
+  },
+  (table) => [index().on(table.userId), index().on(table.sessionId)],
 );

@@ -16,7 +16,12 @@ export async function openEmbedded(
     maxThreads: 1,
     atomics: 'disabled',
   });
-  const connection = createConnection((statement) => thread.run(statement));
+  let noticeHandler: ((payload: string) => void) | undefined;
+  const connection = createConnection(async (statement) => {
+    const outcome = await thread.run(statement);
+    if ('rows' in outcome) outcome.notices?.forEach((payload) => noticeHandler?.(payload));
+    return outcome;
+  });
   const db = drizzleOver(connection);
   const close = async (): Promise<void> => {
     await connection.turn.runExclusive(() => thread.run('close')).finally(() => thread.destroy());
@@ -28,5 +33,5 @@ export async function openEmbedded(
     await close();
     throw error;
   }
-  return { db, connection, close };
+  return { db, connection, close, onNotice: (handle) => void (noticeHandler = handle) };
 }

@@ -16,5 +16,7 @@ export type Db = PgDatabase<RowsResult>;
 
 export interface Database {
   db: Db;
+  /** The embedded database hands over what its own statements NOTIFY. */
+  onNotice?(handle: (payload: string) => void): void;
   close(): Promise<void>;
 }

@@ -1,0 +1,95 @@
+import { id, instant, type Page, type PageQuery } from '@dive/core/contract';
+import {
+  PREF_OF_KIND,
+  type Notification,
+  type NotificationKind,
+  type ReadSelection,
+} from '@dive/core/notifications';
+import { and, desc, eq, inArray, isNull, lte, notInArray, sql, type SQL } from 'drizzle-orm';
+import * as z from 'zod';
+import { personColumns } from '../accounts/columns';
+import { users } from '../accounts/tables';
+import { activities } from '../activities/tables';
+import { blockedBetween } from '../friends/conditions';
+import { organizations } from '../organizations/tables';
+import { readCursor, toPage, type Db } from '../platform/database';
+import { notifications } from './tables';
+
+// A block hides what one diver does towards another, but never news of a booking.
+const PERSONAL_KINDS = (Object.keys(PREF_OF_KIND) as NotificationKind[]).filter(
+  (kind) =>
+    ['messages', 'friendRequests', 'discussionReplies'].includes(PREF_OF_KIND[kind]) &&
+    kind !== 'pair_ended',
+);
+
+/** For a query that joins the actor as `users`. */
+const isShown = sql`(${notInArray(notifications.kind, PERSONAL_KINDS)} or (${users.suspendedAt} is null
+  and not ${blockedBetween(notifications.userId, notifications.actorId)}))`;
+
+/** Newest first, with their subjects, and without those that a block hides. */
+export function selectNotifications(
+  db: Db,
+  where: SQL | undefined,
+  limit: number,
+): Promise<(Notification & { userId: string })[]> {
+  return db
+    .select({
+      id: notifications.id,
+      userId: notifications.userId,
+      kind: notifications.kind,
+      actor: personColumns,
+      activity: { id: activities.id, title: activities.title },
+      organization: { id: organizations.id, name: organizations.name },
+      details: notifications.details,
+      createdAt: notifications.createdAt,
+      readAt: notifications.readAt,
+    })
+    .from(notifications)
+    .leftJoin(users, eq(users.id, notifications.actorId))
+    .leftJoin(activities, eq(activities.id, notifications.activityId))
+    .leftJoin(organizations, eq(organizations.id, notifications.orgId))
+    .where(and(where, isShown))
+    .orderBy(desc(notifications.createdAt), desc(notifications.id))
+    .limit(limit);
+}
+
+export async function listInbox(
+  db: Db,
+  userId: string,
+  { cursor, limit }: PageQuery,
+): Promise<Page<Notification>> {
+  const after = readCursor(cursor, z.tuple([instant, id]));
+  const where = and(
+    eq(notifications.userId, userId),
+    after && sql`(${notifications.createdAt}, ${notifications.id}) < (${after[0]}, ${after[1]})`,
+  );
+  return toPage(await selectNotifications(db, where, limit + 1), limit, (last) => [
+    last.createdAt,
+    last.id,
+  ]);
+}
+
+export async function countUnread(db: Db, userId: string): Promise<number> {
+  const [unread] = await db
+    .select({ count: sql<number>`count(*)::int` })
+    .from(notifications)
+    .leftJoin(users, eq(users.id, notifications.actorId))
+    .where(and(eq(notifications.userId, userId), isNull(notifications.readAt), isShown));
+  return unread?.count ?? 0;
+}
+
+/** Picks rows to update, locked in one order so that two such updates cannot deadlock. */
+export function lockedInOrder(db: Db, where: SQL | undefined): SQL {
+  const rows = db.select({ id: notifications.id }).from(notifications).where(where);
+  return inArray(notifications.id, rows.orderBy(notifications.id).for('update'));
+}
+
+export async function markRead(db: Db, userId: string, only: ReadSelection): Promise<void> {
+  const unread = and(
+    eq(notifications.userId, userId),
+    isNull(notifications.readAt),
+    only.id ? eq(notifications.id, only.id) : undefined,
+    only.until ? lte(notifications.createdAt, only.until) : undefined,
+  );
+  await db.update(notifications).set({ readAt: sql`now()` }).where(lockedInOrder(db, unread));
+}

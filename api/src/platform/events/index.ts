@@ -1,0 +1,2 @@
+export * from './pump';
+export * from './topic';
