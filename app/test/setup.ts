@@ -13,6 +13,9 @@ jest.mock('expo-constants', () => jest.requireActual('./mocks/constants'));
 jest.mock('expo-secure-store', () => jest.requireActual('./mocks/secure-store'));
 jest.mock('react-native-maps', () => jest.requireActual('./mocks/maps'));
 
+// A phone's WebSocket is native code.
+global.WebSocket = jest.requireActual('ws').WebSocket;
+
 configure({ asyncUtilTimeout: 20_000 });
 
 // Replies from a real server arrive when they will, which is never inside act().

@@ -31,7 +31,7 @@ export function messageStorer(db: Db): StoreMessage {
     on conflict (user_id, peer_id) do update
       set last_seq = ${conversations}.last_seq + 1, last_at = greatest(${conversations}.last_at, now())
     returning *`);
-  const stored = db.$with('stored', {}).as(sql`
+  const stored = db.$with('stored', { id: sql<string>`id`.as('id') }).as(sql`
     insert into ${messages} (sender_id, recipient_id, seq, created_at, body, activity_id, client_id)
     select user_id, peer_id, last_seq, last_at,
       ${sql.placeholder('body')}::text, ${sql.placeholder('activityId')}::uuid, ${clientId}
@@ -47,7 +47,7 @@ export function messageStorer(db: Db): StoreMessage {
   const query = db
     .with(sides, stored, notified)
     .select({
-      id: sql<string>`id`,
+      id: stored.id,
       raised: raise(messageStored, { id: sql`id`, from: sql`sender_id`, to: sql`recipient_id` }),
     })
     .from(stored)

@@ -1,5 +1,6 @@
 import { accountRoutes, type Session, type User } from '@dive/core/accounts';
 import type { UseQueryResult } from '@tanstack/react-query';
+import { unregisterDevice } from '@/features/notifications/device';
 import { call, queryClient, routeKey, useRouteQuery } from '@/lib/api';
 import { clearCache } from '@/lib/api/cache';
 import { keepCredentials, useSession } from '@/stores/session';
@@ -28,6 +29,7 @@ export async function forgetSession(): Promise<void> {
 
 /** Signing out of the device must work offline too, so the server's answer is not awaited. */
 export async function signOut(): Promise<void> {
+  unregisterDevice();
   call(accountRoutes.signOut, {}).catch(() => undefined);
   await forgetSession();
 }

@@ -1,3 +1,6 @@
+import { messageRoutes } from '@dive/core/messages';
+import { useRouteQuery } from '@/lib/api';
+
 export function useUnreadMessages(): number {
-  return 0;
+  return useRouteQuery(messageRoutes.unread, {}).data?.count ?? 0;
 }

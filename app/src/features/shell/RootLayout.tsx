@@ -10,6 +10,7 @@ import { startCrashReports } from '@/lib/crash-reports';
 import { useIsWide } from '@/theme';
 import { AppTheme } from '@/theme/AppTheme';
 import { GestureRoot } from './GestureRoot';
+import { LiveUpdates } from './LiveUpdates';
 import { TabBar } from './TabBar';
 import { TABS } from './tabs';
 import { useStartup } from './use-startup';
@@ -34,6 +35,7 @@ export function RootLayout(): ReactNode {
                 <Tabs.Screen key={name} name={`(${name})`} />
               ))}
             </Tabs>
+            <LiveUpdates />
             <SignInSheet />
             <Confirmation />
           </SheetProvider>

@@ -3,6 +3,7 @@ import {
   useInfiniteQuery,
   useQuery,
   type InfiniteData,
+  type QueryFilters,
   type QueryKey,
   type UseInfiniteQueryResult,
   type UseQueryOptions,
@@ -34,6 +35,12 @@ export async function refresh(...routes: Route[]): Promise<void> {
   await Promise.all(
     routes.map((route) => queryClient.invalidateQueries({ queryKey: routeKey(route) })),
   );
+}
+
+/** Like `refresh`, for news from the server: a first load under way may be too old, so it restarts. */
+export async function reload(filters: QueryFilters): Promise<void> {
+  await queryClient.cancelQueries(filters);
+  await queryClient.invalidateQueries(filters);
 }
 
 function commonOptions({ offline, keepPrevious, enabled: _, ...rest }: CommonOptions): object {

@@ -1,0 +1,46 @@
+import { messageRoutes } from '@dive/core/messages';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton, Pill, QueryFallback, Screen, SignedInOnly } from '@/components';
+import { hasStatus, useRouteQuery } from '@/lib/api';
+import { Composer } from './Composer';
+import { useIsConnected } from './socket';
+import { Thread } from './Thread';
+
+export function ChatScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { username } = useLocalSearchParams<{ username: string }>();
+  const query = useRouteQuery(messageRoutes.peer, { params: { username } });
+  const isConnected = useIsConnected();
+  const peer = hasStatus(query.error, 404) ? undefined : query.data;
+
+  if (!peer) {
+    return (
+      <Screen title={t('messages.conversation')}>
+        <SignedInOnly icon="message-circle" title={t('messages.guest.title')} message={t('messages.guest.message')}>
+          <QueryFallback query={query} />
+        </SignedInOnly>
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      scroll={false}
+      title={peer.displayName}
+      actions={
+        <>
+          {peer.online && isConnected && <Pill tone="good" label={t('messages.online')} />}
+          <IconButton
+            icon="user"
+            label={t('messages.openProfile', { name: peer.displayName })}
+            onPress={() => router.push(`/diver/${peer.username}`)}
+          />
+        </>
+      }
+      footer={<Composer peerId={peer.id} />}
+    >
+      <Thread peer={peer} />
+    </Screen>
+  );
+}

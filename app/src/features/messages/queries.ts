@@ -1,0 +1,45 @@
+import type { Page } from '@dive/core/contract';
+import { messageRoutes, type Message, type ReadMark } from '@dive/core/messages';
+import type { InfiniteData } from '@tanstack/react-query';
+import { queryClient, reload, routeKey, usePagedQuery, type Paged } from '@/lib/api';
+
+const PAGE_SIZE = 40;
+
+const historyOf = (peerId: string): { query: { with: string; limit: number } } => ({
+  query: { with: peerId, limit: PAGE_SIZE },
+});
+
+/** Newest first. */
+export function useHistory(peerId: string): Paged<Message> {
+  return usePagedQuery(messageRoutes.history, historyOf(peerId));
+}
+
+function editHistory(peerId: string, edit: (items: Message[], page: number) => Message[]): void {
+  const queryKey = routeKey(messageRoutes.history, historyOf(peerId));
+  const [query] = queryClient.getQueryCache().findAll({ queryKey });
+  // A reply already on its way would undo the edit, and an edit would make a stale copy look fresh.
+  const needsFetch = query && (query.state.fetchStatus !== 'idle' || query.state.isInvalidated);
+  queryClient.setQueriesData<InfiniteData<Page<Message>>>(
+    { queryKey },
+    (data) =>
+      data && {
+        ...data,
+        pages: data.pages.map((page, index) => ({ ...page, items: edit(page.items, index) })),
+      },
+  );
+  if (needsFetch) void reload({ queryKey });
+  for (const route of [messageRoutes.conversations, messageRoutes.unread])
+    void reload({ queryKey: routeKey(route) });
+}
+
+export function showMessage(peerId: string, message: Message): void {
+  editHistory(peerId, (items, page) =>
+    page === 0 && message.seq > (items[0]?.seq ?? 0) ? [message, ...items] : items,
+  );
+}
+
+export function showReadMark(peerId: string, { from, upTo, readAt }: ReadMark): void {
+  editHistory(peerId, (items) =>
+    items.map((one) => (one.from === from && one.seq <= upTo && !one.readAt ? { ...one, readAt } : one)),
+  );
+}
