@@ -3,7 +3,13 @@ import type { Context, Feature } from '../platform/context';
 import { found } from '../platform/database';
 import type { Events } from '../platform/events';
 import { endpoint } from '../platform/http/endpoint';
-import { countUnreadMessages, listConversations, listHistory, messageReader, readPeer } from './queries';
+import {
+  countUnreadMessages,
+  listConversations,
+  listHistory,
+  messageReader,
+  readPeer,
+} from './queries';
 import { messageService } from './service';
 import { socketServer } from './socket/server';
 
@@ -17,7 +23,9 @@ export function messagesFeature(context: Context, events: Events): Feature {
       endpoint(messageRoutes.conversations, ({ viewer, query }) =>
         listConversations(db, viewer.id, query),
       ),
-      endpoint(messageRoutes.peer, ({ viewer, params }) => readPeer(db, viewer.id, params.username)),
+      endpoint(messageRoutes.peer, ({ viewer, params }) =>
+        readPeer(db, viewer.id, params.username),
+      ),
       endpoint(messageRoutes.history, ({ viewer, query }) => listHistory(db, viewer.id, query)),
       endpoint(messageRoutes.unread, async ({ viewer }) => ({
         count: await countUnreadMessages(db, viewer.id),

@@ -19,7 +19,8 @@ async function online() {
 }
 const history = async (diver: Diver, peer: Diver, more = '') =>
   (await diver.get(`/messages?with=${peer.id}${more}`)).body;
-const unread = async (diver: Diver, list: string) => (await diver.get(`/${list}/unread`)).body.count;
+const unread = async (diver: Diver, list: string) =>
+  (await diver.get(`/${list}/unread`)).body.count;
 const block = (blocker: Diver, blocked: Diver) =>
   server.db.insert(blocks).values({ blockerId: blocker.id, blockedId: blocked.id });
 
@@ -38,9 +39,16 @@ describe('messages', () => {
     expect(await ben.live.next('push')).toMatchObject({ kind: 'message', actor: { id: ana.id } });
 
     ben.live.send({ type: 'message.read', from: ana.id, upTo: 1 });
-    expect(await ana.live.next('message.read')).toMatchObject({ from: ana.id, to: ben.id, upTo: 1 });
+    expect(await ana.live.next('message.read')).toMatchObject({
+      from: ana.id,
+      to: ben.id,
+      upTo: 1,
+    });
     expect(await unread(ben, 'messages')).toBe(1);
-    expect((await history(ana, ben)).items.map(({ readAt }) => readAt !== null)).toEqual([false, true]);
+    expect((await history(ana, ben)).items.map(({ readAt }) => readAt !== null)).toEqual([
+      false,
+      true,
+    ]);
     ben.live.send({ type: 'message.read', from: ana.id });
     await ana.live.next('message.read');
     expect([await unread(ben, 'messages'), await unread(ben, 'notifications')]).toEqual([0, 0]);
@@ -59,7 +67,9 @@ describe('messages', () => {
     for (let seq = 1; seq <= 60; seq++)
       for (const { live } of [ana, ben]) expect((await live.next('message.new')).seq).toBe(seq);
     const bodies = ben.live.all('message.new').map(({ body }) => body);
-    expect(bodies.filter((body) => body[0] === 'a')).toEqual(Array.from({ length: 30 }, (_, n) => `a${n}`));
+    expect(bodies.filter((body) => body[0] === 'a')).toEqual(
+      Array.from({ length: 30 }, (_, n) => `a${n}`),
+    );
     const newer = await history(ana, ben, '&limit=40');
     const older = await history(ana, ben, `&limit=40&cursor=${newer.nextCursor}`);
     expect([...newer.items, ...older.items].map(({ body }) => body).reverse()).toEqual(bodies);
@@ -69,7 +79,8 @@ describe('messages', () => {
   test('conversations are paged, the most recent first', async () => {
     const ana = await server.diver();
     const peers = [await server.diver(), await server.diver(), await server.diver()];
-    for (const peer of [...peers, peers[0]]) await ana.post('/messages', { to: peer.id, body: 'Hi' });
+    for (const peer of [...peers, peers[0]])
+      await ana.post('/messages', { to: peer.id, body: 'Hi' });
     const first = (await ana.get('/conversations?limit=2')).body;
     const second = (await ana.get(`/conversations?limit=2&cursor=${first.nextCursor}`)).body;
     expect([...first.items, ...second.items].map(({ peer }) => peer.id)).toEqual(
@@ -80,7 +91,9 @@ describe('messages', () => {
   test('a resend is acknowledged again and stored once, also when sends race', async () => {
     const [ana, ben] = [await online(), await online()];
     const input = { to: ben.id, body: 'Once', clientId: 'c1' };
-    const replies = await Promise.all(Array.from({ length: 6 }, () => ana.post('/messages', input)));
+    const replies = await Promise.all(
+      Array.from({ length: 6 }, () => ana.post('/messages', input)),
+    );
     const { id } = await ana.live.next('message.new');
     expect(replies.map(({ body }) => body.id)).toEqual(Array(6).fill(id));
     ana.live.send({ type: 'message.send', ...input });
@@ -93,7 +106,10 @@ describe('messages', () => {
   test('an activity can be sent, but not a draft', async () => {
     const [ana, ben] = [await server.diver(), await server.diver()];
     const share = async (status: string) =>
-      ana.post('/messages', { to: ben.id, activityId: (await publish(server, ana, { status })).id });
+      ana.post('/messages', {
+        to: ben.id,
+        activityId: (await publish(server, ana, { status })).id,
+      });
     expect((await share('published')).body.activity.title).toBe('Canyon, two tanks');
     expect((await share('draft')).body.error.code).toBe('activity_not_shareable');
   });
@@ -102,9 +118,15 @@ describe('messages', () => {
     const [ana, ben] = [await online(), await online()];
     await ben.post('/messages', { to: ana.id, body: 'Before' });
     await block(ana, ben);
-    for (const [from, to] of [[ana, ben], [ben, ana]]) {
+    for (const [from, to] of [
+      [ana, ben],
+      [ben, ana],
+    ]) {
       from.live.say(to, 'After', { clientId: 'x' });
-      expect(await from.live.next('error')).toMatchObject({ clientId: 'x', error: { code: 'cannot_message' } });
+      expect(await from.live.next('error')).toMatchObject({
+        clientId: 'x',
+        error: { code: 'cannot_message' },
+      });
       expect((await from.get('/conversations')).body.items).toEqual([]);
       expect((await from.get(`/conversations/${to.username}`)).status).toBe(404);
       expect((await from.get(`/messages?with=${to.id}`)).status).toBe(404);
@@ -119,7 +141,11 @@ describe('messages', () => {
       { requesterId: stranger.id, addresseeId: ana.id, status: 'pending' },
     ]);
     const live = await connect(server.url, ana);
-    expect(await friend.live.next('presence')).toEqual({ type: 'presence', userId: ana.id, online: true });
+    expect(await friend.live.next('presence')).toEqual({
+      type: 'presence',
+      userId: ana.id,
+      online: true,
+    });
     expect((await friend.get(`/conversations/${ana.username}`)).body.online).toBe(true);
     expect((await stranger.get(`/conversations/${ana.username}`)).body.online).toBe(false);
     live.socket.close();
@@ -146,7 +172,11 @@ describe('the socket', () => {
 
   test.each([
     ['sign-out', (diver: Diver) => diver.post('/auth/sign-out')],
-    ['suspension', ({ id }: Diver) => server.db.update(users).set({ suspendedAt: server.context.now() }).where(eq(users.id, id))],
+    [
+      'suspension',
+      ({ id }: Diver) =>
+        server.db.update(users).set({ suspendedAt: server.context.now() }).where(eq(users.id, id)),
+    ],
     ['deletion', ({ id }: Diver) => server.db.delete(users).where(eq(users.id, id))],
   ])('closes at %s', async (cause, end) => {
     const ana = await online();
@@ -161,7 +191,8 @@ describe('the socket', () => {
 
   test('refuses bad frames with a reason, and goes on', async () => {
     const [ana, ben] = [await online(), await online()];
-    const send = (fields: object) => JSON.stringify({ type: 'message.send', to: ben.id, body: 'Hi', ...fields });
+    const send = (fields: object) =>
+      JSON.stringify({ type: 'message.send', to: ben.id, body: 'Hi', ...fields });
     for (const [frame, reason] of [
       ['{"type":', 'could not be read'],
       ['null', 'could not be read'],
@@ -186,7 +217,12 @@ describe('the socket', () => {
   });
 
   test('cuts off a flood while others chat on', async () => {
-    const [flooder, target, ana, ben] = [await online(), await online(), await online(), await online()];
+    const [flooder, target, ana, ben] = [
+      await online(),
+      await online(),
+      await online(),
+      await online(),
+    ];
     for (let n = 0; n < 3000; n++) flooder.live.say(target, 'Again');
     ana.live.say(ben, 'Still here');
     expect((await ben.live.next('message.new')).body).toBe('Still here');
@@ -205,7 +241,12 @@ describe('notifications', () => {
     await block(on, organizer);
 
     const notice = { kind: 'activity_changed', details: { changed: ['dates' as const] } } as const;
-    await notify(server.db, [on.id, off.id], { kind: notice.kind, details: { changed: ['dates'] }, activityId: id, actorId: organizer.id });
+    await notify(server.db, [on.id, off.id], {
+      kind: notice.kind,
+      details: { changed: ['dates'] },
+      activityId: id,
+      actorId: organizer.id,
+    });
     expect(await on.live.next('push')).toMatchObject({ ...notice, activity: { id, title } });
     expect(await off.live.next('inbox')).toEqual({ type: 'inbox', kind: 'activity_changed' });
     expect(off.live.all('push')).toEqual([]);
@@ -238,8 +279,10 @@ describe('notifications', () => {
 
   test('a device token follows its latest account, and goes when unregistered or signed out', async () => {
     const [ana, ben] = [await server.diver(), await server.diver()];
-    const register = (diver: Diver) => diver.put('/me/device-tokens', { token: 'phone', platform: 'ios' });
-    const owners = async () => (await server.db.select().from(deviceTokens)).map(({ userId }) => userId);
+    const register = (diver: Diver) =>
+      diver.put('/me/device-tokens', { token: 'phone', platform: 'ios' });
+    const owners = async () =>
+      (await server.db.select().from(deviceTokens)).map(({ userId }) => userId);
     await register(ana);
     await register(ben);
     await ana.delete('/me/device-tokens/phone');

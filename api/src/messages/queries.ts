@@ -48,7 +48,10 @@ export function isOnline(user: UserRef): SQL<boolean> {
 
 function peerColumns(viewerId: string): typeof personColumns & { online: SQL<boolean> } {
   const peerId = sql`${users}.id`;
-  return { ...personColumns, online: sql`(${isOnline(peerId)} and ${areFriends(viewerId, peerId)})` };
+  return {
+    ...personColumns,
+    online: sql`(${isOnline(peerId)} and ${areFriends(viewerId, peerId)})`,
+  };
 }
 
 export type ReadMessages = (ids: string[]) => Promise<Message[]>;
@@ -60,7 +63,11 @@ export function messageReader(db: Db): ReadMessages {
   return (ids) => query.execute({ ids });
 }
 
-export async function findSent(db: Db, from: string, clientId: string): Promise<Message | undefined> {
+export async function findSent(
+  db: Db,
+  from: string,
+  clientId: string,
+): Promise<Message | undefined> {
   const sent = and(eq(messages.senderId, from), eq(messages.clientId, clientId));
   return (await selectMessages(db).where(sent))[0];
 }

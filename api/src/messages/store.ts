@@ -54,5 +54,6 @@ export function messageStorer(db: Db): StoreMessage {
     .prepare('store_message');
 
   return async (senderId, { to: recipientId, body, activityId = null, clientId: key = null }) =>
-    (await query.execute({ from: senderId, to: recipientId, body, activityId, clientId: key }))[0]?.id;
+    (await query.execute({ from: senderId, to: recipientId, body, activityId, clientId: key }))[0]
+      ?.id;
 }

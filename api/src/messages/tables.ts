@@ -1,5 +1,15 @@
 import { sql } from 'drizzle-orm';
-import { check, index, integer, pgTable, primaryKey, text, unique, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import {
+  check,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  unique,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { ownerId } from '../accounts/columns';
 import { activities } from '../activities/tables';
 import { createdAt, instant, primaryId } from '../platform/database/columns';
@@ -42,8 +52,12 @@ export const messages = pgTable(
       table.seq,
     ),
     index().on(table.recipientId),
-    index('messages_unread').on(table.recipientId, table.senderId).where(sql`${table.readAt} is null`),
-    index('messages_by_activity').on(table.activityId).where(sql`${table.activityId} is not null`),
+    index('messages_unread')
+      .on(table.recipientId, table.senderId)
+      .where(sql`${table.readAt} is null`),
+    index('messages_by_activity')
+      .on(table.activityId)
+      .where(sql`${table.activityId} is not null`),
   ],
 );
 

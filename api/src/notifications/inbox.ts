@@ -91,5 +91,8 @@ export async function markRead(db: Db, userId: string, only: ReadSelection): Pro
     only.id ? eq(notifications.id, only.id) : undefined,
     only.until ? lte(notifications.createdAt, only.until) : undefined,
   );
-  await db.update(notifications).set({ readAt: sql`now()` }).where(lockedInOrder(db, unread));
+  await db
+    .update(notifications)
+    .set({ readAt: sql`now()` })
+    .where(lockedInOrder(db, unread));
 }

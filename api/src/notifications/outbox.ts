@@ -45,8 +45,14 @@ export function startOutbox({ db, log }: Context, events: Events, push: PushServ
     if (!until) return;
     if (claimed.length === BATCH) pump.wake();
 
-    const inBatch = isAnyOf(notifications.id, claimed.map(({ id }) => id));
-    const recipients = isAnyOf(notificationPrefs.userId, claimed.map(({ userId }) => userId));
+    const inBatch = isAnyOf(
+      notifications.id,
+      claimed.map(({ id }) => id),
+    );
+    const recipients = isAnyOf(
+      notificationPrefs.userId,
+      claimed.map(({ userId }) => userId),
+    );
     const [newestFirst, prefs] = await Promise.all([
       selectNotifications(db, inBatch, BATCH),
       db.select().from(notificationPrefs).where(recipients),

@@ -8,7 +8,10 @@ export const ALL_ON = Object.fromEntries(
 ) as NotificationPrefs;
 
 export async function readPrefs(db: Db, userId: string): Promise<NotificationPrefs> {
-  const [prefs] = await db.select().from(notificationPrefs).where(eq(notificationPrefs.userId, userId));
+  const [prefs] = await db
+    .select()
+    .from(notificationPrefs)
+    .where(eq(notificationPrefs.userId, userId));
   return prefs ?? ALL_ON;
 }
 

@@ -1,4 +1,8 @@
-import { DEVICE_PLATFORMS, type NotificationDetails, type NotificationKind } from '@dive/core/notifications';
+import {
+  DEVICE_PLATFORMS,
+  type NotificationDetails,
+  type NotificationKind,
+} from '@dive/core/notifications';
 import { sql } from 'drizzle-orm';
 import { boolean, index, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { ownerId } from '../accounts/columns';
@@ -28,8 +32,12 @@ export const notifications = pgTable(
     index().on(table.actorId),
     index().on(table.activityId),
     index().on(table.orgId),
-    index('notifications_unread').on(table.userId).where(sql`${table.readAt} is null`),
-    uniqueIndex('notifications_one_per_conversation').on(table.userId, table.actorId).where(sql`${table.kind} = 'message'`),
+    index('notifications_unread')
+      .on(table.userId)
+      .where(sql`${table.readAt} is null`),
+    uniqueIndex('notifications_one_per_conversation')
+      .on(table.userId, table.actorId)
+      .where(sql`${table.kind} = 'message'`),
     index('notifications_undelivered')
       .on(table.createdAt)
       .where(sql`${table.deliveredAt} is null`),

@@ -28,14 +28,19 @@ export function admission({ db }: Context, events: Events, byUser: SocketGroups)
   events.on(userSuspended, (id) => signOut(byUser.of(id)));
   // Reconnecting checks the session again and fetches whatever was missed.
   events.on(eventsLost, () =>
-    close(byUser.keys().flatMap((id) => byUser.of(id)), CLOSE_CODES.restart, 'unavailable'),
+    close(
+      byUser.keys().flatMap((id) => byUser.of(id)),
+      CLOSE_CODES.restart,
+      'unavailable',
+    ),
   );
 
   return async (socket, token) => {
     const endingsBefore = endings;
     const viewer = await authenticate(token);
     if (!viewer) throw new Refusal(401, 'sign_in_required');
-    if (!events.isLive() || socket.readyState === socket.CLOSED) throw new Refusal(503, 'unavailable');
+    if (!events.isLive() || socket.readyState === socket.CLOSED)
+      throw new Refusal(503, 'unavailable');
     if (byUser.of(viewer.id).length >= MAX_SOCKETS_PER_USER)
       throw new Refusal(429, 'too_many_sockets', { values: { max: MAX_SOCKETS_PER_USER } });
     byUser.add(viewer.id, socket);

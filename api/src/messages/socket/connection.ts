@@ -82,10 +82,14 @@ export function serveConnection(socket: Connection, services: Services): void {
     const { id, isResend } = await messages.send(viewerId, frame);
     // A new message comes back through the relay, as it does to the recipient.
     if (isResend)
-      for (const first of await readMessages([id])) sendFrame(socket, { type: 'message.new', ...first });
+      for (const first of await readMessages([id]))
+        sendFrame(socket, { type: 'message.new', ...first });
   }
 
-  function refuse(cause: unknown, { clientId, closes }: { clientId?: unknown; closes: boolean }): void {
+  function refuse(
+    cause: unknown,
+    { clientId, closes }: { clientId?: unknown; closes: boolean },
+  ): void {
     const refusal = describeRefusal(cause, word);
     if (!refusal) log.error({ error: cause }, 'frame failed');
     const error = refusal?.body.error ?? { code: 'server_error', message: word('server_error') };

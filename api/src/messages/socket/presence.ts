@@ -31,7 +31,11 @@ function takeAll(ids: Set<string>): string[] {
 }
 
 /** Records who is connected here, and tells this process's sockets of friends who come and go. */
-export function startPresence({ db, log }: Context, events: Events, byUser: SocketGroups): Presence {
+export function startPresence(
+  { db, log }: Context,
+  events: Events,
+  byUser: SocketGroups,
+): Presence {
   const serverId = randomUUID();
   const onError = (error: unknown): void => log.warn({ error }, 'presence failed');
   const unrecorded = new Set<string>();

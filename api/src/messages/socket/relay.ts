@@ -29,7 +29,10 @@ export function startRelay({ db, log }: Context, events: Events, byUser: SocketG
     const changes = waiting.splice(0);
     await pass(changes).catch((error: unknown) => {
       // These sockets have missed something, and a client catches up when it reconnects.
-      for (const socket of changes.flatMap(({ from, to }) => [...byUser.of(from), ...byUser.of(to)]))
+      for (const socket of changes.flatMap(({ from, to }) => [
+        ...byUser.of(from),
+        ...byUser.of(to),
+      ]))
         socket.close(CLOSE_CODES.restart, 'unavailable');
       throw error;
     });

@@ -48,7 +48,9 @@ export function socketServer(
     mount(_app, server) {
       server.on('upgrade', (request, stream, head) => {
         if (PATHS.includes(request.url?.split('?')[0] ?? '')) {
-          sockets.handleUpgrade(request, stream, head, (socket) => serveConnection(socket, services));
+          sockets.handleUpgrade(request, stream, head, (socket) =>
+            serveConnection(socket, services),
+          );
         } else {
           stream.on('error', () => undefined);
           stream.end('HTTP/1.1 404 Not Found\r\nConnection: close\r\n\r\n', () => stream.destroy());

@@ -32,10 +32,11 @@ export async function openDataFolder(
   try {
     claimVersion(dataDir);
     if (!existsSync(folder)) await createDatabase(folder);
-    const { db, connection, close } = await openEmbedded(folder);
+    const { db, connection, close, onNotice } = await openEmbedded(folder);
     const stopSharing = shared ? await shareConnection(connection, dataDir) : undefined;
     return {
       db,
+      onNotice,
       async close() {
         await stopSharing?.();
         await close().finally(unlock);

@@ -16,7 +16,8 @@ export interface Statement {
 
 // An Error loses its own properties on the way out of a thread.
 export type Outcome =
-  { rows: unknown[]; notices?: string[] } | { failure: { message: string; code?: string; constraint?: string } };
+  | { rows: unknown[]; notices?: string[] }
+  | { failure: { message: string; code?: string; constraint?: string } };
 
 interface EmscriptenNodeFs {
   NODEFS: { stream_ops: { fsync?: (stream: { nfd?: number }) => number } };

@@ -26,7 +26,13 @@ function Bubble({ text, isMine }: { text: string; isMine: boolean }): ReactNode 
   );
 }
 
-export function MessageBubble({ message, isMine }: { message: Message; isMine: boolean }): ReactNode {
+export function MessageBubble({
+  message,
+  isMine,
+}: {
+  message: Message;
+  isMine: boolean;
+}): ReactNode {
   const { t } = useTranslation();
   const { body, activity, createdAt, readAt } = message;
   const time = formatSentAt(createdAt);
@@ -42,7 +48,9 @@ export function MessageBubble({ message, isMine }: { message: Message; isMine: b
           />
         </Card>
       )}
-      {(body !== '' || !activity) && <Bubble text={body || t('messages.activityGone')} isMine={isMine} />}
+      {(body !== '' || !activity) && (
+        <Bubble text={body || t('messages.activityGone')} isMine={isMine} />
+      )}
       <Text variant="caption" className="px-1">
         {isMine ? `${time} · ${t(readAt ? 'messages.state.read' : 'messages.state.sent')}` : time}
       </Text>
@@ -74,7 +82,12 @@ export function OutgoingBubble({ message }: { message: Outgoing }): ReactNode {
           </Text>
           <View className="flex-row gap-4 px-1">
             <Button variant="link" label={t('common.delete')} onPress={discard} />
-            <Button variant="link" label={t('common.retry')} disabled={!isConnected} onPress={() => transmit(message)} />
+            <Button
+              variant="link"
+              label={t('common.retry')}
+              disabled={!isConnected}
+              onPress={() => transmit(message)}
+            />
           </View>
         </>
       )}

@@ -18,7 +18,11 @@ export function ChatScreen(): ReactNode {
   if (!peer) {
     return (
       <Screen title={t('messages.conversation')}>
-        <SignedInOnly icon="message-circle" title={t('messages.guest.title')} message={t('messages.guest.message')}>
+        <SignedInOnly
+          icon="message-circle"
+          title={t('messages.guest.title')}
+          message={t('messages.guest.message')}
+        >
           <QueryFallback query={query} />
         </SignedInOnly>
       </Screen>

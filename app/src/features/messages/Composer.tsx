@@ -22,7 +22,9 @@ export function Composer({ peerId }: { peerId: string }): ReactNode {
   return (
     <>
       {!isConnected && <Notice tone="amber" icon="wifi-off" message={t('messages.reconnecting')} />}
-      {isTooLong && <Notice tone="red" message={t('messages.tooLong', { length, max: MAX_MESSAGE_LENGTH })} />}
+      {isTooLong && (
+        <Notice tone="red" message={t('messages.tooLong', { length, max: MAX_MESSAGE_LENGTH })} />
+      )}
       <View className="flex-row items-end gap-2">
         <View className="flex-1">
           <Input
@@ -32,7 +34,9 @@ export function Composer({ peerId }: { peerId: string }): ReactNode {
             invalid={isTooLong}
             value={draft}
             onChangeText={(text) => setDraft(peerId, text)}
-            onContentSizeChange={({ nativeEvent }) => setContentHeight(nativeEvent.contentSize.height)}
+            onContentSizeChange={({ nativeEvent }) =>
+              setContentHeight(nativeEvent.contentSize.height)
+            }
             style={{ minHeight: ONE_LINE, height }}
           />
         </View>

@@ -27,7 +27,11 @@ export function MessagesScreen(): ReactNode {
         </>
       }
     >
-      <SignedInOnly icon="message-circle" title={t('messages.guest.title')} message={t('messages.guest.message')}>
+      <SignedInOnly
+        icon="message-circle"
+        title={t('messages.guest.title')}
+        message={t('messages.guest.message')}
+      >
         <PagedList
           paged={conversations}
           keyExtractor={({ peer }) => peer.id}

@@ -23,7 +23,9 @@ export function SendToBuddy({ text, activityId, ...button }: SendToBuddyProps): 
   const title = t('messages.buddy.action');
   const send = useAction({
     write: ({ id: to }: Person) =>
-      call(messageRoutes.send, { body: { to, body: text, activityId, clientId: `${attempt} ${to}` } }),
+      call(messageRoutes.send, {
+        body: { to, body: text, activityId, clientId: `${attempt} ${to}` },
+      }),
     refreshes: [messageRoutes.conversations, messageRoutes.history],
     onDone(_, { displayName }) {
       close();

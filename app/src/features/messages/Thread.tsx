@@ -21,7 +21,10 @@ export function Thread({ peer }: { peer: Peer }): ReactNode {
     if (arrived) forgetOutgoing(arrived.clientId);
   }, [arrived]);
 
-  const rows: (Message | Outgoing)[] = [...outgoing.filter((one) => one !== arrived).reverse(), ...items];
+  const rows: (Message | Outgoing)[] = [
+    ...outgoing.filter((one) => one !== arrived).reverse(),
+    ...items,
+  ];
   if (rows.length === 0) {
     return (
       <View className={`${COLUMN} pt-3`}>
@@ -62,7 +65,12 @@ export function Thread({ peer }: { peer: Peer }): ReactNode {
         <View className={`${COLUMN} py-2`}>
           {!query.data && <QueryFallback query={query} />}
           {query.hasNextPage && (
-            <Button variant="link" label={t('messages.earlier')} busy={query.isFetchingNextPage} onPress={showEarlier} />
+            <Button
+              variant="link"
+              label={t('messages.earlier')}
+              busy={query.isFetchingNextPage}
+              onPress={showEarlier}
+            />
           )}
         </View>
       }

@@ -40,6 +40,8 @@ export function showMessage(peerId: string, message: Message): void {
 
 export function showReadMark(peerId: string, { from, upTo, readAt }: ReadMark): void {
   editHistory(peerId, (items) =>
-    items.map((one) => (one.from === from && one.seq <= upTo && !one.readAt ? { ...one, readAt } : one)),
+    items.map((one) =>
+      one.from === from && one.seq <= upTo && !one.readAt ? { ...one, readAt } : one,
+    ),
   );
 }

@@ -53,7 +53,8 @@ export function keepConnected(token: string, onFrame: (frame: ServerFrame) => vo
   function reconnectLater(closeCode?: number): void {
     disconnect();
     // Spread out, so that a restarted server is not met by every client at once.
-    const wait = Math.min(FIRST_RETRY_MS * 2 ** failures++, LAST_RETRY_MS) * (0.5 + Math.random() / 2);
+    const wait =
+      Math.min(FIRST_RETRY_MS * 2 ** failures++, LAST_RETRY_MS) * (0.5 + Math.random() / 2);
     retry = setTimeout(() => {
       // An ended session is found out as on any request, which opens the sign-in sheet.
       if (closeCode === CLOSE_CODES.signedOut) call(accountRoutes.me, {}).catch(() => undefined);

@@ -41,7 +41,9 @@ export function setDraft(peerId: string, text: string): void {
 
 function amend(clientId: string, changes: Partial<Outgoing>): void {
   useUnsent.setState((state) => ({
-    outgoing: state.outgoing.map((one) => (one.clientId === clientId ? { ...one, ...changes } : one)),
+    outgoing: state.outgoing.map((one) =>
+      one.clientId === clientId ? { ...one, ...changes } : one,
+    ),
   }));
 }
 

@@ -8,7 +8,9 @@ import { useSocket } from './socket';
 export function useMarkRead(peerId: string, newestFirst: Message[]): void {
   const send = useSocket((socket) => socket.send);
   const isOnTop = useIsFocused();
-  const isInForeground = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+  const isInForeground = useSyncExternalStore(focusManager.subscribe, () =>
+    focusManager.isFocused(),
+  );
   const upTo = newestFirst.find(({ from, readAt }) => from === peerId && !readAt)?.seq;
 
   useEffect(() => {

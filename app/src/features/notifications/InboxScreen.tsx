@@ -2,7 +2,20 @@ import { notificationRoutes, type Notification } from '@dive/core/notifications'
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar, Button, Card, EmptyState, IconButton, PagedList, Pill, PillRow, Row, Screen, SignedInOnly, Text } from '@/components';
+import {
+  Avatar,
+  Button,
+  Card,
+  EmptyState,
+  IconButton,
+  PagedList,
+  Pill,
+  PillRow,
+  Row,
+  Screen,
+  SignedInOnly,
+  Text,
+} from '@/components';
 import { call, useAction, usePagedQuery, useRouteQuery } from '@/lib/api';
 import { formatInstant } from '@/lib/dates';
 import { iconOf, sentenceOf } from './describe';
@@ -43,7 +56,11 @@ export function InboxScreen(): ReactNode {
       scroll={false}
       title={title}
       actions={
-        <IconButton icon="settings" label={t('notifications.settings.title')} onPress={() => router.push('/settings/notifications')} />
+        <IconButton
+          icon="settings"
+          label={t('notifications.settings.title')}
+          onPress={() => router.push('/settings/notifications')}
+        />
       }
     >
       <SignedInOnly icon="bell" title={title} message={t('notifications.guest')}>
@@ -52,7 +69,14 @@ export function InboxScreen(): ReactNode {
           render={(notification) => <InboxCard notification={notification} />}
           header={
             unread > 0 && (
-              <Button variant="link" icon="check" className="self-end" label={t('notifications.markAllRead')} busy={markAllRead.busy} onPress={markAllRead.run} />
+              <Button
+                variant="link"
+                icon="check"
+                className="self-end"
+                label={t('notifications.markAllRead')}
+                busy={markAllRead.busy}
+                onPress={markAllRead.run}
+              />
             )
           }
           empty={
@@ -60,7 +84,10 @@ export function InboxScreen(): ReactNode {
               icon="bell"
               title={t('notifications.empty.title')}
               message={t('notifications.empty.message')}
-              action={{ label: t('notifications.empty.action'), onPress: () => router.navigate('/') }}
+              action={{
+                label: t('notifications.empty.action'),
+                onPress: () => router.navigate('/'),
+              }}
             />
           }
         />

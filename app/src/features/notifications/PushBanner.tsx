@@ -20,7 +20,8 @@ export function PushBanner(): ReactNode {
   const { top } = useSafeAreaInsets();
   const push = useBanner((banner) => banner.push);
   const pathname = usePathname();
-  const isAlreadyOnShow = push?.kind === 'message' && [addressOf(push), '/messages'].includes(pathname);
+  const isAlreadyOnShow =
+    push?.kind === 'message' && [addressOf(push), '/messages'].includes(pathname);
 
   useEffect(() => dismiss, []);
   useEffect(() => {

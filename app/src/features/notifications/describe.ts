@@ -24,14 +24,16 @@ export function sentenceOf({ kind, actor, activity, organization, details }: Not
   const [changed, alsoChanged] = details.changed ?? [];
   if (kind === 'activity_changed' && changed)
     return i18n.t(`notifications.changed.${alsoChanged ? 'both' : changed}`, { replace });
-  if (kind === 'trip_overlap' && replace.place) return i18n.t('notifications.overlapAt', { replace });
+  if (kind === 'trip_overlap' && replace.place)
+    return i18n.t('notifications.overlapAt', { replace });
   return i18n.t(`notifications.kinds.${kind}`, { replace });
 }
 
 /** The address of the screen that a notification is about. */
 export function addressOf({ kind, actor, activity, organization, details }: Notification): string {
   if (kind === 'message' && actor) return `/chat/${actor.username}`;
-  if (kind === 'service_due') return details.equipmentId ? `/equipment/${details.equipmentId}` : '/profile';
+  if (kind === 'service_due')
+    return details.equipmentId ? `/equipment/${details.equipmentId}` : '/profile';
   const page = kind === 'discussion_reply' ? '/discussion' : '';
   if (activity) return `/activity/${activity.id}${page}`;
   if (organization) return `/organization/${organization.id}${page}`;

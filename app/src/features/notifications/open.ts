@@ -8,5 +8,8 @@ import { refreshInbox } from './receive';
 export function openNotification(notification: Notification): void {
   router.push(addressOf(notification));
   if (notification.readAt) return;
-  call(notificationRoutes.markRead, { body: { id: notification.id } }).then(refreshInbox, () => undefined);
+  call(notificationRoutes.markRead, { body: { id: notification.id } }).then(
+    refreshInbox,
+    () => undefined,
+  );
 }

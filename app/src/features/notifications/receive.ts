@@ -33,6 +33,8 @@ export function receiveNotification(frame: NotificationFrame): void {
   refreshInbox();
   const concerned = frame.kind && CONCERNS[PREF_OF_KIND[frame.kind]];
   if (concerned)
-    void queryClient.invalidateQueries({ predicate: ({ queryKey }) => concerned.test(String(queryKey[0])) });
+    void queryClient.invalidateQueries({
+      predicate: ({ queryKey }) => concerned.test(String(queryKey[0])),
+    });
   if (frame.type === 'push') useBanner.setState({ push: frame });
 }

@@ -1,0 +1,105 @@
+import type { Page } from '@playwright/test';
+import { serveProcess } from '../api/test/process';
+import { signUpDiver } from '../api/test/remote';
+import {
+  button,
+  expect,
+  expectAccessible,
+  inDays,
+  shown,
+  startEmptyServer,
+  test,
+} from './fixtures';
+
+/** Opens the app and waits for its socket, since a push is for an app that is open. */
+async function openConnected(page: Page, address: string) {
+  const ready = page
+    .waitForEvent('websocket')
+    .then((socket) =>
+      socket.waitForEvent('framereceived', ({ payload }) => payload.includes('ready')),
+    );
+  await page.goto(address);
+  await ready;
+}
+
+const box = (page: Page) => page.getByRole('textbox', { name: 'Message' });
+const banner = (page: Page) => page.getByTestId('push-banner');
+
+async function say(page: Page, text: string) {
+  await box(page).fill(text);
+  await button(page, 'Send').click();
+}
+
+test('acceptance 8: a new start date is pushed only to those who want it', async ({
+  newDiver,
+  pageOf,
+}) => {
+  const [organizer, on, off] = await Promise.all([newDiver(), newDiver(), newDiver()]);
+  const { id, title } = await organizer.publish();
+  for (const diver of [on, off]) await diver.post(`/activities/${id}/registrations`, {});
+  const [onPage, offPage] = await Promise.all([pageOf(on), pageOf(off)]);
+  await Promise.all([
+    openConnected(onPage, '/messages'),
+    openConnected(offPage, '/settings/notifications'),
+  ]);
+
+  await expect(offPage.getByRole('switch')).toHaveCount(6);
+  await expectAccessible(offPage);
+  await offPage.getByRole('switch', { name: 'Activity changes' }).click();
+  await expect
+    .poll(() => off.get('/me/notification-prefs'))
+    .toMatchObject({ changeToActivity: false });
+  for (const diver of [on, off]) await diver.post('/notifications/read', {});
+  await offPage.getByRole('tab', { name: 'Messages' }).click();
+
+  await organizer.patch(`/activities/${id}`, { startAt: inDays(11), endAt: inDays(11.25) });
+  const sentence = `${title} has new dates.`;
+  await banner(onPage).getByText(sentence).click();
+  await expect(onPage).toHaveURL(new RegExp(`/activity/${id}`));
+
+  await expect(button(offPage, 'Notifications, 1 new')).toBeVisible();
+  expect(await offPage.getByText(sentence).count()).toBe(0);
+  await button(offPage, 'Notifications, 1 new').click();
+  await expect(shown(offPage, sentence)).toBeVisible();
+  await expectAccessible(offPage);
+  await button(offPage, 'Mark all as read').click();
+  await expect.poll(() => off.get('/notifications/unread')).toEqual({ count: 0 });
+});
+
+test('two divers chat through a server restart, and nothing is lost', async ({ pageOf }) => {
+  const first = await startEmptyServer();
+  let second: Awaited<ReturnType<typeof serveProcess>> | undefined;
+  try {
+    const [ana, ben] = [await signUpDiver(first.url, 'Ana'), await signUpDiver(first.url, 'Ben')];
+    const [anaPage, benPage] = await Promise.all([pageOf(ana), pageOf(ben)]);
+    await Promise.all([
+      openConnected(anaPage, `${first.url}/chat/${ben.username}`),
+      openConnected(benPage, `${first.url}/messages`),
+    ]);
+
+    await say(anaPage, 'Dive at nine?');
+    await expect(shown(anaPage, /· Sent$/)).toBeVisible();
+    await expect(benPage.getByRole('tab', { name: 'Messages, 1 new' })).toBeVisible();
+    await expectAccessible(benPage);
+    await shown(benPage, 'Dive at nine?').click();
+    await expect(shown(anaPage, /· Read$/)).toBeVisible();
+    await expectAccessible(anaPage);
+
+    await box(benPage).fill('Nine is good');
+    await benPage.context().setOffline(true);
+    await first.stop('SIGKILL');
+    await expect(button(benPage, 'Send')).toBeDisabled();
+    await expect(shown(anaPage, /^Reconnecting/)).toBeVisible();
+    second = await serveProcess({ DATA_DIR: first.dataDir, PORT: new URL(first.url).port });
+
+    await say(anaPage, 'Bring a torch');
+    await expect(shown(anaPage, /· Sent$/)).toBeVisible();
+    await benPage.context().setOffline(false);
+    await expect(shown(benPage, 'Bring a torch')).toBeVisible();
+    await button(benPage, 'Send').click();
+    await expect(shown(anaPage, 'Nine is good')).toHaveCount(1);
+  } finally {
+    await second?.stop();
+    await first.close();
+  }
+});
