@@ -2,8 +2,14 @@ import { Refusal } from '@dive/core/contract';
 import type { Filters } from '@dive/core/discover';
 import { sql, type SQL } from 'drizzle-orm';
 import { users } from '../accounts/tables';
+import { activities } from '../activities/tables';
 import { friendIdsOf } from '../friends/conditions';
+import { qualifies } from '../registrations/qualifications';
 import { registrations } from '../registrations/tables';
+
+function qualifiesFor(viewerId: string): SQL {
+  return sql`exists (select from ${activities} where ${activities.id} = listings.id and ${qualifies(viewerId)})`;
+}
 
 function friendsGoing(viewerId: string): SQL {
   return sql`listings.id in (select going.activity_id from ${registrations} going
@@ -15,5 +21,8 @@ function friendsGoing(viewerId: string): SQL {
 export function personalConditions(filters: Filters, viewerId: string | null): SQL[] {
   if (!filters.qualify && !filters.friendsGoing) return [];
   if (!viewerId) throw new Refusal(401, 'sign_in_required');
-  return [...(filters.friendsGoing ? [friendsGoing(viewerId)] : [])];
+  return [
+    ...(filters.qualify ? [qualifiesFor(viewerId)] : []),
+    ...(filters.friendsGoing ? [friendsGoing(viewerId)] : []),
+  ];
 }

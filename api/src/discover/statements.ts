@@ -1,5 +1,5 @@
 import { sql, type SQL } from 'drizzle-orm';
-import type { Db } from '../platform/database';
+import { preparedOnce, type Db } from '../platform/database';
 
 export type Values = Record<string, unknown>;
 
@@ -23,7 +23,7 @@ export function unseen(name: string, type: string): SQL {
   return sql`((select ${given(name, type)})::${sql.raw(type)})`;
 }
 
-const statements = new WeakMap<Db, Map<string, Statement<unknown>>>();
+const statements = preparedOnce(() => new Map<string, Statement<unknown>>());
 
 /**
  * Runs the statement of that name, which is built on first use. With no name it is built and
@@ -36,8 +36,8 @@ export function run<Row>(
   values: Values,
 ): Promise<Row[]> {
   if (name === null) return build().prepare('').execute(values);
-  const known = statements.get(db) ?? new Map<string, Statement<unknown>>();
+  const known = statements(db);
   const statement = known.get(name) ?? build().prepare(name);
-  statements.set(db, known.set(name, statement));
+  known.set(name, statement);
   return (statement as Statement<Row>).execute(values);
 }
