@@ -1,7 +1,16 @@
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 import type { RemoteDiver } from '../api/test/remote';
-import { button, expect, expectAccessible, PASSWORD, shown, signIn, test, unique } from './fixtures';
+import {
+  button,
+  expect,
+  expectAccessible,
+  PASSWORD,
+  shown,
+  signIn,
+  test,
+  unique,
+} from './fixtures';
 
 const addSite = (diver: RemoteDiver, values: object = {}) =>
   diver.post('/sites', { name: unique('Canyon '), lat: 28.5547, lon: 34.5206, ...values });
@@ -14,7 +23,10 @@ async function signInThroughSheet(page: Page, diver: RemoteDiver) {
   await expect(sheet).toBeHidden();
 }
 
-test('acceptance 9: a guest saves a condition, signs in, and finds the note intact', async ({ page, newDiver }) => {
+test('acceptance 9: a guest saves a condition, signs in, and finds the note intact', async ({
+  page,
+  newDiver,
+}) => {
   const diver = await newDiver();
   const site = await addSite(diver);
   const tile = page.waitForResponse(/basemap\/shapes\/8\//);
@@ -37,7 +49,10 @@ test('acceptance 9: a guest saves a condition, signs in, and finds the note inta
   await expectAccessible(page);
 });
 
-test("a guest's photo survives the sign-in, and is listed as a thumbnail", async ({ page, newDiver }) => {
+test("a guest's photo survives the sign-in, and is listed as a thumbnail", async ({
+  page,
+  newDiver,
+}) => {
   const diver = await newDiver();
   const create = { width: 1200, height: 900, channels: 3, background: 'teal' } as const;
   const buffer = await sharp({ create }).jpeg().toBuffer();
@@ -60,7 +75,10 @@ test("a guest's photo survives the sign-in, and is listed as a thumbnail", async
   await expect(shown(page, 'There are no photos')).toBeVisible();
 });
 
-test('a browser without WebGL is told so, and the rest of the page works', async ({ page, newDiver }) => {
+test('a browser without WebGL is told so, and the rest of the page works', async ({
+  page,
+  newDiver,
+}) => {
   await page.addInitScript(() => (HTMLCanvasElement.prototype.getContext = () => null));
   await page.goto(`/site/${(await addSite(await newDiver())).id}`);
   await expect(shown(page, 'cannot draw the map')).toBeVisible();

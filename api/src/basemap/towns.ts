@@ -1,24 +1,23 @@
 import { project, tileBounds, type Tile } from '@dive/core/basemap';
-import { fromGeojsonVt } from '@maplibre/vt-pbf';
+import { fromGeojsonVt, type Feature } from '@maplibre/vt-pbf';
 import { townsIn } from '../places/towns';
 
 const EXTENT = 4096;
-/** MapLibre leaves out those that would overlap, keeping the larger town. */
-const LABELS_PER_TILE = 24;
+const CANDIDATES = 500;
+/** Each square of this size names its largest town, so a crowded delta leaves names for the coast. */
+const SQUARE = EXTENT / 8;
 
 export function townTile(tile: Tile): Buffer {
   const across = 2 ** tile.z;
-  const features = townsIn(tileBounds(tile), LABELS_PER_TILE).map((town) => {
-    const { x, y } = project(town);
-    const point: [number, number] = [
-      Math.floor((x * across - tile.x) * EXTENT),
-      Math.floor((y * across - tile.y) * EXTENT),
-    ];
-    return {
-      type: 1 as const,
-      geometry: [point],
-      tags: { name: town.name, rank: -town.population },
-    };
-  });
-  return Buffer.from(fromGeojsonVt({ towns: { features } }, { version: 2, extent: EXTENT }));
+  const bySquare = new Map<string, Feature>();
+  for (const town of townsIn(tileBounds(tile), CANDIDATES)) {
+    const world = project(town);
+    const x = Math.floor((world.x * across - tile.x) * EXTENT);
+    const y = Math.floor((world.y * across - tile.y) * EXTENT);
+    const square = `${Math.floor(x / SQUARE)},${Math.floor(y / SQUARE)}`;
+    const tags = { name: town.name, rank: -town.population };
+    if (!bySquare.has(square)) bySquare.set(square, { type: 1, geometry: [[x, y]], tags });
+  }
+  const towns = { features: [...bySquare.values()] };
+  return Buffer.from(fromGeojsonVt({ towns }, { version: 2, extent: EXTENT }));
 }

@@ -44,7 +44,7 @@ function decode(bytes: Uint8Array, encoding = 'utf-8'): Buffer {
   if (!normalizeEncoding(encoding)) {
     throw new OperatorError(`--encoding ${encoding} is not known. Give one such as windows-1252.`);
   }
-  return Buffer.from(legacyHookDecode(bytes, encoding).replace(/\r+\n?/g, '\n'));
+  return Buffer.from(legacyHookDecode(bytes, encoding).replace(/\r\r?\n|\r/g, '\n'));
 }
 
 function readCredit(given = ''): string | null {

@@ -37,6 +37,7 @@ function regionOf({ center, zoom }: Focus, { width, height }: Size): Region {
 function PhoneMap<Marker extends MapMarker>({ ref, ...props }: GeoMapProps<Marker>): ReactNode {
   const { label, markers, selectedKey, onMarkerPress, onPress, onViewChange, inset, still } = props;
   const { top = 0, bottom = 0 } = inset ?? {};
+  const isGoogle = Platform.OS === 'android';
   const colors = useColors();
   const scheme = useScheme();
   const mapStyle = useMemo(() => phoneStyle(colors), [colors]);
@@ -49,10 +50,9 @@ function PhoneMap<Marker extends MapMarker>({ ref, ...props }: GeoMapProps<Marke
   const movedByApp = useRef(true);
 
   // Google's map keeps its own camera and logo clear of `mapPadding`; Apple's is told each apart.
-  const isPadded = Platform.OS === 'android';
   const regionFor = (camera: typeof firstCamera): Region => {
-    const frame = isPadded ? { ...size, height: Math.max(size.height - top - bottom, 1) } : size;
-    return regionOf(focusOf(camera, frame, isPadded ? {} : inset), frame);
+    const frame = isGoogle ? { ...size, height: Math.max(size.height - top - bottom, 1) } : size;
+    return regionOf(focusOf(camera, frame, isGoogle ? {} : inset), frame);
   };
 
   useImperativeHandle(ref, () => ({
@@ -64,7 +64,7 @@ function PhoneMap<Marker extends MapMarker>({ ref, ...props }: GeoMapProps<Marke
   }));
 
   async function report(isGesture = false): Promise<void> {
-    const byUser = isGesture || !movedByApp.current;
+    const byUser = isGesture || (!isGoogle && !movedByApp.current);
     movedByApp.current = false;
     // It rejects when the map has left the screen meanwhile.
     const box = await map.current?.getMapBoundaries().catch(() => undefined);
@@ -88,7 +88,7 @@ function PhoneMap<Marker extends MapMarker>({ ref, ...props }: GeoMapProps<Marke
         initialRegion={regionFor(firstCamera)}
         customMapStyle={mapStyle}
         userInterfaceStyle={scheme}
-        mapPadding={isPadded && ready ? clear : undefined}
+        mapPadding={isGoogle && ready ? clear : undefined}
         legalLabelInsets={bottom ? { ...clear, top: 0, left: 70 } : undefined}
         appleLogoInsets={bottom ? { ...clear, top: 0, left: 12 } : undefined}
         rotateEnabled={false}

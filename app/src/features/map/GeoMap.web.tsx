@@ -103,7 +103,13 @@ export function GeoMap<Marker extends MapMarker>({
   useEffect(() => {
     const created = library && hasStyle && frame.current && create(library, frame.current);
     if (!created) return;
-    created.on('moveend', ({ originalEvent }) => report(created, Boolean(originalEvent)));
+    // A wheel's zoom ends with no event of the user's, so it is noted as it happens.
+    let wheeled = false;
+    created.on('wheel', () => (wheeled = true));
+    created.on('moveend', ({ originalEvent }) => {
+      report(created, wheeled || Boolean(originalEvent));
+      wheeled = false;
+    });
     created.on('click', ({ originalEvent, lngLat }) => {
       if (originalEvent.target === created.getCanvas()) press(lngLat);
     });

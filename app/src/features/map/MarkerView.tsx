@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon, Text } from '@/components';
 import { TYPE_ICONS } from '@/features/activities/look';
+import { currentLanguage } from '@/lib/i18n';
 import { useColors, type ColorName } from '@/theme';
 import type { MarkerLook } from './types';
 
@@ -9,7 +10,9 @@ const TARGET = 44;
 const HALO = 14;
 
 function shortCount(count: number): string {
-  return count < 1000 ? String(count) : `${Math.floor(count / 1000)}k`;
+  if (count < 1000) return String(count);
+  const thousands = count < 10_000 ? Math.floor(count / 100) / 10 : Math.floor(count / 1000);
+  return `${thousands.toLocaleString(currentLanguage())}k`;
 }
 
 function discOf(look: MarkerLook): { tone: ColorName; size: number } {
@@ -18,7 +21,7 @@ function discOf(look: MarkerLook): { tone: ColorName; size: number } {
       return { tone: look.type, size: 34 };
     case 'cluster':
       return look.sitesOnly
-        ? { tone: 'site', size: look.count < 100 ? 28 : 34 }
+        ? { tone: 'site', size: look.count < 100 ? 28 : 36 }
         : { tone: 'accent', size: look.count < 100 ? 40 : 44 };
     case 'site':
       return { tone: 'site', size: 16 };

@@ -44,7 +44,10 @@ export function webStyle({ sea, land, coast, muted }: Colors): StyleSpecificatio
           'text-field': ['get', 'name'],
           'text-font': [FONT.semibold],
           'text-size': 11,
-          'text-padding': 12,
+          'text-padding': 10,
+          // From close up, a name stands beside its town, where the town's pins do not cover it.
+          'text-anchor': ['step', ['zoom'], 'center', 6, 'right'],
+          'text-offset': ['step', ['zoom'], ['literal', [0, 0]], 6, ['literal', [-1.8, 0]]],
           'symbol-sort-key': ['get', 'rank'],
         },
         paint: { 'text-color': muted, 'text-halo-color': land, 'text-halo-width': 1.2 },
