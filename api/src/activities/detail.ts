@@ -1,4 +1,4 @@
-import type { Activity } from '@dive/core/activities';
+import { activityPath, type Activity } from '@dive/core/activities';
 import { and, eq, ne, or, sql } from 'drizzle-orm';
 import type { Context } from '../platform/context';
 import { found, preparedOnce } from '../platform/database';
@@ -42,13 +42,15 @@ const diverQuery = preparedOnce((db) => {
 
 /** One prepared query, for a guest and for a diver alike. */
 export async function readActivity(
-  { db, now }: Context,
+  { config, db, now }: Context,
   id: string,
   viewerId: string | null,
 ): Promise<Activity> {
+  const publicUrl = config.PUBLIC_URL ? config.PUBLIC_URL + activityPath(id) : null;
   if (!viewerId) {
-    return { ...toCard(found(await guestQuery(db).execute({ id })), now()), canManage: false };
+    const row = found(await guestQuery(db).execute({ id }));
+    return toCard({ ...row, publicUrl, canManage: false }, now());
   }
   const { facts, ...row } = found(await diverQuery(db).execute({ id, viewerId }));
-  return { ...toCard(row, now()), ...viewerFields(row, facts, row.canManage) };
+  return toCard({ ...row, publicUrl, ...viewerFields(row, facts, row.canManage) }, now());
 }

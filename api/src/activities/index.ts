@@ -23,7 +23,7 @@ export function activitiesFeature(context: Context): Feature {
       ),
       endpoint(activityRoutes.calendar, async ({ viewer, params, request, response }) => {
         const activity = await readActivity(context, params.id, viewer?.id ?? null);
-        const url = activityUrl(context, request, activity.id);
+        const url = activityUrl(activity, request);
         response.attachment('activity.ics').set('Cache-Control', 'no-store');
         response.send(calendarEntry(activity, url, context.now()));
       }),

@@ -9,10 +9,11 @@ import { readAppPage } from '../platform/http/web-app';
 import { wordingIn } from '../platform/wording';
 import { readActivity } from './detail';
 
-export function activityUrl({ config }: Context, request: Request, activityId: string): string {
+/** With no PUBLIC_URL, the link leads back to the address that was asked. */
+export function activityUrl(activity: Activity, request: Request): string {
   const asked = `${request.protocol}://${request.host}`;
-  const origin = config.PUBLIC_URL ?? (URL.canParse(asked) ? new URL(asked).origin : '');
-  return `${origin}${activityPath(activityId)}`;
+  const origin = URL.canParse(asked) ? new URL(asked).origin : '';
+  return activity.publicUrl ?? origin + activityPath(activity.id);
 }
 
 function wordDates(activity: Activity, language: string): string {
@@ -67,7 +68,7 @@ export function sharePage(context: Context): RequestHandler {
     // The API can be served with no web build.
     const page = activity && (await readAppPage().catch(() => null));
     if (!activity || !page) return next();
-    const url = activityUrl(context, request, activity.id);
+    const url = activityUrl(activity, request);
     const tags = previewTags(activity, url, request.acceptsLanguages(LANGUAGES) || 'en');
     response.set('Cache-Control', 'no-cache').send(page.replace(/<title>.*?<\/title>/, () => tags));
   };

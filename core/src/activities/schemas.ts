@@ -126,6 +126,8 @@ export const activity = activityCard
     cancelReason: z.string(),
     publisherUserId: z.string().nullable(),
     orgId: z.string().nullable(),
+    /** The share link, where the server has a public address. */
+    publicUrl: z.string().nullable(),
     /** Rises with each edit. */
     revision: z.number(),
     canManage: z.boolean(),

@@ -20,15 +20,15 @@ export function statusLook(
   return { label: t(`registrations.status.${status}`, { position }), ...STATUS_LOOKS[status] };
 }
 
-/** "Advanced level", "20 logged dives" or "Medical statement". */
+/** "Advanced level", "20 logged dives" or "Medical certificate". */
 export function requirementName(
   t: TFunction,
   requirement: Requirement,
   { minCertRank, minDives }: Pick<Demands, 'minCertRank' | 'minDives'>,
 ): string {
-  if (requirement === 'level') return t(`registrations.levels.${minCertRank ?? 1}`);
+  if (requirement === 'level') return t('profile.rankLevel', { rank: t(`profile.ranks.${minCertRank ?? 1}`) });
   if (requirement === 'dives') return t('registrations.dives', { count: minDives ?? 0 });
-  return t(`registrations.documents.${requirement}`);
+  return t(`profile.documentKinds.${requirement}`);
 }
 
 export function joinFacts(...facts: (string | false | null | undefined | 0)[]): string {

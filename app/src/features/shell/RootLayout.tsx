@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { Confirmation, Toast } from '@/components/Overlays';
 import { SheetProvider } from '@/components/sheet/SheetFrame';
 import { SignInSheet } from '@/features/accounts/SignInSheet';
+import { KeepBookedPages } from '@/features/registrations/KeepBookedPages';
 import { queryClient } from '@/lib/api';
 import { startCrashReports } from '@/lib/crash-reports';
 import { useIsWide } from '@/theme';
@@ -36,6 +37,7 @@ export function RootLayout(): ReactNode {
               ))}
             </Tabs>
             <LiveUpdates />
+            <KeepBookedPages />
             <SignInSheet />
             <Confirmation />
           </SheetProvider>

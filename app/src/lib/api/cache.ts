@@ -2,7 +2,7 @@ import { healthRoute } from '@dive/core/contract';
 import { DAY_MS } from '@dive/core/time';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { focusManager, onlineManager, QueryClient, type InfiniteData } from '@tanstack/react-query';
+import { focusManager, hashKey, onlineManager, QueryClient, type InfiniteData, type QueryKey } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
   persistQueryClientSubscribe,
@@ -35,6 +35,21 @@ export const queryClient = new QueryClient({
   },
 });
 
+let pinnedHashes = new Set<string>();
+
+/** These allow-listed queries, in place of the last ones named, are kept whatever their age or number. */
+export function pinQueries(keys: QueryKey[]): void {
+  pinnedHashes = new Set(keys.map(hashKey));
+}
+
+function deserializeRecent(stored: string): PersistedClient {
+  const client = JSON.parse(stored) as PersistedClient;
+  const pinned = client.clientState.queries.filter(({ meta }) => meta?.pinned);
+  pinQueries(pinned.map(({ queryKey }) => queryKey));
+  if (Date.now() - client.timestamp > OFFLINE_MS) client.clientState.queries = pinned;
+  return client;
+}
+
 function serializeNewest(client: PersistedClient): string {
   const seen = new Map<string, number>();
   const newestFirst = [...client.clientState.queries].sort(
@@ -44,14 +59,16 @@ function serializeNewest(client: PersistedClient): string {
     const { pages, pageParams } = query.state.data as Partial<InfiniteData<unknown>>;
     const kind = `${String(query.queryKey[0])} ${Boolean(pages)}`;
     const place = seen.get(kind) ?? 0;
-    seen.set(kind, place + 1);
-    if (place >= (pages ? KEPT_LISTS_PER_ROUTE : KEPT_PER_ROUTE)) return [];
+    const pinned = pinnedHashes.has(query.queryHash);
+    if (!pinned) seen.set(kind, place + 1);
+    if (!pinned && place >= (pages ? KEPT_LISTS_PER_ROUTE : KEPT_PER_ROUTE)) return [];
     const data = pages
       ? { pages: pages.slice(0, KEPT_PAGES), pageParams: pageParams?.slice(0, KEPT_PAGES) }
       : query.state.data;
     return [
       {
         ...query,
+        meta: { ...query.meta, pinned },
         state: { ...query.state, data, status: 'success', error: null, fetchFailureReason: null },
       },
     ];
@@ -63,6 +80,7 @@ const persister = createAsyncStoragePersister({
   storage: AsyncStorage,
   key: 'dive.cache',
   serialize: serializeNewest,
+  deserialize: deserializeRecent,
 });
 
 // What was kept for one account is thrown away, unread, under another.
@@ -73,7 +91,7 @@ export function restoreCache(): Promise<void> {
     queryClient,
     persister,
     buster: cacheOwner(),
-    maxAge: OFFLINE_MS,
+    maxAge: Infinity,
     hydrateOptions: { defaultOptions: { queries: { gcTime: OFFLINE_MS } } },
   });
 }

@@ -30,6 +30,10 @@ export function routeKey<R extends Route>(route: R, input?: Partial<RouteInput<R
   return input ? [route.path, input] : [route.path];
 }
 
+export function pagedKey<R extends Route>(route: R, input: RouteInput<R>): QueryKey {
+  return [...routeKey(route, input), 'pages'];
+}
+
 /** Marks these routes' replies as out of date, and reloads those on screen. */
 export async function refresh(...routes: Route[]): Promise<void> {
   await Promise.all(
@@ -99,7 +103,7 @@ export function usePagedQuery<R extends Route>(
   options: CommonOptions = {},
 ): Paged<ItemOf<R>> {
   const query = useInfiniteQuery({
-    queryKey: [...routeKey(route, input), 'pages'],
+    queryKey: pagedKey(route, input),
     queryFn: ({ signal, pageParam }) => {
       const paged = {
         ...input,

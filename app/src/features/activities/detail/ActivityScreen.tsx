@@ -1,0 +1,50 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice, QueryFallback, Screen } from '@/components';
+import { About } from './About';
+import { ChangesCard } from './ChangesCard';
+import { Checklist } from './Checklist';
+import { FootBar } from './FootBar';
+import { Footnotes } from './Footnotes';
+import { HeaderActions } from './HeaderActions';
+import { Heading } from './Heading';
+import { MeetingPoint } from './MeetingPoint';
+import { MyRegistration } from './MyRegistration';
+import { OrganizerCard } from './OrganizerCard';
+import { useShownActivity } from './use-activity';
+import { WhenCard } from './WhenCard';
+
+export function ActivityScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { query, activity } = useShownActivity(useLocalSearchParams<{ id: string }>().id);
+  if (!activity) {
+    return (
+      <Screen title={t('registrations.detail.title')}>
+        <QueryFallback query={query} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      title={t(`activities.types.${activity.type}`)}
+      actions={<HeaderActions activity={activity} />}
+      footer={<FootBar activity={activity} />}
+      savedAt={query.dataUpdatedAt || undefined}
+    >
+      <Heading activity={activity} />
+      <ChangesCard activity={activity} />
+      <WhenCard activity={activity} />
+      <Checklist activity={activity} />
+      <MeetingPoint activity={activity} />
+      {!query.data && query.isPaused && (
+        <Notice tone="muted" icon="wifi-off" message={t('registrations.detail.partial')} />
+      )}
+      {!query.data && query.isError && <QueryFallback query={query} />}
+      <About activity={activity} />
+      <MyRegistration activity={activity} />
+      <OrganizerCard activity={activity} />
+      <Footnotes activity={activity} />
+    </Screen>
+  );
+}

@@ -1,0 +1,26 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button, Text } from '@/components';
+import { ReportSheet } from '@/features/moderation/ReportSheet';
+import { afterSignIn } from '@/stores/session';
+import type { SectionProps } from './use-activity';
+
+export function Footnotes({ activity }: SectionProps): ReactNode {
+  const { t } = useTranslation();
+  const [isReporting, setIsReporting] = useState(false);
+  return (
+    <View className="items-start">
+      <Text variant="caption">{t('registrations.detail.disclaimer')}</Text>
+      {!activity.standing?.canManage && (
+        <Button
+          variant="link"
+          icon="flag"
+          label={t('registrations.detail.report')}
+          onPress={afterSignIn(() => setIsReporting(true))}
+        />
+      )}
+      <ReportSheet open={isReporting} onClose={() => setIsReporting(false)} targetType="activity" targetId={activity.id} />
+    </View>
+  );
+}

@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { Button, Card, Icon, Text } from '@/components';
+import { wordDistance } from '@/features/discover/distance';
+import { useOrigin } from '@/features/discover/use-origin';
+import { MapPreview } from '@/features/map/MapPreview';
+import { joinFacts } from '@/features/registrations/wording';
+import { SiteRow } from '@/features/sites/SiteRow';
+import { copyText } from '@/lib/copy-text';
+import { openDirections } from './directions';
+import type { SectionProps } from './use-activity';
+
+export function MeetingPoint({ activity }: SectionProps): ReactNode {
+  const { t } = useTranslation();
+  const { lat, lon, placeName, meetingNote, siteId } = activity;
+  const position = [lat, lon].map((degrees) => Number(degrees.toFixed(5))).join(', ');
+  const distance = wordDistance(useOrigin(), activity);
+  const away = distance && t('registrations.place.away', { distance });
+  return (
+    <Card title={t('registrations.place.title')}>
+      <MapPreview position={activity} label={placeName} />
+      <View className="flex-row flex-wrap items-center gap-2">
+        <Pressable
+          role="button"
+          aria-label={joinFacts(placeName, away, t('registrations.place.copy', { position }))}
+          onPress={() => copyText(position)}
+          className="min-h-11 shrink grow basis-36 justify-center gap-px active:opacity-70"
+        >
+          <Text variant="strong">{placeName}</Text>
+          <View className="flex-row flex-wrap items-center gap-x-1.5">
+            <Text variant="caption">{position}</Text>
+            <Icon name="copy" size={12} tone="muted" />
+            {away && <Text variant="caption">{away}</Text>}
+          </View>
+        </Pressable>
+        <Button
+          compact
+          variant="outline"
+          icon="navigation"
+          label={t('registrations.place.directions')}
+          onPress={() => openDirections(activity)}
+        />
+      </View>
+      {meetingNote ? <Text selectable>{meetingNote}</Text> : null}
+      {siteId && <SiteRow siteId={siteId} />}
+    </Card>
+  );
+}

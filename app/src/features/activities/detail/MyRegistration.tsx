@@ -1,0 +1,33 @@
+import { isActive, phaseOf } from '@dive/core/activities';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Card, Row } from '@/components';
+import { formatFromNow } from '@/lib/dates';
+import { useNow, type SectionProps } from './use-activity';
+
+export function MyRegistration({ activity }: SectionProps): ReactNode {
+  const { t } = useTranslation();
+  const { id, registration } = activity;
+  const phase = phaseOf(activity, useNow());
+  if (!registration || !isActive(registration.status)) return null;
+  if (phase === 'finished' || phase === 'cancelled') return null;
+  return (
+    <Card title={t('registrations.mine.title')}>
+      <Row
+        icon="download-cloud"
+        title={t('registrations.mine.since', { when: formatFromNow(registration.createdAt) })}
+        caption={t('registrations.mine.offline')}
+      />
+      {registration.note ? (
+        <Row icon="edit-3" title={t('registrations.mine.yourNote')} caption={registration.note} />
+      ) : null}
+      <Button
+        compact
+        variant="outline"
+        label={t('registrations.mine.edit')}
+        onPress={() => router.push(`/activity/${id}/register`)}
+      />
+    </Card>
+  );
+}

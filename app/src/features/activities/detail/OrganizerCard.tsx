@@ -1,0 +1,61 @@
+import { activityPath, activityRoutes } from '@dive/core/activities';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Avatar, Button, Card, Row, Text } from '@/components';
+import { joinFacts } from '@/features/registrations/wording';
+import { useRouteQuery } from '@/lib/api';
+import { formatInstant } from '@/lib/dates';
+import { afterSignIn } from '@/stores/session';
+import { TYPE_ICONS } from '../look';
+import type { SectionProps } from './use-activity';
+
+export function OrganizerCard({ activity }: SectionProps): ReactNode {
+  const { t } = useTranslation();
+  const { id, organizer, standing } = activity;
+  const record = useRouteQuery(activityRoutes.organizer, { params: { id } }, { offline: true }).data;
+  if (!organizer) return null;
+
+  const { name, username, imageUrl } = organizer;
+  const contact = username ?? record?.contact;
+  const count = record?.pastCount;
+  const past = count ? t('registrations.organizer.past', { count }) : record && t('registrations.organizer.noPast');
+  return (
+    <Card>
+      <Row
+        leading={<Avatar name={name} imageUrl={imageUrl} size={48} />}
+        title={name}
+        caption={joinFacts(t('registrations.organizer.role'), past)}
+        onPress={username ? () => router.push(`/diver/${username}`) : undefined}
+      />
+      {contact && !standing?.canManage && (
+        <View className="flex-row flex-wrap gap-2">
+          <Button
+            compact
+            variant="outline"
+            className="grow"
+            icon="message-circle"
+            label={t('registrations.organizer.message')}
+            spokenLabel={t('registrations.organizer.messageSpoken')}
+            onPress={afterSignIn(() => router.push(`/chat/${contact}`))}
+          />
+        </View>
+      )}
+      {record && record.upcoming.length > 0 && (
+        <Text variant="label" role="heading" aria-level={3} className="pt-1">
+          {t('registrations.organizer.alsoUpcoming')}
+        </Text>
+      )}
+      {record?.upcoming.map((other) => (
+        <Row
+          key={other.id}
+          icon={TYPE_ICONS[other.type]}
+          title={other.title}
+          caption={joinFacts(formatInstant(other.startAt, other.timeZone), other.placeName)}
+          onPress={() => router.push(activityPath(other.id))}
+        />
+      ))}
+    </Card>
+  );
+}

@@ -1,0 +1,41 @@
+import { phaseOf } from '@dive/core/activities';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card, Row } from '@/components';
+import { joinFacts } from '@/features/registrations/wording';
+import { formatFromNow, formatInstant } from '@/lib/dates';
+import { wordDates, wordDatesCaption } from './dates';
+import { Spots } from './Spots';
+import { useNow, type SectionProps } from './use-activity';
+
+function Deadline({ activity }: SectionProps): ReactNode {
+  const { t } = useTranslation();
+  const { regDeadline, startAt, timeZone, regMode } = activity;
+  const phase = phaseOf(activity, useNow());
+  const deadline = formatInstant(regDeadline ?? startAt, timeZone);
+  if (phase === 'cancelled' || phase === 'finished') return null;
+  if (phase === 'closed' || phase === 'inProgress') {
+    return <Row icon="lock" tone="muted" title={t('registrations.when.closedOn', { deadline })} />;
+  }
+  return (
+    <Row
+      icon="clock"
+      title={regDeadline ? t('registrations.when.registerBy', { deadline }) : t('registrations.when.untilStart')}
+      caption={joinFacts(
+        phase === 'open' && t('registrations.when.closes', { when: formatFromNow(regDeadline ?? startAt) }),
+        t(`registrations.when.${regMode}`),
+      )}
+    />
+  );
+}
+
+export function WhenCard({ activity }: SectionProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Card>
+      <Row icon="calendar" title={wordDates(activity)} caption={wordDatesCaption(t, activity)} />
+      <Deadline activity={activity} />
+      {activity.status !== 'cancelled' && <Spots activity={activity} />}
+    </Card>
+  );
+}

@@ -1,0 +1,52 @@
+import { accountRoutes } from '@dive/core/accounts';
+import { activityRoutes, type ActivityCard } from '@dive/core/activities';
+import type { Route } from '@dive/core/contract';
+import { registrationRoutes } from '@dive/core/registrations';
+import { siteRoutes } from '@dive/core/sites';
+import { HOUR_MS } from '@dive/core/time';
+import type { FetchQueryOptions } from '@tanstack/react-query';
+import { useEffect, type ReactNode } from 'react';
+import { pagedKey, queryClient, routeKey, routeQuery } from '@/lib/api';
+import { pinQueries } from '@/lib/api/cache';
+import { useMyActivities } from './queries';
+
+// One page of each list, which bounds what the device stores.
+const KEPT_PER_LIST = 20;
+
+/** What leads a diver to a booked page with no signal. */
+const WAY_THERE = [
+  routeKey(accountRoutes.me, {}),
+  pagedKey(registrationRoutes.mine, { query: { list: 'upcoming' } }),
+  pagedKey(registrationRoutes.mine, { query: { list: 'waiting' } }),
+];
+
+function kept(route: Route, id: string, staleTime: number): FetchQueryOptions {
+  return routeQuery(route, { params: { id } }, { offline: true, staleTime }) as FetchQueryOptions;
+}
+
+/** Every query that an activity's page makes. A new section adds its own here. */
+function pageQueries({ id, siteId }: ActivityCard): FetchQueryOptions[] {
+  return [
+    kept(activityRoutes.get, id, 0),
+    kept(activityRoutes.organizer, id, HOUR_MS),
+    ...(siteId ? [kept(siteRoutes.get, siteId, HOUR_MS)] : []),
+  ];
+}
+
+/** Keeps the page of each booked activity on the device, whether or not it is ever opened. */
+export function KeepBookedPages(): ReactNode {
+  const [upcoming, waiting] = [useMyActivities('upcoming'), useMyActivities('waiting')];
+  const isKnown = upcoming.query.data !== undefined && waiting.query.data !== undefined;
+  const isSettled = !upcoming.query.isFetching && !waiting.query.isFetching;
+
+  useEffect(() => {
+    if (!isKnown || !isSettled) return;
+    const queries = [upcoming.items, waiting.items]
+      .flatMap((cards) => cards.slice(0, KEPT_PER_LIST))
+      .flatMap(pageQueries);
+    pinQueries([...WAY_THERE, ...queries.map(({ queryKey }) => queryKey)]);
+    for (const query of queries) void queryClient.prefetchQuery(query);
+  }, [isKnown, isSettled, upcoming.items, waiting.items]);
+
+  return null;
+}
