@@ -1,6 +1,6 @@
 import { accountRoutes } from '@dive/core/accounts';
 import { activityRoutes, type ActivityCard } from '@dive/core/activities';
-import type { Route } from '@dive/core/contract';
+import type { idParams, Route } from '@dive/core/contract';
 import { registrationRoutes } from '@dive/core/registrations';
 import { siteRoutes } from '@dive/core/sites';
 import { HOUR_MS } from '@dive/core/time';
@@ -20,7 +20,9 @@ const WAY_THERE = [
   pagedKey(registrationRoutes.mine, { query: { list: 'waiting' } }),
 ];
 
-function kept(route: Route, id: string, staleTime: number): FetchQueryOptions {
+type RouteById = Omit<Route, 'query' | 'body'> & { params: typeof idParams };
+
+function kept(route: RouteById, id: string, staleTime: number): FetchQueryOptions {
   return routeQuery(route, { params: { id } }, { offline: true, staleTime }) as FetchQueryOptions;
 }
 

@@ -13,7 +13,8 @@ import { SEAT_ROUTES, showOwnRegistration } from './queries';
 export function LeaveButton({ registration }: { registration?: Registration | null }): ReactNode {
   const { t } = useTranslation();
   const leave = useAction({
-    write: (id: string) => call(registrationRoutes.update, { params: { id }, body: { status: 'cancelled' } }),
+    write: (id: string) =>
+      call(registrationRoutes.update, { params: { id }, body: { status: 'cancelled' } }),
     refreshes: SEAT_ROUTES,
     onDone(cancelled) {
       showOwnRegistration(cancelled);
@@ -25,7 +26,9 @@ export function LeaveButton({ registration }: { registration?: Registration | nu
     if (!useConnection.getState().connected) return showToast(t('common.offline.write'));
     const isSure = await confirm({
       title: t('registrations.leave.title'),
-      message: t(status === 'waitlisted' ? 'registrations.leave.waitlist' : 'registrations.leave.seat'),
+      message: t(
+        status === 'waitlisted' ? 'registrations.leave.waitlist' : 'registrations.leave.seat',
+      ),
       confirmLabel: t('registrations.leave.confirm'),
       cancelLabel: t('registrations.leave.keep'),
     });

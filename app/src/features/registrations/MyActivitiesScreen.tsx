@@ -2,7 +2,15 @@ import { MY_LISTS, type MyList } from '@dive/core/registrations';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip, ChipRow, EmptyState, IconButton, PagedList, Screen, SignedInOnly } from '@/components';
+import {
+  Chip,
+  ChipRow,
+  EmptyState,
+  IconButton,
+  PagedList,
+  Screen,
+  SignedInOnly,
+} from '@/components';
 import { ActivityCard } from '@/features/activities/ActivityCard';
 import { afterSignIn } from '@/stores/session';
 import { useMyActivities } from './queries';
@@ -25,9 +33,15 @@ export function MyActivitiesScreen(): ReactNode {
       title={t('registrations.my.title')}
       scroll={false}
       savedAt={paged.query.dataUpdatedAt || undefined}
-      actions={<IconButton icon="plus" label={t('registrations.my.create')} onPress={createActivity} />}
+      actions={
+        <IconButton icon="plus" label={t('registrations.my.create')} onPress={createActivity} />
+      }
     >
-      <SignedInOnly icon="calendar" title={t('registrations.my.signInTitle')} message={t('registrations.my.signInMessage')}>
+      <SignedInOnly
+        icon="calendar"
+        title={t('registrations.my.signInTitle')}
+        message={t('registrations.my.signInMessage')}
+      >
         <PagedList
           paged={paged}
           render={(activity) => <ActivityCard activity={activity} />}

@@ -3,7 +3,18 @@ import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Card, FormScreen, Notice, Row, SectionLabel, SubmitButton, Switch, Text, TextField, type Tone } from '@/components';
+import {
+  Card,
+  FormScreen,
+  Notice,
+  Row,
+  SectionLabel,
+  SubmitButton,
+  Switch,
+  Text,
+  TextField,
+  type Tone,
+} from '@/components';
 import { ChecklistLine } from '@/features/activities/detail/Checklist';
 import { wordDates } from '@/features/activities/detail/dates';
 import { TYPE_ICONS } from '@/features/activities/look';
@@ -15,21 +26,40 @@ import { joinFacts, requirementName } from './wording';
 function outlook(t: TFunction, activity: Activity): { tone: Tone; message: string } {
   const { standing, freeSpots, waitlistCount, regMode } = activity;
   if (standing?.unmet.includes('level')) {
-    return { tone: 'red', message: t('registrations.form.blocked', { level: requirementName(t, 'level', activity) }) };
+    return {
+      tone: 'red',
+      message: t('registrations.form.blocked', { level: requirementName(t, 'level', activity) }),
+    };
   }
-  if (freeSpots === 0) return { tone: 'amber', message: t('registrations.form.willQueue', { position: waitlistCount + 1 }) };
-  if (standing?.unmet.includes('dives')) return { tone: 'amber', message: t('registrations.form.willWaitDives') };
+  if (freeSpots === 0)
+    return {
+      tone: 'amber',
+      message: t('registrations.form.willQueue', { position: waitlistCount + 1 }),
+    };
+  if (standing?.unmet.includes('dives'))
+    return { tone: 'amber', message: t('registrations.form.willWaitDives') };
   return regMode === 'approval'
     ? { tone: 'accent', message: t('registrations.form.willWait') }
     : { tone: 'good', message: t('registrations.form.willConfirm') };
 }
 
-export function RegisterForm({ activity, showedGoing }: { activity: Activity; showedGoing: boolean }): ReactNode {
+export function RegisterForm({
+  activity,
+  showedGoing,
+}: {
+  activity: Activity;
+  showedGoing: boolean;
+}): ReactNode {
   const { t } = useTranslation();
   const { form, isAmending } = useRegisterForm(activity, showedGoing);
-  const { value: showsGoing, onChange: setShowsGoing } = useController({ control: form.control, name: 'showGoing' }).field;
+  const { value: showsGoing, onChange: setShowsGoing } = useController({
+    control: form.control,
+    name: 'showGoing',
+  }).field;
   const { standing, qualifications, requiredDocKinds, freeSpots } = activity;
-  const gaps = isAmending ? [] : (standing?.unmet ?? []).filter((gap) => gap === 'level' || gap === 'dives');
+  const gaps = isAmending
+    ? []
+    : (standing?.unmet ?? []).filter((gap) => gap === 'level' || gap === 'dives');
   const card = qualifications?.card;
   const send = t(freeSpots > 0 ? 'registrations.form.send' : 'registrations.bar.joinWaitlist');
 
@@ -37,16 +67,28 @@ export function RegisterForm({ activity, showedGoing }: { activity: Activity; sh
     <FormScreen
       form={form}
       title={t(isAmending ? 'registrations.mine.title' : 'registrations.form.title')}
-      footer={<SubmitButton form={form} label={isAmending ? t('common.save') : send} disabled={gaps.includes('level')} />}
+      footer={
+        <SubmitButton
+          form={form}
+          label={isAmending ? t('common.save') : send}
+          disabled={gaps.includes('level')}
+        />
+      }
     >
       <Card>
-        <Row icon={TYPE_ICONS[activity.type]} title={activity.title} caption={joinFacts(wordDates(activity), activity.placeName)} />
+        <Row
+          icon={TYPE_ICONS[activity.type]}
+          title={activity.title}
+          caption={joinFacts(wordDates(activity), activity.placeName)}
+        />
         {!isAmending && <Notice {...outlook(t, activity)} />}
         {gaps.map((gap) => (
           <ChecklistLine key={gap} activity={activity} requirement={gap} />
         ))}
       </Card>
-      {requiredDocKinds.length > 0 && <SectionLabel>{t('registrations.form.documents')}</SectionLabel>}
+      {requiredDocKinds.length > 0 && (
+        <SectionLabel>{t('registrations.form.documents')}</SectionLabel>
+      )}
       {requiredDocKinds.map((kind) => (
         <RequiredDocument key={kind} activity={activity} kind={kind} form={form} />
       ))}
@@ -62,12 +104,20 @@ export function RegisterForm({ activity, showedGoing }: { activity: Activity; sh
           icon="users"
           title={t('registrations.form.showGoing')}
           caption={t('registrations.form.showGoingCaption')}
-          trailing={<Switch label={t('registrations.form.showGoing')} value={showsGoing ?? false} onChange={setShowsGoing} />}
+          trailing={
+            <Switch
+              label={t('registrations.form.showGoing')}
+              value={showsGoing ?? false}
+              onChange={setShowsGoing}
+            />
+          }
         />
       </Card>
       <SectionLabel>{t('registrations.form.sharedTitle')}</SectionLabel>
       <Text variant="caption">
-        {card ? t('registrations.form.sharedCard', { card: `${card.agency} ${card.level}` }) : t('registrations.form.shared')}
+        {card
+          ? t('registrations.form.sharedCard', { card: `${card.agency} ${card.level}` })
+          : t('registrations.form.shared')}
       </Text>
     </FormScreen>
   );

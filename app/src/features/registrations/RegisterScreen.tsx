@@ -30,7 +30,11 @@ export function RegisterScreen(): ReactNode {
 
   return (
     <Screen title={t('registrations.form.title')}>
-      <SignedInOnly icon="user" title={t('registrations.form.signInTitle')} message={t('registrations.form.signInMessage')}>
+      <SignedInOnly
+        icon="user"
+        title={t('registrations.form.signInTitle')}
+        message={t('registrations.form.signInMessage')}
+      >
         {activity && me.data ? (
           <EmptyState
             icon="lock"

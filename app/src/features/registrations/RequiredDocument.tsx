@@ -25,7 +25,9 @@ export function RequiredDocument({ activity, kind, form }: RequiredDocumentProps
   const fileId = useWatch({ control: form.control, name });
   const own = longestLasting(useDocuments().data?.items ?? [], kind);
   const isUsable = own !== undefined && lastsThrough(own, activity);
-  const validThrough = t('registrations.check.validThrough', { day: formatDay(lastDayOf(activity)) });
+  const validThrough = t('registrations.check.validThrough', {
+    day: formatDay(lastDayOf(activity)),
+  });
 
   return (
     <Card>
@@ -42,14 +44,19 @@ export function RequiredDocument({ activity, kind, form }: RequiredDocumentProps
           label={t('registrations.form.useProfile')}
           spokenLabel={t('registrations.form.useProfileSpoken', { document: label })}
           onPress={() =>
-            form.setValue(name, own.fileId, { shouldDirty: true, shouldValidate: form.formState.isSubmitted })
+            form.setValue(name, own.fileId, {
+              shouldDirty: true,
+              shouldValidate: form.formState.isSubmitted,
+            })
           }
         />
       )}
       {!isUsable && own?.expiresOn && (!fileId || fileId === own.fileId) && (
         <Notice
           tone="amber"
-          message={t(`registrations.check.${own.expiresOn < today() ? 'expired' : 'expires'}`, { day: formatDay(own.expiresOn) })}
+          message={t(`registrations.check.${own.expiresOn < today() ? 'expired' : 'expires'}`, {
+            day: formatDay(own.expiresOn),
+          })}
         />
       )}
     </Card>

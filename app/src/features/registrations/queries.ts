@@ -17,7 +17,8 @@ export function useMyActivities(list: MyList): Paged<ActivityCard> {
 
 /** Puts the server's answer on the activity's page at once, ahead of its reload. */
 export function showOwnRegistration(registration: Participant): void {
-  const { activityId, status, waitlistPosition, unmet, card, loggedDives, documents } = registration;
+  const { activityId, status, waitlistPosition, unmet, card, loggedDives, documents } =
+    registration;
   queryClient.setQueryData<Activity>(
     routeKey(activityRoutes.get, { params: { id: activityId } }),
     (activity) =>

@@ -1,7 +1,11 @@
 import { accountRoutes } from '@dive/core/accounts';
 import { isActive, type Activity, type Registration } from '@dive/core/activities';
 import { DOCUMENT_KINDS, type DocumentKind } from '@dive/core/profile';
-import { newRegistration, registrationRoutes, type NewRegistration } from '@dive/core/registrations';
+import {
+  newRegistration,
+  registrationRoutes,
+  type NewRegistration,
+} from '@dive/core/registrations';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
@@ -20,7 +24,10 @@ export interface RegisterValues {
 
 export type RegisterFormState = WriteForm<RegisterValues, NewRegistration>;
 
-function schemaFor(kinds: DocumentKind[], missing: string): z.ZodType<NewRegistration, RegisterValues> {
+function schemaFor(
+  kinds: DocumentKind[],
+  missing: string,
+): z.ZodType<NewRegistration, RegisterValues> {
   return newRegistration
     .omit({ documents: true })
     .extend({ files: z.record(z.enum(DOCUMENT_KINDS), z.string().nullable()) })
@@ -36,7 +43,10 @@ function schemaFor(kinds: DocumentKind[], missing: string): z.ZodType<NewRegistr
 }
 
 function filesOf(amended: Registration | undefined): RegisterValues['files'] {
-  const attached = DOCUMENT_KINDS.map((kind) => [kind, amended?.documents.find((one) => one.kind === kind)?.fileId ?? null]);
+  const attached = DOCUMENT_KINDS.map((kind) => [
+    kind,
+    amended?.documents.find((one) => one.kind === kind)?.fileId ?? null,
+  ]);
   return Object.fromEntries(attached) as RegisterValues['files'];
 }
 
@@ -46,7 +56,9 @@ export function useRegisterForm(
 ): { form: RegisterFormState; isAmending: boolean } {
   const { t } = useTranslation();
   const { id, registration, requiredDocKinds } = activity;
-  const [amended] = useState(registration && isActive(registration.status) ? registration : undefined);
+  const [amended] = useState(
+    registration && isActive(registration.status) ? registration : undefined,
+  );
 
   const form = useWriteForm({
     schema: schemaFor(requiredDocKinds, t('registrations.form.attachThis')),
@@ -57,7 +69,9 @@ export function useRegisterForm(
     },
     write(body, signal) {
       if (!amended) return call(registrationRoutes.register, { params: { id }, body }, { signal });
-      const documents = body.documents.filter(({ kind, fileId }) => fileId !== filesOf(amended)[kind]);
+      const documents = body.documents.filter(
+        ({ kind, fileId }) => fileId !== filesOf(amended)[kind],
+      );
       const changes = { params: { id: amended.id }, body: { ...body, documents } };
       return call(registrationRoutes.update, changes, { signal });
     },

@@ -26,7 +26,8 @@ export function requirementName(
   requirement: Requirement,
   { minCertRank, minDives }: Pick<Demands, 'minCertRank' | 'minDives'>,
 ): string {
-  if (requirement === 'level') return t('profile.rankLevel', { rank: t(`profile.ranks.${minCertRank ?? 1}`) });
+  if (requirement === 'level')
+    return t('profile.rankLevel', { rank: t(`profile.ranks.${minCertRank ?? 1}`) });
   if (requirement === 'dives') return t('registrations.dives', { count: minDives ?? 0 });
   return t(`profile.documentKinds.${requirement}`);
 }

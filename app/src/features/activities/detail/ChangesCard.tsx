@@ -29,11 +29,19 @@ export function ChangesCard({ activity }: SectionProps): ReactNode {
   const changes = planChanges(before, now);
   if (changes.length === 0) return null;
 
-  const oldDates = joinFacts(wordDates(before), before.timeZone !== now.timeZone && wordZone(t, before.timeZone));
+  const oldDates = joinFacts(
+    wordDates(before),
+    before.timeZone !== now.timeZone && wordZone(t, before.timeZone),
+  );
   return (
     <Card title={t('registrations.changed.title')} highlighted>
       {changes.includes('dates') && (
-        <Row icon="calendar" tone="amber" title={wordDates(now)} caption={t('registrations.changed.was', { old: oldDates })} />
+        <Row
+          icon="calendar"
+          tone="amber"
+          title={wordDates(now)}
+          caption={t('registrations.changed.was', { old: oldDates })}
+        />
       )}
       {changes.includes('place') && (
         <Row icon="map-pin" tone="amber" title={now.placeName} caption={wordMove(t, before, now)} />

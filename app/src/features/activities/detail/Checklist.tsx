@@ -15,10 +15,15 @@ function lookOf(requirement: Requirement, unmet?: Requirement[]): { icon: IconNa
   if (!unmet) return { icon: PLAIN_ICONS[requirement] ?? 'file-text', tone: 'accent' };
   if (!unmet.includes(requirement)) return { icon: 'check', tone: 'good' };
   // Only the level stops a registration outright.
-  return requirement === 'level' ? { icon: 'x', tone: 'red' } : { icon: 'alert-triangle', tone: 'amber' };
+  return requirement === 'level'
+    ? { icon: 'x', tone: 'red' }
+    : { icon: 'alert-triangle', tone: 'amber' };
 }
 
-export function ChecklistLine({ activity, requirement }: SectionProps & { requirement: Requirement }): ReactNode {
+export function ChecklistLine({
+  activity,
+  requirement,
+}: SectionProps & { requirement: Requirement }): ReactNode {
   const { t } = useTranslation();
   const name = requirementName(t, requirement, activity);
   const { caption, fix } = wordLine(t, activity, requirement);
@@ -70,13 +75,27 @@ export function Checklist({ activity }: SectionProps): ReactNode {
       aside={standing && requirements.length > 0 && <Verdict unmet={standing.unmet} />}
     >
       {requirements.map((requirement) => (
-        <ChecklistLine key={requirement} activity={{ ...activity, standing }} requirement={requirement} />
+        <ChecklistLine
+          key={requirement}
+          activity={{ ...activity, standing }}
+          requirement={requirement}
+        />
       ))}
       {requirements.length === 0 && (
-        <Row icon="check" tone="good" title={t('registrations.check.none')} caption={t('registrations.check.noneCaption')} />
+        <Row
+          icon="check"
+          tone="good"
+          title={t('registrations.check.none')}
+          caption={t('registrations.check.noneCaption')}
+        />
       )}
       {isGuest && mayTakePart && requirements.length > 0 && (
-        <Button variant="link" className="-my-2 self-start" label={t('registrations.check.signIn')} onPress={ensureSignedIn} />
+        <Button
+          variant="link"
+          className="-my-2 self-start"
+          label={t('registrations.check.signIn')}
+          onPress={ensureSignedIn}
+        />
       )}
     </Card>
   );

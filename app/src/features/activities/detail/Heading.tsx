@@ -12,14 +12,20 @@ export function Heading({ activity }: SectionProps): ReactNode {
     <View className="gap-2">
       <PillRow>
         <Pill icon={TYPE_ICONS[type]} label={t(`activities.types.${type}`)} />
-        {plannedDepthM ? <Pill label={t('registrations.detail.toDepth', { depth: plannedDepthM })} /> : null}
+        {plannedDepthM ? (
+          <Pill label={t('registrations.detail.toDepth', { depth: plannedDepthM })} />
+        ) : null}
         {priceText ? <Pill label={priceText} /> : null}
       </PillRow>
       <Text variant="detail" role="heading" aria-level={2} selectable>
         {title}
       </Text>
       {status === 'cancelled' && cancelReason ? (
-        <Notice tone="red" icon="x-circle" message={`${t('registrations.bar.cancelled')}: ${cancelReason}`} />
+        <Notice
+          tone="red"
+          icon="x-circle"
+          message={`${t('registrations.bar.cancelled')}: ${cancelReason}`}
+        />
       ) : null}
     </View>
   );

@@ -14,13 +14,19 @@ import type { SectionProps } from './use-activity';
 export function OrganizerCard({ activity }: SectionProps): ReactNode {
   const { t } = useTranslation();
   const { id, organizer, standing } = activity;
-  const record = useRouteQuery(activityRoutes.organizer, { params: { id } }, { offline: true }).data;
+  const record = useRouteQuery(
+    activityRoutes.organizer,
+    { params: { id } },
+    { offline: true },
+  ).data;
   if (!organizer) return null;
 
   const { name, username, imageUrl } = organizer;
   const contact = username ?? record?.contact;
   const count = record?.pastCount;
-  const past = count ? t('registrations.organizer.past', { count }) : record && t('registrations.organizer.noPast');
+  const past = count
+    ? t('registrations.organizer.past', { count })
+    : record && t('registrations.organizer.noPast');
   return (
     <Card>
       <Row

@@ -11,7 +11,10 @@ export function Spots({ activity }: SectionProps): ReactNode {
   const share = (count: number): `${number}%` => `${(100 * count) / capacity}%`;
   return (
     <View className="gap-1.5">
-      <View className="flex-row flex-wrap items-baseline justify-between gap-x-3" aria-live="polite">
+      <View
+        className="flex-row flex-wrap items-baseline justify-between gap-x-3"
+        aria-live="polite"
+      >
         <Text variant="strong">
           {freeSpots > 0
             ? t('activities.spotsLeft', { count: freeSpots, capacity })

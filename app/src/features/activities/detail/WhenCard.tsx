@@ -20,9 +20,14 @@ function Deadline({ activity }: SectionProps): ReactNode {
   return (
     <Row
       icon="clock"
-      title={regDeadline ? t('registrations.when.registerBy', { deadline }) : t('registrations.when.untilStart')}
+      title={
+        regDeadline
+          ? t('registrations.when.registerBy', { deadline })
+          : t('registrations.when.untilStart')
+      }
       caption={joinFacts(
-        phase === 'open' && t('registrations.when.closes', { when: formatFromNow(regDeadline ?? startAt) }),
+        phase === 'open' &&
+          t('registrations.when.closes', { when: formatFromNow(regDeadline ?? startAt) }),
         t(`registrations.when.${regMode}`),
       )}
     />

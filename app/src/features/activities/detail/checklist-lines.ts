@@ -43,10 +43,17 @@ function wordDocument({ t, activity, own, isMet }: Subject, kind: DocumentKind):
   const held = longestLasting(own.documents, kind);
   if (!held) {
     return isRegistered
-      ? { caption: t('registrations.check.notAttached'), fix: { label: t('registrations.check.attach'), href } }
-      : { caption: t('registrations.check.noDocument'), fix: { label: t('registrations.check.add'), href } };
+      ? {
+          caption: t('registrations.check.notAttached'),
+          fix: { label: t('registrations.check.attach'), href },
+        }
+      : {
+          caption: t('registrations.check.noDocument'),
+          fix: { label: t('registrations.check.add'), href },
+        };
   }
-  if (!held.expiresOn) return { caption: t(`registrations.check.${isRegistered ? 'attached' : 'onProfile'}`) };
+  if (!held.expiresOn)
+    return { caption: t(`registrations.check.${isRegistered ? 'attached' : 'onProfile'}`) };
   const day = formatDay(held.expiresOn);
   if (isMet) return { caption: t('registrations.check.validUntil', { day }) };
   return {
@@ -56,12 +63,18 @@ function wordDocument({ t, activity, own, isMet }: Subject, kind: DocumentKind):
 }
 
 /** A line of the checklist in the diver's own terms, or in plain ones for a guest. */
-export function wordLine(t: TFunction, activity: ShownActivity, requirement: Requirement): LineWords {
+export function wordLine(
+  t: TFunction,
+  activity: ShownActivity,
+  requirement: Requirement,
+): LineWords {
   const { qualifications: own, standing } = activity;
   if (!own || !standing) {
     if (requirement === 'level') return { caption: t('registrations.check.orHigher') };
     if (requirement === 'dives') return { caption: t('registrations.check.orMore') };
-    return { caption: t('registrations.check.validThrough', { day: formatDay(lastDayOf(activity)) }) };
+    return {
+      caption: t('registrations.check.validThrough', { day: formatDay(lastDayOf(activity)) }),
+    };
   }
   const subject = { t, activity, own, isMet: !standing.unmet.includes(requirement) };
   if (requirement === 'level') return wordLevel(subject);

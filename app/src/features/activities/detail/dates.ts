@@ -6,7 +6,8 @@ import { deviceZone, formatDay, formatInstant } from '@/lib/dates';
 
 type Dates = Pick<Plan, 'startAt' | 'endAt' | 'timeZone'>;
 
-const isWithinADay = ({ startAt, endAt }: Dates): boolean => Date.parse(endAt) - Date.parse(startAt) < DAY_MS;
+const isWithinADay = ({ startAt, endAt }: Dates): boolean =>
+  Date.parse(endAt) - Date.parse(startAt) < DAY_MS;
 
 /** "Sat 13 March, 07:30 – 14:00", in the place's zone. The end names its day when that differs. */
 export function wordDates(dates: Dates): string {

@@ -18,10 +18,13 @@ function wordPhase(t: TFunction, activity: ShownActivity, phase: Phase): FootWor
   const { freeSpots, waitlistCount, regDeadline, startAt, endAt, cancelReason } = activity;
   if (phase === 'open') {
     return {
-      label: freeSpots > 0 ? t('registrations.spots.left', { count: freeSpots }) : joinFacts(
-        t('registrations.spots.full'),
-        waitlistCount && t('registrations.spots.waiting', { count: waitlistCount }),
-      ),
+      label:
+        freeSpots > 0
+          ? t('registrations.spots.left', { count: freeSpots })
+          : joinFacts(
+              t('registrations.spots.full'),
+              waitlistCount && t('registrations.spots.waiting', { count: waitlistCount }),
+            ),
       caption: t('registrations.when.closes', { when: formatFromNow(regDeadline ?? startAt) }),
     };
   }
@@ -30,7 +33,8 @@ function wordPhase(t: TFunction, activity: ShownActivity, phase: Phase): FootWor
     const caption = cancelReason === '' ? t('registrations.bar.noReason') : (cancelReason ?? '');
     return { label, caption, tone: 'red', icon: 'x-circle' };
   }
-  if (phase === 'finished') return { label, caption: t('registrations.bar.ended', { when: formatFromNow(endAt) }) };
+  if (phase === 'finished')
+    return { label, caption: t('registrations.bar.ended', { when: formatFromNow(endAt) }) };
   return { label, caption: t(`registrations.bar.${phase}Caption`) };
 }
 
@@ -48,19 +52,27 @@ function wordStanding(t: TFunction, activity: ShownActivity, phase: Phase): Foot
     return { ...look, caption };
   }
   if (phase !== 'open' || canManage || !unmet?.includes('level')) return general;
-  return { ...general, caption: t('registrations.needs', { requirement: requirementName(t, 'level', activity) }) };
+  return {
+    ...general,
+    caption: t('registrations.needs', { requirement: requirementName(t, 'level', activity) }),
+  };
 }
 
 function actionOf({ standing, freeSpots }: ShownActivity, phase: Phase): FootAction | undefined {
   const isAhead = phase === 'open' || phase === 'closed';
-  if (standing?.canManage && (isAhead || phase === 'draft' || phase === 'inProgress')) return 'manage';
+  if (standing?.canManage && (isAhead || phase === 'draft' || phase === 'inProgress'))
+    return 'manage';
   if (isActive(standing?.status)) return isAhead ? 'leave' : undefined;
   if (phase !== 'open' || standing?.status === 'rejected') return undefined;
   return freeSpots > 0 ? 'register' : 'joinWaitlist';
 }
 
 /** Where the viewer stands, and the one thing that they can do. */
-export function footState(t: TFunction, activity: ShownActivity, now: string): FootWords & { action?: FootAction } {
+export function footState(
+  t: TFunction,
+  activity: ShownActivity,
+  now: string,
+): FootWords & { action?: FootAction } {
   const phase = phaseOf(activity, now);
   return { ...wordStanding(t, activity, phase), action: actionOf(activity, phase) };
 }

@@ -23,7 +23,10 @@ export function useActivity(id: string): UseQueryResult<Activity> {
   );
 }
 
-type Listing = Partial<Page<ActivityCard>> & { pages?: Page<ActivityCard>[]; upcoming?: ActivityCard[] };
+type Listing = Partial<Page<ActivityCard>> & {
+  pages?: Page<ActivityCard>[];
+  upcoming?: ActivityCard[];
+};
 
 function findListedCard(id: string): ActivityCard | undefined {
   return queryClient
@@ -37,7 +40,10 @@ function findListedCard(id: string): ActivityCard | undefined {
     .find((item) => item?.id === id && 'freeSpots' in item);
 }
 
-export function useShownActivity(id: string): { query: UseQueryResult<Activity>; activity?: ShownActivity } {
+export function useShownActivity(id: string): {
+  query: UseQueryResult<Activity>;
+  activity?: ShownActivity;
+} {
   const query = useActivity(id);
   const card = useMemo(() => findListedCard(id), [id]);
   return { query, activity: hasStatus(query.error, 404) ? undefined : (query.data ?? card) };

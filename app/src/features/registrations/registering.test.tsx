@@ -1,0 +1,112 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Linking, Platform, Share } from 'react-native';
+import {
+  closeApp,
+  inDays,
+  newDiver,
+  openApp,
+  press,
+  screen,
+  setOnline,
+  type,
+  waitFor,
+  within,
+} from '../../../test/app';
+
+const footBar = async () => within(await screen.findByTestId('foot-bar'));
+
+test('acceptance 6: the third diver waits, and is confirmed when one cancels', async () => {
+  const [organizer, first, second, third] = await Promise.all([1, 2, 3, 4].map(() => newDiver()));
+  const { id } = await organizer.publish({ type: 'course', capacity: 2 });
+  for (const diver of [first, second]) await diver.post(`/activities/${id}/registrations`);
+
+  await openApp(`/activity/${id}`, third);
+  await press('Join waitlist');
+  await type('Note for the organizer', 'I have my own gear');
+  await press('Join waitlist');
+  expect(await (await footBar()).findByText('Waitlist #1')).toBeOnTheScreen();
+  expect(screen.getByText('I have my own gear')).toBeOnTheScreen();
+  closeApp();
+  await AsyncStorage.clear();
+
+  await openApp(`/activity/${id}`, first);
+  await press('Cancel registration');
+  await screen.findByText('Cancel your registration?');
+  await press('Cancel registration');
+  await screen.findByRole('button', { name: 'Join waitlist' });
+  closeApp();
+
+  await openApp(`/activity/${id}`, third);
+  expect(await (await footBar()).findByText('Confirmed')).toBeOnTheScreen();
+});
+
+test('acceptance 7: a lower rank is blocked, with the reason', async () => {
+  const [organizer, diver] = await Promise.all([newDiver(), newDiver()]);
+  const { id } = await organizer.publish({ minCertRank: 3 });
+  await diver.post('/me/certifications', { agency: 'PADI', level: 'Open Water Diver' });
+  await openApp(`/activity/${id}`, diver);
+  await press('Register');
+  expect(
+    await screen.findByText(/cannot register yet: this activity needs Advanced level/),
+  ).toBeOnTheScreen();
+  expect(screen.getByText(/This needs Advanced Open Water Diver or higher/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Send registration' })).toBeDisabled();
+});
+
+test('a guest reads the place’s own time, gets directions and shares the link', async () => {
+  const dates = {
+    startAt: '2099-03-12T19:00:00Z',
+    endAt: '2099-03-13T02:00:00Z',
+    timeZone: 'Pacific/Fiji',
+  };
+  const { id } = await (await newDiver()).publish(dates);
+  const opened = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  const shared = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  await openApp(`/activity/${id}`);
+  expect(await screen.findByText('Fri 13 March 2099, 07:00 – 14:00')).toBeOnTheScreen();
+  expect(screen.getByText(/^Fiji time · starts .* your time$/)).toBeOnTheScreen();
+
+  await press('Directions');
+  const mapsApp = Platform.OS === 'ios' ? 'https://maps.apple.com/?daddr=' : 'geo:';
+  expect(opened).toHaveBeenCalledWith(expect.stringContaining(`${mapsApp}28.498400,34.520700`));
+  await press('Share');
+  expect(shared).toHaveBeenCalledWith({ message: expect.stringContaining(`/activity/${id}`) });
+});
+
+test.each([
+  ['Closed', { regDeadline: inDays(-1) }, {}],
+  ['In progress', { startAt: inDays(-1) }, {}],
+  ['Storm warning', {}, { status: 'cancelled', cancelReason: 'Storm warning' }],
+])('the bar says "%s", and offers no registration', async (words, values, change) => {
+  const organizer = await newDiver();
+  const { id } = await organizer.publish(values);
+  await organizer.patch(`/activities/${id}`, change);
+  await openApp(`/activity/${id}`);
+  const bar = await footBar();
+  expect(bar.getByText(words)).toBeOnTheScreen();
+  expect(bar.queryByRole('button')).toBeNull();
+});
+
+test('a booked page that was never opened is there offline, after weeks away', async () => {
+  const [organizer, diver] = await Promise.all([newDiver(), newDiver()]);
+  const { id } = await organizer.publish({ meetingNote: 'By the blue boat' });
+  await diver.post(`/activities/${id}/registrations`);
+  await openApp('/calculators', diver);
+  await waitFor(async () =>
+    expect(await AsyncStorage.getItem('dive.cache')).toContain('By the blue boat'),
+  );
+  const kept = JSON.parse(await AsyncStorage.getItem('dive.cache'));
+  await setOnline(false);
+  closeApp();
+  // The cache is stored at most once a second, so a last write may still be due.
+  await new Promise((done) => setTimeout(done, 1500));
+  await AsyncStorage.setItem(
+    'dive.cache',
+    JSON.stringify({ ...kept, timestamp: Date.parse(inDays(-60)) }),
+  );
+  await organizer.patch(`/activities/${id}`, { meetingNote: 'Not known to the device' });
+
+  await openApp(`/activity/${id}`, diver);
+  expect(await screen.findByText('By the blue boat')).toBeOnTheScreen();
+  expect((await footBar()).getByText('Confirmed')).toBeOnTheScreen();
+});
