@@ -2,6 +2,7 @@ import type { Diver } from '@dive/core/friends';
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
 import { Button, IconButton, Text } from '@/components';
 import { DiverRow } from './DiverRow';
 import { useExpectedDiver } from './expected';
@@ -78,24 +79,33 @@ interface StandingRowProps {
   caption?: string;
   /** For a list of all kinds of diver, whose heading does not say how they stand to me. */
   mixed?: boolean;
+  /** Offers Message alone, for a friend whose proposal is answered elsewhere on the screen. */
+  chatOnly?: boolean;
 }
 
+/** With less room than this for the avatar and name, the buttons take a line of their own. */
+const MIN_NAME_WIDTH = 160;
+
 /** A diver with the next thing that I can do about them. */
-export function StandingRow({ diver: fetched, caption, mixed }: StandingRowProps): ReactNode {
+export function StandingRow({ diver: fetched, caption, mixed, chatOnly }: StandingRowProps): ReactNode {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const diver = useExpectedDiver(fetched);
   const { standing } = diver;
   const facts = [...(mixed ? [`@${diver.username}`] : []), ...diverFacts(diver, t)];
   const isProposal = standing === 'partner_sent' || standing === 'partner_received';
   return (
-    <DiverRow
-      diver={diver}
-      caption={caption ?? facts.join(' · ')}
-      trailing={<NextStep diver={diver} />}
-    >
-      {standing !== 'none' && (mixed || isProposal) && (
-        <Text variant="pill">{t(`friends.standing.${standing}`)}</Text>
-      )}
-    </DiverRow>
+    <View className="flex-row flex-wrap items-center justify-end gap-2">
+      <View className="flex-1" style={{ minWidth: MIN_NAME_WIDTH * Math.min(fontScale, 1.5) }}>
+        <DiverRow diver={diver} caption={caption ?? facts.join(' · ')} trailing={<></>}>
+          {standing !== 'none' && (mixed || isProposal) && (
+            <Text variant="pill">{t(`friends.standing.${standing}`)}</Text>
+          )}
+        </DiverRow>
+      </View>
+      <View className="flex-row items-center gap-2">
+        {chatOnly ? <MessageButton diver={diver} /> : <NextStep diver={diver} />}
+      </View>
+    </View>
   );
 }

@@ -9,6 +9,7 @@ interface DiverGroupProps<Known> {
   count?: number;
   divers: Known[];
   captionOf?(diver: Known): string;
+  chatOnly?: boolean;
   /** Stands under the rows. */
   children?: ReactNode;
 }
@@ -19,6 +20,7 @@ export function DiverGroup<Known extends Diver>({
   count,
   divers,
   captionOf,
+  chatOnly,
   children,
 }: DiverGroupProps<Known>): ReactNode {
   if (divers.length === 0) return null;
@@ -27,7 +29,7 @@ export function DiverGroup<Known extends Diver>({
       <SectionLabel>{count ? `${label} · ${count}` : label}</SectionLabel>
       <Card>
         {divers.map((diver) => (
-          <StandingRow key={diver.id} diver={diver} caption={captionOf?.(diver)} />
+          <StandingRow key={diver.id} diver={diver} caption={captionOf?.(diver)} chatOnly={chatOnly} />
         ))}
         {children}
       </Card>

@@ -55,7 +55,7 @@ function MyCircle({ onShowLink }: SectionProps): ReactNode {
       <DiverGroup
         label={t('friends.groups.friends')}
         count={counts?.friends}
-        divers={friends.divers}
+        divers={friends.divers} chatOnly
       >
         {friends.query.hasNextPage && (
           <Button
