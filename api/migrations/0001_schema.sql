@@ -401,6 +401,7 @@ ALTER TABLE "site_photos" ADD CONSTRAINT "site_photos_file_id_files_id_fk" FOREI
 ALTER TABLE "sites" ADD CONSTRAINT "sites_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_search" ON "users" USING gin ("search_text" gin_trgm_ops) WITH (fastupdate=off);--> statement-breakpoint
+CREATE INDEX "users_names" ON "users" USING btree ("id","search_text");--> statement-breakpoint
 CREATE INDEX "users_suspended" ON "users" USING btree ("id") WHERE "users"."suspended_at" is not null;--> statement-breakpoint
 CREATE INDEX "activities_publisher_user_id_start_at_index" ON "activities" USING btree ("publisher_user_id","start_at");--> statement-breakpoint
 CREATE INDEX "activities_org_id_start_at_index" ON "activities" USING btree ("org_id","start_at");--> statement-breakpoint

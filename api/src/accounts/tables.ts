@@ -47,6 +47,8 @@ export const users = pgTable(
     index('users_search')
       .using('gin', table.searchText.op('gin_trgm_ops'))
       .with({ fastupdate: 'off' }),
+    // Thousands of friends are sorted and searched by name without visiting the table.
+    index('users_names').on(table.id, table.searchText),
     index('users_suspended')
       .on(table.id)
       .where(sql`${table.suspendedAt} is not null`),

@@ -14,7 +14,7 @@ import { users } from '../accounts/tables';
 import { found, type Db } from '../platform/database';
 import { friendIdsOf, isPair } from './conditions';
 import { isAmong, requireVisible } from './lookup';
-import { nameHolds, nameWords } from './name-match';
+import { nameHoldsByKey, nameWords } from './name-match';
 import { afterName, BY_NAME, nameKey, toNamePage } from './paging';
 import { diverColumns, isActive, tieStanding } from './public-columns';
 import { friendships } from './tables';
@@ -60,19 +60,24 @@ export async function listFriendships(
   const inGroup = group
     ? inArray(sql`standing`, [...GROUP_STANDINGS[group]])
     : sql`standing <> 'none'`;
-  const rows = await db
-    .select({ ...diverColumns(viewerId), tie: tieColumn(viewerId), nameKey })
+  const page = db
+    .select({ id: users.id })
     .from(users)
     .where(
       and(
         isAmong(sql`select id from ${tiesOf(viewerId)} ties where ${inGroup}`),
-        isNull(users.suspendedAt),
-        nameHolds(nameWords(q)),
+        isActive(sql`${users.id}`),
+        nameHoldsByKey(nameWords(q)),
         afterName(cursor),
       ),
     )
     .orderBy(...BY_NAME)
     .limit(limit + 1);
+  const rows = await db
+    .select({ ...diverColumns(viewerId), tie: tieColumn(viewerId), nameKey })
+    .from(users)
+    .where(isAmong(page.getSQL()))
+    .orderBy(...BY_NAME);
   const { items, nextCursor } = toNamePage(rows, limit);
   return { items: items.map(toFriendship), nextCursor };
 }

@@ -22,6 +22,11 @@ export function nameHolds(words: string[]): SQL {
   return and(...tests) ?? sql`true`;
 }
 
+/** As `nameHolds`, for divers who are looked up by key: `is true` keeps the planner off the name index. */
+export function nameHoldsByKey(words: string[]): SQL {
+  return sql`(${nameHolds(words)}) is true`;
+}
+
 /** The closer match: "ann" in Anna, not in Joanna. */
 export function nameStartsWith(words: string[]): SQL {
   return and(...words.map(startsAWord)) ?? sql`true`;

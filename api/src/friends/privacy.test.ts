@@ -125,11 +125,15 @@ async function everyAddress() {
 
 async function tracesSeenBy(viewer: Pick<Diver, 'get'>) {
   const seen = new Map<string, string>();
-  for (const address of await everyAddress()) {
-    const { status, bytes } = await viewer.get(address);
-    expect(status, address).not.toBe(500);
-    for (const trace of traces) if (bytes.includes(trace)) seen.set(trace, address);
+  const addresses = (await everyAddress()).values();
+  async function walk() {
+    for (const address of addresses) {
+      const { status, bytes } = await viewer.get(address);
+      expect(status, address).not.toBe(500);
+      for (const trace of traces) if (bytes.includes(trace)) seen.set(trace, address);
+    }
   }
+  await Promise.all(Array.from({ length: 8 }, walk));
   return seen;
 }
 

@@ -6,13 +6,13 @@ import { users } from '../accounts/tables';
 import { toPage, type Db } from '../platform/database';
 import { friendIdsOf, visibleTo } from './conditions';
 import { isAmong } from './lookup';
-import { nameHolds, nameStartsWith, nameWords } from './name-match';
+import { nameHolds, nameHoldsByKey, nameStartsWith, nameWords } from './name-match';
 import { BY_NAME, readOffset } from './paging';
 import { diverColumns, mutualCount } from './public-columns';
 
 /** Up to this many matches are all ranked. Past it, the viewer's circle is searched as well. */
-const MAX_STRANGERS = 200;
-const MAX_CIRCLE = 3000;
+const MAX_STRANGERS = 100;
+const MAX_CIRCLE = 2500;
 
 /** Friends first, then their friends. */
 function circleOf(viewerId: string | null): SQL {
@@ -35,16 +35,15 @@ export async function searchDivers(
   const candidates = sql`with anyone as (select id from ${users} where ${nameHolds(words)} limit ${MAX_STRANGERS})
     select id from anyone
     union all select id from ${users} where ${isHandle}
-    union all select id from (${circleOf(viewerId)}) near
-      where (select count(*) from anyone) = ${MAX_STRANGERS}`;
+    union all select id from ${users} where ${isAmong(circleOf(viewerId))} and ${nameHoldsByKey(words)}
+      and (select count(*) from anyone) = ${MAX_STRANGERS}`;
   const friendsThenTheirs = sql`case when ${users.id} in ${friendIdsOf(viewerId)} then null
     else ${mutualCount(viewerId)} end desc nulls first`;
 
   const rows = await db
     .select(diverColumns(viewerId))
     .from(users)
-    // `is true` keeps the planner on the candidates' keys, and off the name index.
-    .where(and(isAmong(candidates), sql`(${nameHolds(words)}) is true`, visibleTo(viewerId)))
+    .where(and(isAmong(candidates), visibleTo(viewerId)))
     .orderBy(
       // With its @, a username means that diver and no other.
       desc(sql`(${q.startsWith('@')} and ${isHandle})`),

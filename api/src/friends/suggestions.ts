@@ -11,7 +11,7 @@ import { activeFriendIdsOf, diverColumns } from './public-columns';
 import { friendships } from './tables';
 
 // Candidates come from a bounded part of a very large circle. Their counts are still exact.
-const FRIENDS_ASKED = 150;
+const FRIENDS_ASKED = 100;
 const NAMES_PER_FRIEND = 100;
 const MAX_SUGGESTIONS = 60;
 

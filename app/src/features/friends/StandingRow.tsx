@@ -87,7 +87,12 @@ interface StandingRowProps {
 const MIN_NAME_WIDTH = 160;
 
 /** A diver with the next thing that I can do about them. */
-export function StandingRow({ diver: fetched, caption, mixed, chatOnly }: StandingRowProps): ReactNode {
+export function StandingRow({
+  diver: fetched,
+  caption,
+  mixed,
+  chatOnly,
+}: StandingRowProps): ReactNode {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
   const diver = useExpectedDiver(fetched);

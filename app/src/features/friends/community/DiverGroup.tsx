@@ -29,7 +29,12 @@ export function DiverGroup<Known extends Diver>({
       <SectionLabel>{count ? `${label} · ${count}` : label}</SectionLabel>
       <Card>
         {divers.map((diver) => (
-          <StandingRow key={diver.id} diver={diver} caption={captionOf?.(diver)} chatOnly={chatOnly} />
+          <StandingRow
+            key={diver.id}
+            diver={diver}
+            caption={captionOf?.(diver)}
+            chatOnly={chatOnly}
+          />
         ))}
         {children}
       </Card>

@@ -55,7 +55,8 @@ function MyCircle({ onShowLink }: SectionProps): ReactNode {
       <DiverGroup
         label={t('friends.groups.friends')}
         count={counts?.friends}
-        divers={friends.divers} chatOnly
+        divers={friends.divers}
+        chatOnly
       >
         {friends.query.hasNextPage && (
           <Button
