@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Card, Notice, Screen, Text } from '@/components';
+import { SendToBuddy } from '@/features/messages/SendToBuddy';
 import { shareText } from '@/lib/share-text';
 import { confirm } from '@/stores/confirmation';
 import { resetEntries } from './entries';
@@ -75,6 +76,7 @@ function Result({
           onPress={() => shareText(text)}
           className="grow"
         />
+        <SendToBuddy text={text} className="grow" />
       </View>
     </Card>
   );
