@@ -10,6 +10,13 @@ jest.mock('@react-native-community/datetimepicker', () => jest.requireActual('re
 jest.mock('@react-native-community/netinfo', () => jest.requireActual('./mocks/netinfo'));
 jest.mock('@shopify/flash-list', () => jest.requireActual('./mocks/flash-list'));
 jest.mock('expo-constants', () => jest.requireActual('./mocks/constants'));
+jest.mock('expo-document-picker', () => jest.requireActual('./mocks/pickers'));
+jest.mock('expo-file-system', () => jest.requireActual('./mocks/file-system'));
+jest.mock('expo-image-picker', () => jest.requireActual('./mocks/pickers'));
+jest.mock('expo-notifications', () => jest.requireActual('./mocks/notifications'));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => undefined) }));
+jest.mock('react-native-webview', () => ({ WebView: jest.requireActual('react-native').View }));
+jest.mock('@/features/files/device-files', () => jest.requireActual('./mocks/device-files'));
 jest.mock('expo-secure-store', () => jest.requireActual('./mocks/secure-store'));
 jest.mock('react-native-maps', () => jest.requireActual('./mocks/maps'));
 

@@ -4,6 +4,7 @@ import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { exportApp } from '../expo';
 import type { BuildStep } from './step';
+import { copyFileReaders, READERS_FOLDER } from './file-readers';
 import { copyMapWorker } from './map-worker';
 import { writeServiceWorker } from './service-worker';
 
@@ -14,7 +15,9 @@ const isQuick = Boolean(process.env.QUICK_BUILD);
 /** Browsers take brotli over HTTPS and from localhost only, so there is a gzip copy too. */
 async function compress(file: string): Promise<void> {
   const bytes = await readFile(file);
-  const params = { [constants.BROTLI_PARAM_SIZE_HINT]: bytes.length };
+  // The best level takes seconds a megabyte, which these large and seldom loaded files do not repay.
+  const quality = file.includes(READERS_FOLDER) ? 6 : constants.BROTLI_MAX_QUALITY;
+  const params = { [constants.BROTLI_PARAM_SIZE_HINT]: bytes.length, [constants.BROTLI_PARAM_QUALITY]: quality };
   await writeFile(`${file}.gz`, await promisify(gzip)(bytes));
   await writeFile(`${file}.br`, await promisify(brotliCompress)(bytes, { params }));
 }
@@ -42,6 +45,7 @@ export const webStep: BuildStep = {
   async run() {
     await exportApp(output, ['--platform', 'web', ...(isQuick ? ['--no-minify'] : [])]);
     await copyMapWorker(output);
+    await copyFileReaders(output);
     await writeServiceWorker(output);
     if (isQuick) return;
     const files = await readdir(output, { recursive: true });

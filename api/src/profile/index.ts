@@ -4,6 +4,7 @@ import {
   equipmentRoutes,
   profileRoutes,
 } from '@dive/core/profile';
+import { MINUTE_MS } from '@dive/core/time';
 import type { Context, Feature } from '../platform/context';
 import { endpoint, type Viewer } from '../platform/http/endpoint';
 import {
@@ -16,6 +17,7 @@ import { changeProfile } from './details';
 import { addDocument, changeDocument, listDocuments, removeDocument } from './documents';
 import { addEquipment, changeEquipment, listEquipment, removeEquipment } from './equipment';
 import type { ItemKey } from './items';
+import { remindOfServices } from './reminders';
 
 function keyOf({ viewer, params }: { viewer: Viewer; params: { id: string } }): ItemKey {
   return { id: params.id, userId: viewer.id };
@@ -48,5 +50,6 @@ export function profileFeature(context: Context): Feature {
       endpoint(equipmentRoutes.change, (call) => changeEquipment(context, keyOf(call), call.body)),
       endpoint(equipmentRoutes.remove, (call) => removeEquipment(db, keyOf(call))),
     ],
+    jobs: [{ name: 'service reminders', everyMs: MINUTE_MS, run: () => remindOfServices(context) }],
   };
 }

@@ -1,7 +1,7 @@
 import { DOCUMENT_KINDS, EQUIPMENT_KINDS, type Rank } from '@dive/core/profile';
+import { sql } from 'drizzle-orm';
 import { boolean, date, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { ownerId } from '../accounts/columns';
-import { sessions } from '../accounts/tables';
 import { files } from '../files/tables';
 import { createdAt, primaryId } from '../platform/database/columns';
 
@@ -36,17 +36,12 @@ export const equipment = pgTable(
     nextServiceOn: date(),
     /** The due date that the inbox has told of. */
     remindedFor: date(),
-    /** The due date that a phone has scheduled its own reminder for. */
-    scheduledFor: date(),
-    /** That phone, whose reminders end with its session. */
-    scheduledBy: uuid().references(() => sessions.id, { onDelete: 'set null' }),
     public: boolean().notNull().default(false),
     createdAt: createdAt(),
   },
   (table) => [
     index().on(table.userId),
-    index().on(table.nextServiceOn),
-    index().on(table.scheduledBy),
+    index('equipment_not_reminded').on(table.nextServiceOn).where(sql`${table.remindedFor} is distinct from ${table.nextServiceOn}`),
   ],
 );
 

@@ -1,13 +1,12 @@
-import * as z from 'zod';
+import type * as z from 'zod';
 import { user } from '../accounts';
-import { day, id, idParams, pageOf, pageQuery, route } from '../contract';
+import { idParams, pageOf, pageQuery, route } from '../contract';
 import {
   certification,
   certificationInput,
   documentInput,
   equipmentInput,
   equipmentItem,
-  MAX_PROFILE_ITEMS,
   profileChange,
   profileDocument,
 } from './schemas';
@@ -59,12 +58,5 @@ export const profileRoutes = {
     access: 'user',
     body: profileChange,
     response: user,
-  }),
-  reportReminders: route({
-    method: 'put',
-    path: '/me/service-reminders',
-    summary: 'Tell which service reminders this device has scheduled, so that none comes twice',
-    access: 'user',
-    body: z.object({ scheduled: z.array(z.object({ id, dueOn: day })).max(MAX_PROFILE_ITEMS) }),
   }),
 };

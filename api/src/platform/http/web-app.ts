@@ -21,6 +21,8 @@ export function pageHeaders(config: Config): RequestHandler {
       directives: {
         connectSrc: ["'self'", 'blob:', 'data:', ...mapHost],
         imgSrc: ["'self'", 'blob:', 'data:', ...mapHost],
+        // The HEIC and PDF readers are WebAssembly.
+        scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
         fontSrc: ["'self'", 'data:'],
         // React Native for Web writes its styles inline.
         styleSrc: ["'self'", "'unsafe-inline'"],

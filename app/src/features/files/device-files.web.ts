@@ -1,5 +1,6 @@
 import { SIGNATURE_BYTES } from '@dive/core/files';
 import tokens from '@/theme/tokens.json';
+import { readHeic } from './heic';
 import { PHOTO_QUALITY, PHOTO_SIDE, type LocalFile } from './local-file';
 
 const blobAt = async (uri: string): Promise<Blob> => (await fetch(uri)).blob();
@@ -12,7 +13,7 @@ export async function inspect(uri: string): Promise<{ size: number; head: Uint8A
 
 export async function toJpeg(uri: string): Promise<string> {
   const blob = await blobAt(uri);
-  const photo = await createImageBitmap(blob);
+  const photo = await createImageBitmap(blob).catch(async () => createImageBitmap(await readHeic(blob)));
   const scale = Math.min(1, PHOTO_SIDE / Math.max(photo.width, photo.height));
   const canvas = new OffscreenCanvas(
     Math.ceil(photo.width * scale),

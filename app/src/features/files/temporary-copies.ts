@@ -31,7 +31,7 @@ export async function lendCopy(
 }
 
 /** Deletes what an app that was stopped midway left behind, the pickers' copies included. */
-export function removeCopies(): void {
+export async function removeCopies(): Promise<void> {
   const pickerFolders = ['ImagePicker', 'ImageManipulator', 'DocumentPicker'];
   [copiesFolder(), ...pickerFolders.map((name) => new Directory(Paths.cache, name))].forEach(
     remove,

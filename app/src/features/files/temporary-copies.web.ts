@@ -1,2 +1,2 @@
 /** A browser holds files in memory only. */
-export function removeCopies(): void {}
+export async function removeCopies(): Promise<void> {}

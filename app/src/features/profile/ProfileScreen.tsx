@@ -1,28 +1,75 @@
+import type { User } from '@dive/core/accounts';
+import { RANKS } from '@dive/core/profile';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar, Button, Card, Row, Screen, SignedInOnly } from '@/components';
+import { View } from 'react-native';
+import { Avatar, Button, Card, IconButton, Pill, PillRow, QueryFallback, Row, Screen, SignedInOnly, Text } from '@/components';
 import { signOut, useMe } from '@/features/accounts/session';
+import { Bell } from '@/features/notifications/Bell';
+import { DetailsCard } from './DetailsCard';
+import { CertificationsCard, DocumentsCard, EquipmentCard } from './ItemCards';
+import { useCertifications } from './queries';
+
+function Identity({ me }: { me: User }): ReactNode {
+  const { t } = useTranslation();
+  const cards = useCertifications().data?.items ?? [];
+  const rank = RANKS.filter((one) => cards.some((card) => card.rank === one)).at(-1);
+  return (
+    <Card>
+      <View className="flex-row items-center gap-4">
+        <Avatar name={me.displayName} imageUrl={me.avatarUrl} size={80} />
+        <View className="flex-1 gap-1">
+          <Text variant="detail">{me.displayName}</Text>
+          <Text variant="caption">@{me.username}</Text>
+          {rank && (
+            <PillRow>
+              <Pill icon="award" label={t(`profile.ranks.${rank}`)} />
+            </PillRow>
+          )}
+        </View>
+      </View>
+      {me.bio !== '' && (
+        <View className="rounded-2xl bg-soft p-3">
+          <Text>{me.bio}</Text>
+        </View>
+      )}
+      <View className="flex-row flex-wrap gap-2">
+        <Button className="grow" label={t('profile.edit')} onPress={() => router.push('/edit-profile')} />
+        <Button className="grow" variant="outline" label={t('profile.preview')} onPress={() => router.push(`/diver/${me.username}?preview=1`)} />
+      </View>
+    </Card>
+  );
+}
 
 export function ProfileScreen(): ReactNode {
   const { t } = useTranslation();
-  const me = useMe().data;
+  const query = useMe();
+  const me = query.data;
+  const actions = (
+    <>
+      <IconButton icon="settings" label={t('settings.title')} onPress={() => router.push('/settings')} />
+      <Bell />
+    </>
+  );
   return (
-    <Screen tabRoot title={t('common.tabs.profile')}>
-      <SignedInOnly
-        icon="user"
-        title={t('accounts.title')}
-        message={t('problems.sign_in_required')}
-      >
-        {me && (
-          <Card>
-            <Row
-              leading={<Avatar name={me.displayName} />}
-              title={me.displayName}
-              caption={`@${me.username}`}
-            />
-          </Card>
+    <Screen tabRoot title={t('common.tabs.profile')} actions={actions} savedAt={me && query.dataUpdatedAt}>
+      <SignedInOnly icon="user" title={t('profile.guest.title')} message={t('profile.guest.message')}>
+        {me ? (
+          <>
+            <Identity me={me} />
+            <Card>
+              <Row icon="calendar" title={t('profile.myActivities')} onPress={() => router.push('/my-activities')} />
+            </Card>
+            <CertificationsCard />
+            <DocumentsCard />
+            <EquipmentCard />
+            <DetailsCard me={me} />
+          </>
+        ) : (
+          <QueryFallback query={query} />
         )}
-        <Button variant="outline" label={t('accounts.signOut')} onPress={signOut} />
+        <Button variant="outline" icon="log-out" label={t('accounts.signOut')} onPress={signOut} />
       </SignedInOnly>
     </Screen>
   );

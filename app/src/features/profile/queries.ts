@@ -8,12 +8,13 @@ import {
   type ProfileDocument,
 } from '@dive/core/profile';
 import type { Page } from '@dive/core/contract';
-import type { UseQueryResult } from '@tanstack/react-query';
-import { useRouteQuery } from '@/lib/api';
+import type { QueryKey, UseQueryResult } from '@tanstack/react-query';
+import { queryClient, useAction, useRouteQuery, type Action } from '@/lib/api';
 
 export const ALL_ITEMS = { query: { limit: MAX_PROFILE_ITEMS } };
 
 export type ItemsQuery<Item> = UseQueryResult<Page<Item>>;
+export type ItemRoutes = typeof certificationRoutes | typeof documentRoutes | typeof equipmentRoutes;
 
 export function useCertifications(): ItemsQuery<Certification> {
   return useRouteQuery(certificationRoutes.list, ALL_ITEMS, { offline: true });
@@ -26,4 +27,28 @@ export function useEquipment(): ItemsQuery<EquipmentItem> {
 /** Kinds and dates alone are kept on the device, never the files. */
 export function useDocuments(): ItemsQuery<ProfileDocument> {
   return useRouteQuery(documentRoutes.list, ALL_ITEMS, { offline: true });
+}
+
+/** Checklists, cards and public profiles all follow from the profile, so a change reloads them all. */
+export function profileChanged(): void {
+  void queryClient.invalidateQueries();
+}
+
+/** A visibility switch, which moves at once and moves back if the write is refused. */
+export function useVisibility<Cached>(
+  queryKey: QueryKey,
+  withValue: (cached: Cached, isPublic: boolean) => Cached,
+  write: (isPublic: boolean) => Promise<unknown>,
+): Action<boolean> {
+  const show = (isPublic: boolean): void =>
+    void queryClient.setQueryData<Cached>(queryKey, (cached) => cached && withValue(cached, isPublic));
+  return useAction({
+    write,
+    optimistic(isPublic) {
+      void queryClient.cancelQueries({ queryKey });
+      show(isPublic);
+      return () => show(!isPublic);
+    },
+    onDone: profileChanged,
+  });
 }

@@ -6,6 +6,8 @@ import { Confirmation, Toast } from '@/components/Overlays';
 import { SheetProvider } from '@/components/sheet/SheetFrame';
 import { SignInSheet } from '@/features/accounts/SignInSheet';
 import { KeepBookedPages } from '@/features/registrations/KeepBookedPages';
+import { ServiceReminders } from '@/features/profile/ServiceReminders';
+import { SettingsSync } from '@/features/settings/SettingsSync';
 import { queryClient } from '@/lib/api';
 import { startCrashReports } from '@/lib/crash-reports';
 import { useIsWide } from '@/theme';
@@ -40,6 +42,8 @@ export function RootLayout(): ReactNode {
             <KeepBookedPages />
             <SignInSheet />
             <Confirmation />
+            <ServiceReminders />
+            <SettingsSync />
           </SheetProvider>
           <Toast />
         </AppTheme>

@@ -1,5 +1,6 @@
 import { SplashScreen } from 'expo-router';
 import { useEffect, useState } from 'react';
+import { removeCopies } from '@/features/files/temporary-copies';
 import { restoreCache, runCache } from '@/lib/api/cache';
 import { keepAppOnDevice } from '@/lib/app-shell';
 import { restoreDeviceStores } from '@/stores/device-store';
@@ -14,6 +15,7 @@ export function useStartup(): boolean {
     void Promise.allSettled([
       loadFonts(),
       restoreDeviceStores(),
+      removeCopies(),
       restoreSession().then(restoreCache),
     ]).then(() => setIsReady(true));
   }, []);

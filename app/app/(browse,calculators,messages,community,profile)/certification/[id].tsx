@@ -1,0 +1,1 @@
+export { CertificationScreen as default } from '@/features/profile/forms/CertificationScreen';
