@@ -292,8 +292,6 @@ CREATE TABLE "equipment" (
 	"service_interval_months" integer,
 	"next_service_on" date,
 	"reminded_for" date,
-	"scheduled_for" date,
-	"scheduled_by" uuid,
 	"public" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp (3) with time zone DEFAULT clock_timestamp() NOT NULL
 );
@@ -388,7 +386,6 @@ ALTER TABLE "certifications" ADD CONSTRAINT "certifications_card_file_id_files_i
 ALTER TABLE "documents" ADD CONSTRAINT "documents_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "documents" ADD CONSTRAINT "documents_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "equipment" ADD CONSTRAINT "equipment_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "equipment" ADD CONSTRAINT "equipment_scheduled_by_sessions_id_fk" FOREIGN KEY ("scheduled_by") REFERENCES "public"."sessions"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "registration_documents" ADD CONSTRAINT "registration_documents_registration_id_registrations_id_fk" FOREIGN KEY ("registration_id") REFERENCES "public"."registrations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "registration_documents" ADD CONSTRAINT "registration_documents_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "registrations" ADD CONSTRAINT "registrations_activity_id_activities_id_fk" FOREIGN KEY ("activity_id") REFERENCES "public"."activities"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -443,8 +440,7 @@ CREATE INDEX "certifications_card_file_id_index" ON "certifications" USING btree
 CREATE INDEX "documents_owner_id_index" ON "documents" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "documents_file_id_index" ON "documents" USING btree ("file_id");--> statement-breakpoint
 CREATE INDEX "equipment_user_id_index" ON "equipment" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "equipment_next_service_on_index" ON "equipment" USING btree ("next_service_on");--> statement-breakpoint
-CREATE INDEX "equipment_scheduled_by_index" ON "equipment" USING btree ("scheduled_by");--> statement-breakpoint
+CREATE INDEX "equipment_not_reminded" ON "equipment" USING btree ("next_service_on") WHERE "equipment"."reminded_for" is distinct from "equipment"."next_service_on";--> statement-breakpoint
 CREATE INDEX "registration_documents_file_id_index" ON "registration_documents" USING btree ("file_id");--> statement-breakpoint
 CREATE INDEX "registrations_user_id_index" ON "registrations" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "registrations_activity_id_status_ticket_index" ON "registrations" USING btree ("activity_id","status","ticket");--> statement-breakpoint

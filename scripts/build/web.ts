@@ -17,7 +17,10 @@ async function compress(file: string): Promise<void> {
   const bytes = await readFile(file);
   // The best level takes seconds a megabyte, which these large and seldom loaded files do not repay.
   const quality = file.includes(READERS_FOLDER) ? 6 : constants.BROTLI_MAX_QUALITY;
-  const params = { [constants.BROTLI_PARAM_SIZE_HINT]: bytes.length, [constants.BROTLI_PARAM_QUALITY]: quality };
+  const params = {
+    [constants.BROTLI_PARAM_SIZE_HINT]: bytes.length,
+    [constants.BROTLI_PARAM_QUALITY]: quality,
+  };
   await writeFile(`${file}.gz`, await promisify(gzip)(bytes));
   await writeFile(`${file}.br`, await promisify(brotliCompress)(bytes, { params }));
 }

@@ -27,7 +27,8 @@ vi.mock('node:fs/promises', async (original) => {
 const server = useServer({ LOG_LEVEL: 'silent' });
 afterEach(() => server.setClock());
 
-const send = (diver, bytes: Uint8Array, name?: string) => diver.post('/files', fileForm(bytes, name));
+const send = (diver, bytes: Uint8Array, name?: string) =>
+  diver.post('/files', fileForm(bytes, name));
 const upload = async (diver: Diver, bytes = PDF) => (await send(diver, bytes)).body.id;
 const statuses = (path: string, ...callers) =>
   Promise.all(callers.map(async (caller) => (await caller.get(path)).status));
@@ -40,23 +41,38 @@ async function stored(diver: Diver) {
 const NOTHING = { rows: 0, onDisk: 0 };
 
 async function register(diver: Diver, activityId: string, status, fileId?: string) {
-  const [row] = await server.db.insert(registrations).values({ activityId, userId: diver.id, status }).returning();
-  if (fileId) await server.db.insert(registrationDocuments).values({ registrationId: row.id, kind: 'medical', fileId });
-  return (next) => server.db.update(registrations).set({ status: next }).where(eq(registrations.id, row.id));
+  const [row] = await server.db
+    .insert(registrations)
+    .values({ activityId, userId: diver.id, status })
+    .returning();
+  if (fileId)
+    await server.db
+      .insert(registrationDocuments)
+      .values({ registrationId: row.id, kind: 'medical', fileId });
+  return (next) =>
+    server.db.update(registrations).set({ status: next }).where(eq(registrations.id, row.id));
 }
 
 describe('uploading', () => {
   test('a photo with GPS data and a rotation flag is served upright and without them', async () => {
     const diver = await server.diver();
-    const photo = await sharp({ create: { width: 1200, height: 600, channels: 3, background: 'blue' } })
+    const photo = await sharp({
+      create: { width: 1200, height: 600, channels: 3, background: 'blue' },
+    })
       .withMetadata({ orientation: 6 })
       .withExifMerge({ IFD0: { Artist: 'Secret Name' }, IFD3: { GPSLatitude: '28/1 30/1 0/1' } })
       .jpeg()
       .toBuffer();
-    expect(await sharp(photo).metadata()).toMatchObject({ orientation: 6, exif: expect.any(Buffer) });
+    expect(await sharp(photo).metadata()).toMatchObject({
+      orientation: 6,
+      exif: expect.any(Buffer),
+    });
     const { id } = (await send(diver, Buffer.concat([photo, Buffer.from('Secret trailer')]))).body;
 
-    for (const [path, width, height] of [['', 600, 1200], ['/thumbnail', 240, 480]]) {
+    for (const [path, width, height] of [
+      ['', 600, 1200],
+      ['/thumbnail', 240, 480],
+    ]) {
       const { bytes } = await diver.get(`/files/${id}${path}`);
       const facts = await sharp(bytes).metadata();
       expect(facts).toMatchObject({ width, height });
@@ -68,7 +84,10 @@ describe('uploading', () => {
   test('a file is typed and named by its bytes, and served with safe headers', async () => {
     const diver = await server.diver();
     const reply = await send(diver, PDF, 'Żak <badanie>.html');
-    expect(reply).toMatchObject({ status: 201, body: { name: 'Żak _badanie_.pdf', mime: 'application/pdf' } });
+    expect(reply).toMatchObject({
+      status: 201,
+      body: { name: 'Żak _badanie_.pdf', mime: 'application/pdf' },
+    });
     const { bytes, headers } = await diver.get(`/files/${reply.body.id}`);
     expect(bytes).toEqual(PDF);
     expect(Object.fromEntries(headers)).toMatchObject({
@@ -85,7 +104,10 @@ describe('uploading', () => {
     const diver = await server.diver();
     expect((await send(diver, Buffer.concat([PDF], MAX_FILE_BYTES))).status).toBe(201);
     const over = await send(diver, Buffer.concat([PDF], MAX_FILE_BYTES + 1));
-    expect([over.status, over.body.error.message]).toEqual([413, 'This file is larger than 10 MB.']);
+    expect([over.status, over.body.error.message]).toEqual([
+      413,
+      'This file is larger than 10 MB.',
+    ]);
   });
 
   const bomb = Buffer.from(PNG);
@@ -101,7 +123,10 @@ describe('uploading', () => {
     ['a pixel bomb', bomb, 422, 'file_too_many_pixels'],
   ])('%s named card.jpg: refused with the reason', async (_, bytes, status, code) => {
     const diver = await server.diver();
-    expect(await send(diver, bytes, 'card.jpg')).toMatchObject({ status, body: { error: { code } } });
+    expect(await send(diver, bytes, 'card.jpg')).toMatchObject({
+      status,
+      body: { error: { code } },
+    });
     expect(await stored(diver)).toEqual(NOTHING);
   });
 
@@ -109,7 +134,12 @@ describe('uploading', () => {
     const diver = await server.diver();
     expect((await send(server.guest, PDF)).status).toBe(401);
     expect((await diver.post('/files', { file: 'x' })).body.error.code).toBe('file_missing');
-    const noBoundary = await diver.send('POST', '/files', {}, { 'content-type': 'multipart/form-data' });
+    const noBoundary = await diver.send(
+      'POST',
+      '/files',
+      {},
+      { 'content-type': 'multipart/form-data' },
+    );
     expect(noBoundary.status).toBe(422);
   });
 
@@ -132,7 +162,10 @@ describe('uploading', () => {
       await writeFile(path, 'half');
       throw Object.assign(new Error('full'), { code: 'ENOSPC' });
     });
-    expect(await send(diver, PNG)).toMatchObject({ status: 507, body: { error: { code: 'file_store_full' } } });
+    expect(await send(diver, PNG)).toMatchObject({
+      status: 507,
+      body: { error: { code: 'file_store_full' } },
+    });
     expect(await stored(diver)).toEqual(NOTHING);
   });
 });
@@ -142,9 +175,16 @@ describe('access', () => {
     const [owner, other] = [await server.diver(), await server.diver()];
     const fileId = await upload(owner, PNG);
     await owner.post('/me/documents', { kind: 'medical', fileId, public: true });
-    await owner.post('/me/certifications', { agency: 'SSI', level: 'OW', cardFileId: fileId, public: true });
+    await owner.post('/me/certifications', {
+      agency: 'SSI',
+      level: 'OW',
+      cardFileId: fileId,
+      public: true,
+    });
     for (const path of ['', '/thumbnail', '/info']) {
-      expect(await statuses(`/files/${fileId}${path}`, owner, other, server.guest)).toEqual([200, 403, 401]);
+      expect(await statuses(`/files/${fileId}${path}`, owner, other, server.guest)).toEqual([
+        200, 403, 401,
+      ]);
     }
     const thefts = [
       other.post('/me/documents', { kind: 'medical', fileId }),
@@ -156,10 +196,15 @@ describe('access', () => {
 
   test('avatars, logos and site photos are public, and survive the sweep that takes the rest', async () => {
     const owner = await server.diver();
-    const [avatar, logo, photo, loose] = await Promise.all([1, 2, 3, 4].map(() => upload(owner, PNG)));
+    const [avatar, logo, photo, loose] = await Promise.all(
+      [1, 2, 3, 4].map(() => upload(owner, PNG)),
+    );
     await owner.patch('/me', { avatarFileId: avatar });
     await server.db.insert(organizations).values({ name: 'Club', logoUrl: thumbnailUrl(logo) });
-    const [site] = await server.db.insert(sites).values({ name: 'Reef', searchText: 'reef', lat: 1, lon: 1 }).returning();
+    const [site] = await server.db
+      .insert(sites)
+      .values({ name: 'Reef', searchText: 'reef', lat: 1, lon: 1 })
+      .returning();
     await server.db.insert(sitePhotos).values({ siteId: site.id, userId: owner.id, fileId: photo });
 
     await sweepFiles(server.context);
@@ -174,18 +219,30 @@ describe('access', () => {
 
     await removeFilesOf(server.context, owner.id);
     expect(await stored(owner)).toEqual(NOTHING);
-    expect(await server.db.$count(organizations, eq(organizations.logoUrl, thumbnailUrl(logo)))).toBe(0);
+    expect(
+      await server.db.$count(organizations, eq(organizations.logoUrl, thumbnailUrl(logo))),
+    ).toBe(0);
   });
 
   test('an organizer reads a document until cancellation, rejection or 30 days after', async () => {
-    const [organizer, diver, peer] = [await server.diver(), await server.diver(), await server.diver()];
+    const [organizer, diver, peer] = [
+      await server.diver(),
+      await server.diver(),
+      await server.diver(),
+    ];
     const activity = await publish(server, organizer);
     const fileId = await upload(diver);
     const path = `/files/${fileId}`;
     const setStatus = await register(diver, activity.id, 'pending', fileId);
     await register(peer, activity.id, 'confirmed');
 
-    const expected = { pending: 200, waitlisted: 200, cancelled: 403, rejected: 403, confirmed: 200 };
+    const expected = {
+      pending: 200,
+      waitlisted: 200,
+      cancelled: 403,
+      rejected: 403,
+      confirmed: 200,
+    };
     for (const [status, answer] of Object.entries(expected)) {
       await setStatus(status);
       expect(await statuses(path, organizer, peer), status).toEqual([answer, 403]);
@@ -195,13 +252,21 @@ describe('access', () => {
     server.setClock(server.inDays(1));
     expect(await statuses(path, organizer, diver)).toEqual([403, 200]);
     server.setClock();
-    await server.db.update(activities).set({ status: 'cancelled' }).where(eq(activities.id, activity.id));
+    await server.db
+      .update(activities)
+      .set({ status: 'cancelled' })
+      .where(eq(activities.id, activity.id));
     expect(await statuses(path, organizer)).toEqual([403]);
   });
 
   test('an organization’s files follow the current role; materials are for the confirmed', async () => {
-    const [boss, editor, going, waiting] = await Promise.all([1, 2, 3, 4].map(() => server.diver()));
-    const [{ id: orgId }] = await server.db.insert(organizations).values({ name: 'Club' }).returning();
+    const [boss, editor, going, waiting] = await Promise.all(
+      [1, 2, 3, 4].map(() => server.diver()),
+    );
+    const [{ id: orgId }] = await server.db
+      .insert(organizations)
+      .values({ name: 'Club' })
+      .returning();
     await server.db.insert(orgMembers).values([
       { orgId, userId: boss.id, role: 'owner' },
       { orgId, userId: editor.id, role: 'editor' },
@@ -210,11 +275,18 @@ describe('access', () => {
     const [medical, briefing] = [await upload(going), await upload(boss)];
     await register(going, activity.id, 'confirmed', medical);
     await register(waiting, activity.id, 'pending');
-    await server.db.insert(materials).values({ activityId: activity.id, fileId: briefing, title: 'Briefing' });
+    await server.db
+      .insert(materials)
+      .values({ activityId: activity.id, fileId: briefing, title: 'Briefing' });
 
-    expect(await statuses(`/files/${briefing}`, editor, going, waiting, server.guest)).toEqual([200, 200, 403, 401]);
+    expect(await statuses(`/files/${briefing}`, editor, going, waiting, server.guest)).toEqual([
+      200, 200, 403, 401,
+    ]);
     expect(await statuses(`/files/${medical}`, boss, editor)).toEqual([200, 200]);
-    await server.db.update(orgMembers).set({ role: 'member' }).where(eq(orgMembers.userId, editor.id));
+    await server.db
+      .update(orgMembers)
+      .set({ role: 'member' })
+      .where(eq(orgMembers.userId, editor.id));
     expect(await statuses(`/files/${medical}`, boss, editor)).toEqual([200, 403]);
     expect(await statuses(`/files/${briefing}`, editor)).toEqual([403]);
   });
@@ -242,7 +314,10 @@ describe('removal', () => {
     await sweepFiles(server.context);
     for (const [index, { status }] of (await Promise.all(replies)).entries()) {
       const [read] = await statuses(`/files/${ids[index]}`, diver);
-      expect([[201, 200], [403, 404]]).toContainEqual([status, read]);
+      expect([
+        [201, 200],
+        [403, 404],
+      ]).toContainEqual([status, read]);
     }
   });
 

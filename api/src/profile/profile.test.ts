@@ -17,10 +17,21 @@ test('a change touches only its own fields, and everything starts private', asyn
   const diver = await server.diver();
   const home = { homeName: 'Łeba', homeLat: 54.76, homeLon: 17.55 };
   await diver.patch('/me', { ...home, loggedDives: 42, languages: ['pl', 'en', 'pl'] });
-  const { body } = await diver.patch('/me', { displayName: ' Łukasz Żak ', email: 'a@b.example', id: 'x' });
+  const { body } = await diver.patch('/me', {
+    displayName: ' Łukasz Żak ',
+    email: 'a@b.example',
+    id: 'x',
+  });
   expect(body).toMatchObject({
-    ...home, id: diver.id, email: diver.email, displayName: 'Łukasz Żak', loggedDives: 42, languages: ['pl', 'en'],
-    homePublic: false, loggedDivesPublic: false, languagesPublic: false,
+    ...home,
+    id: diver.id,
+    email: diver.email,
+    displayName: 'Łukasz Żak',
+    loggedDives: 42,
+    languages: ['pl', 'en'],
+    homePublic: false,
+    loggedDivesPublic: false,
+    languagesPublic: false,
   });
   const [row] = await server.db.select().from(users).where(eq(users.id, diver.id));
   expect(row.searchText).toContain('lukasz zak');
@@ -52,9 +63,14 @@ test('an avatar is a photo, and the one that it replaces is removed', async () =
 
 test('the server derives a listed card’s rank, and takes the given one for any other', async () => {
   const diver = await server.diver();
-  const { body: card } = await diver.post('/me/certifications', { agency: 'padi', level: 'open water', rank: 6 });
+  const { body: card } = await diver.post('/me/certifications', {
+    agency: 'padi',
+    level: 'open water',
+    rank: 6,
+  });
   expect(card).toMatchObject({ agency: 'PADI', rank: 2, public: false, number: '' });
-  const rankAfter = async (change) => (await diver.patch(`/me/certifications/${card.id}`, change)).body.rank;
+  const rankAfter = async (change) =>
+    (await diver.patch(`/me/certifications/${card.id}`, change)).body.rank;
   expect(await rankAfter({ rank: 6 })).toBe(2);
   expect(await rankAfter({ level: 'Divemaster' })).toBe(5);
   expect(await rankAfter({ level: 'Fish spotter' })).toBeNull();
@@ -93,7 +109,9 @@ test.each([
 test('a list has a limit', async () => {
   const diver = await server.diver();
   const item = { name: 'Tank', kind: 'cylinder' as const };
-  await server.db.insert(equipment).values(Array(MAX_PROFILE_ITEMS).fill({ ...item, userId: diver.id }));
+  await server.db
+    .insert(equipment)
+    .values(Array(MAX_PROFILE_ITEMS).fill({ ...item, userId: diver.id }));
   expect((await diver.post('/me/equipment', item)).body.error.code).toBe('profile_list_full');
 });
 
@@ -107,7 +125,10 @@ test('the inbox is told once of each due date, from 30 days before it', async ()
   async function toldBy(day: string) {
     server.setClock(`${day}T08:00:00Z`);
     await Promise.all([remindOfServices(server.context), remindOfServices(server.context)]);
-    const rows = await server.db.select().from(notifications).where(eq(notifications.userId, diver.id));
+    const rows = await server.db
+      .select()
+      .from(notifications)
+      .where(eq(notifications.userId, diver.id));
     return rows.map(({ details }) => details.dueOn).sort();
   }
 

@@ -21,7 +21,10 @@ async function remindOfBatch(tx: Db, dueBy: string): Promise<number> {
     await notify(tx, [userId], { kind: 'service_due', details });
   }
   const ids = due.map(({ id }) => id);
-  await tx.update(equipment).set({ remindedFor: equipment.nextServiceOn }).where(inArray(equipment.id, ids));
+  await tx
+    .update(equipment)
+    .set({ remindedFor: equipment.nextServiceOn })
+    .where(inArray(equipment.id, ids));
   return due.length;
 }
 

@@ -41,7 +41,9 @@ export const equipment = pgTable(
   },
   (table) => [
     index().on(table.userId),
-    index('equipment_not_reminded').on(table.nextServiceOn).where(sql`${table.remindedFor} is distinct from ${table.nextServiceOn}`),
+    index('equipment_not_reminded')
+      .on(table.nextServiceOn)
+      .where(sql`${table.remindedFor} is distinct from ${table.nextServiceOn}`),
   ],
 );
 

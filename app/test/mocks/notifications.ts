@@ -12,4 +12,5 @@ export const setNotificationHandler = () => undefined;
 export const dismissAllNotificationsAsync = async () => undefined;
 export const useLastNotificationResponse = () => null;
 export const cancelAllScheduledNotificationsAsync = async () => scheduled.clear();
-export const scheduleNotificationAsync = async (request) => scheduled.set(request.identifier, request);
+export const scheduleNotificationAsync = async (request) =>
+  scheduled.set(request.identifier, request);

@@ -21,14 +21,17 @@ test('a date is soon within 30 days, past only after it, and fine beyond 31', ()
   const property = fc.property(fc.nat(4000), fc.integer({ min: -60, max: 60 }), (start, ahead) => {
     const today = shiftDay('2024-01-01', start);
     const dueOn = shiftDay(today, ahead);
-    const allowed = ahead < 0 ? ['past'] : ahead <= 30 ? ['soon'] : ahead === 31 ? ['soon', 'fine'] : ['fine'];
+    const allowed =
+      ahead < 0 ? ['past'] : ahead <= 30 ? ['soon'] : ahead === 31 ? ['soon', 'fine'] : ['fine'];
     expect(allowed, `${daysBetween(today, dueOn)} days`).toContain(dueState(dueOn, today));
   });
   fc.assert(property, { seed: 1, numRuns: 2000 });
 });
 
 test('a service date ends with a shorter month, and needs both its parts', () => {
-  expect(nextServiceOn({ lastServiceOn: '2027-08-31', serviceIntervalMonths: 6 })).toBe('2028-02-29');
+  expect(nextServiceOn({ lastServiceOn: '2027-08-31', serviceIntervalMonths: 6 })).toBe(
+    '2028-02-29',
+  );
   expect(nextServiceOn({ lastServiceOn: '2027-08-31' })).toBeNull();
 });
 
@@ -55,11 +58,17 @@ test.each([
   ['PADI', 'Enriched Air Diver', null],
   ['TDI', 'Trimix', null],
 ])('%s "%s" has rank %s, whatever the diver claims', (agency, level, rank) => {
-  for (const claimed of [1, 6] as const) expect(rankOf({ agency, level, rank: claimed })).toBe(rank);
+  for (const claimed of [1, 6] as const)
+    expect(rankOf({ agency, level, rank: claimed })).toBe(rank);
 });
 
 test('an unlisted card is not mistaken for a listed one', () => {
-  for (const [agency, level] of [['Club', 'Instructor'], ['CMAS', '5★ Instructor'], ['PADI', '水肺'], ['PADI', 'Cavern']]) {
+  for (const [agency, level] of [
+    ['Club', 'Instructor'],
+    ['CMAS', '5★ Instructor'],
+    ['PADI', '水肺'],
+    ['PADI', 'Cavern'],
+  ]) {
     expect([rankOf({ agency, level, rank: 4 }), rankOf({ agency, level })]).toEqual([4, null]);
   }
 });
@@ -67,7 +76,8 @@ test('an unlisted card is not mistaken for a listed one', () => {
 test('every name in the table leads back to its own rank', () => {
   for (const agency of AGENCIES) {
     for (const [rank, ...names] of AGENCY_LEVELS[agency]) {
-      for (const level of names) expect(rankOf({ agency, level: level.toUpperCase() }), level).toBe(rank);
+      for (const level of names)
+        expect(rankOf({ agency, level: level.toUpperCase() }), level).toBe(rank);
     }
   }
 });

@@ -51,7 +51,7 @@ export function levelsOf(agency: string): Level[] {
 
 /** The listed card that a diver means, however they spelt it. */
 export function findLevel(agency: string, level: string): Level | undefined {
-  const typed = essence(level).replace(essence(findAgency(agency) ?? ''), '');
+  const typed = essence(level).replace(new RegExp(`^${findAgency(agency) ?? ''}`, 'i'), '');
   const matching = (matches: (name: string) => boolean): LevelEntry | undefined =>
     entriesOf(agency).find(([, ...names]) => names.map(essence).some(matches));
   const entry = matching((name) => name === typed) ?? matching((name) => isTypoOf(typed, name));

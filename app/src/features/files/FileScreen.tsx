@@ -34,7 +34,15 @@ function Photo({ file }: { file: StoredFile }): ReactNode {
   return (
     <ZoomPane>
       {(size) => (
-        <FileImage full fileId={file.id} alt={file.name} contentFit="contain" allowDownscaling={false} style={size} onError={() => setFailed(true)} />
+        <FileImage
+          full
+          fileId={file.id}
+          alt={file.name}
+          contentFit="contain"
+          allowDownscaling={false}
+          style={size}
+          onError={() => setFailed(true)}
+        />
       )}
     </ZoomPane>
   );

@@ -13,7 +13,9 @@ export async function inspect(uri: string): Promise<{ size: number; head: Uint8A
 
 export async function toJpeg(uri: string): Promise<string> {
   const blob = await blobAt(uri);
-  const photo = await createImageBitmap(blob).catch(async () => createImageBitmap(await readHeic(blob)));
+  const photo = await createImageBitmap(blob).catch(async () =>
+    createImageBitmap(await readHeic(blob)),
+  );
   const scale = Math.min(1, PHOTO_SIDE / Math.max(photo.width, photo.height));
   const canvas = new OffscreenCanvas(
     Math.ceil(photo.width * scale),

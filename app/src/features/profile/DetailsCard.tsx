@@ -1,5 +1,10 @@
 import { accountRoutes, type User } from '@dive/core/accounts';
-import { profileRoutes, SPOKEN_LANGUAGE_NAMES, type Interest, type SpokenLanguage } from '@dive/core/profile';
+import {
+  profileRoutes,
+  SPOKEN_LANGUAGE_NAMES,
+  type Interest,
+  type SpokenLanguage,
+} from '@dive/core/profile';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -44,7 +49,12 @@ export function DetailsCard({ me }: { me: User }): ReactNode {
     <Card title={t('profile.details.title')}>
       <Detail me={me} detail="home" icon="home" value={me.homeName} />
       <Detail me={me} detail="loggedDives" icon="book-open" value={me.loggedDives?.toString()} />
-      <Detail me={me} detail="lastDive" icon="calendar" value={me.lastDiveOn && formatDay(me.lastDiveOn)} />
+      <Detail
+        me={me}
+        detail="lastDive"
+        icon="calendar"
+        value={me.lastDiveOn && formatDay(me.lastDiveOn)}
+      />
       <Detail me={me} detail="languages" icon="globe" value={languages.join(', ')} />
       <Detail me={me} detail="interests" icon="heart" value={interests.join(', ')} />
     </Card>

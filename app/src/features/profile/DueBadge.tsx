@@ -10,7 +10,13 @@ const LOOKS = {
 } as const;
 
 /** Shows nothing while the date is far off. */
-export function DueBadge({ of, dueOn }: { of: 'equipment' | 'documents'; dueOn: string | null }): ReactNode {
+export function DueBadge({
+  of,
+  dueOn,
+}: {
+  of: 'equipment' | 'documents';
+  dueOn: string | null;
+}): ReactNode {
   const { t } = useTranslation();
   const state = dueOn ? dueState(dueOn, today()) : 'fine';
   if (state === 'fine') return null;

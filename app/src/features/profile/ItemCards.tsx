@@ -15,17 +15,30 @@ interface ItemsCardProps<Item> {
   children(item: Item): ReactNode;
 }
 
-function ItemsCard<Item extends { id: string }>({ of, query, addAt, children }: ItemsCardProps<Item>): ReactNode {
+function ItemsCard<Item extends { id: string }>({
+  of,
+  query,
+  addAt,
+  children,
+}: ItemsCardProps<Item>): ReactNode {
   const { t } = useTranslation();
   const items = query.data?.items;
   const add = (
-    <Button variant="link" icon="plus" label={t('common.add')} spokenLabel={t(`profile.${of}.add`)} onPress={() => router.push(addAt)} />
+    <Button
+      variant="link"
+      icon="plus"
+      label={t('common.add')}
+      spokenLabel={t(`profile.${of}.add`)}
+      onPress={() => router.push(addAt)}
+    />
   );
   return (
     <Card title={t(`profile.${of}.title`)} aside={add}>
       {!items && <QueryFallback query={query} />}
       {items?.length === 0 && <Text tone="muted">{t(`profile.${of}.empty`)}</Text>}
-      {items?.map((item) => <Fragment key={item.id}>{children(item)}</Fragment>)}
+      {items?.map((item) => (
+        <Fragment key={item.id}>{children(item)}</Fragment>
+      ))}
     </Card>
   );
 }
@@ -42,7 +55,9 @@ export function CertificationsCard(): ReactNode {
             card.agency,
             card.rank && t('profile.rankLevel', { rank: t(`profile.ranks.${card.rank}`) }),
             card.issuedOn?.slice(0, 4),
-          ].filter(Boolean).join(' · ')}
+          ]
+            .filter(Boolean)
+            .join(' · ')}
           onPress={() => router.push(`/certification/${card.id}`)}
           trailing={<ItemSwitch routes={certificationRoutes} item={card} name={card.level} />}
         />

@@ -4,7 +4,19 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Avatar, Button, Card, IconButton, Pill, PillRow, QueryFallback, Row, Screen, SignedInOnly, Text } from '@/components';
+import {
+  Avatar,
+  Button,
+  Card,
+  IconButton,
+  Pill,
+  PillRow,
+  QueryFallback,
+  Row,
+  Screen,
+  SignedInOnly,
+  Text,
+} from '@/components';
 import { signOut, useMe } from '@/features/accounts/session';
 import { Bell } from '@/features/notifications/Bell';
 import { DetailsCard } from './DetailsCard';
@@ -35,8 +47,17 @@ function Identity({ me }: { me: User }): ReactNode {
         </View>
       )}
       <View className="flex-row flex-wrap gap-2">
-        <Button className="grow" label={t('profile.edit')} onPress={() => router.push('/edit-profile')} />
-        <Button className="grow" variant="outline" label={t('profile.preview')} onPress={() => router.push(`/diver/${me.username}?preview=1`)} />
+        <Button
+          className="grow"
+          label={t('profile.edit')}
+          onPress={() => router.push('/edit-profile')}
+        />
+        <Button
+          className="grow"
+          variant="outline"
+          label={t('profile.preview')}
+          onPress={() => router.push(`/diver/${me.username}?preview=1`)}
+        />
       </View>
     </Card>
   );
@@ -48,18 +69,35 @@ export function ProfileScreen(): ReactNode {
   const me = query.data;
   const actions = (
     <>
-      <IconButton icon="settings" label={t('settings.title')} onPress={() => router.push('/settings')} />
+      <IconButton
+        icon="settings"
+        label={t('settings.title')}
+        onPress={() => router.push('/settings')}
+      />
       <Bell />
     </>
   );
   return (
-    <Screen tabRoot title={t('common.tabs.profile')} actions={actions} savedAt={me && query.dataUpdatedAt}>
-      <SignedInOnly icon="user" title={t('profile.guest.title')} message={t('profile.guest.message')}>
+    <Screen
+      tabRoot
+      title={t('common.tabs.profile')}
+      actions={actions}
+      savedAt={me && query.dataUpdatedAt}
+    >
+      <SignedInOnly
+        icon="user"
+        title={t('profile.guest.title')}
+        message={t('profile.guest.message')}
+      >
         {me ? (
           <>
             <Identity me={me} />
             <Card>
-              <Row icon="calendar" title={t('profile.myActivities')} onPress={() => router.push('/my-activities')} />
+              <Row
+                icon="calendar"
+                title={t('profile.myActivities')}
+                onPress={() => router.push('/my-activities')}
+              />
             </Card>
             <CertificationsCard />
             <DocumentsCard />

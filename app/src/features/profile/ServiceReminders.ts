@@ -1,7 +1,9 @@
 import { notificationRoutes } from '@dive/core/notifications';
 import {
-  clearLastNotificationResponse, dismissAllNotificationsAsync,
-  setNotificationHandler, useLastNotificationResponse,
+  clearLastNotificationResponse,
+  dismissAllNotificationsAsync,
+  setNotificationHandler,
+  useLastNotificationResponse,
 } from 'expo-notifications';
 import { router } from 'expo-router';
 import { useEffect } from 'react';
@@ -12,7 +14,12 @@ import { useEquipment } from './queries';
 import { scheduleReminders } from './schedule-reminders';
 
 setNotificationHandler({
-  handleNotification: async () => ({ shouldShowBanner: true, shouldShowList: true, shouldPlaySound: false, shouldSetBadge: false }),
+  handleNotification: async () => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: false,
+    shouldSetBadge: false,
+  }),
 });
 
 /** Keeps the phone's own reminders in step with the equipment, the preference and the session. */
@@ -20,7 +27,8 @@ export function ServiceReminders(): null {
   const userId = useUserId();
   const { language } = useTranslation().i18n;
   const items = useEquipment().data?.items;
-  const isWanted = useRouteQuery(notificationRoutes.prefs, {}, { offline: true }).data?.serviceReminders;
+  const isWanted = useRouteQuery(notificationRoutes.prefs, {}, { offline: true }).data
+    ?.serviceReminders;
   const tapped = useLastNotificationResponse()?.notification.request.identifier;
 
   useEffect(() => {

@@ -27,7 +27,15 @@ interface Item {
   public: boolean;
 }
 
-export function ItemSwitch({ routes, item, name }: { routes: ItemRoutes; item: Item; name: string }): ReactNode {
+export function ItemSwitch({
+  routes,
+  item,
+  name,
+}: {
+  routes: ItemRoutes;
+  item: Item;
+  name: string;
+}): ReactNode {
   const { id } = item;
   const visibility = useVisibility<Page<Item>>(
     routeKey(routes.list, ALL_ITEMS),

@@ -14,7 +14,8 @@ import { queryClient, useAction, useRouteQuery, type Action } from '@/lib/api';
 export const ALL_ITEMS = { query: { limit: MAX_PROFILE_ITEMS } };
 
 export type ItemsQuery<Item> = UseQueryResult<Page<Item>>;
-export type ItemRoutes = typeof certificationRoutes | typeof documentRoutes | typeof equipmentRoutes;
+export type ItemRoutes =
+  typeof certificationRoutes | typeof documentRoutes | typeof equipmentRoutes;
 
 export function useCertifications(): ItemsQuery<Certification> {
   return useRouteQuery(certificationRoutes.list, ALL_ITEMS, { offline: true });
@@ -41,7 +42,10 @@ export function useVisibility<Cached>(
   write: (isPublic: boolean) => Promise<unknown>,
 ): Action<boolean> {
   const show = (isPublic: boolean): void =>
-    void queryClient.setQueryData<Cached>(queryKey, (cached) => cached && withValue(cached, isPublic));
+    void queryClient.setQueryData<Cached>(
+      queryKey,
+      (cached) => cached && withValue(cached, isPublic),
+    );
   return useAction({
     write,
     optimistic(isPublic) {

@@ -1,8 +1,14 @@
 import { reminderOn, type EquipmentItem } from '@dive/core/profile';
 import { fromWallClock } from '@dive/core/time';
 import {
-  AndroidImportance, cancelAllScheduledNotificationsAsync, SchedulableTriggerInputTypes,
-  getPermissionsAsync, PermissionStatus, requestPermissionsAsync, scheduleNotificationAsync, setNotificationChannelAsync,
+  AndroidImportance,
+  cancelAllScheduledNotificationsAsync,
+  SchedulableTriggerInputTypes,
+  getPermissionsAsync,
+  PermissionStatus,
+  requestPermissionsAsync,
+  scheduleNotificationAsync,
+  setNotificationChannelAsync,
 } from 'expo-notifications';
 import { deviceZone, formatDay } from '@/lib/dates';
 import { i18n } from '@/lib/i18n';
@@ -19,7 +25,9 @@ async function mayRemind(): Promise<boolean> {
   const name = i18n.t('profile.reminder.channel');
   await setNotificationChannelAsync(CHANNEL, { name, importance: AndroidImportance.DEFAULT });
   const { granted, status } = await getPermissionsAsync();
-  return status === PermissionStatus.UNDETERMINED ? (await requestPermissionsAsync()).granted : granted;
+  return status === PermissionStatus.UNDETERMINED
+    ? (await requestPermissionsAsync()).granted
+    : granted;
 }
 
 async function replaceAll(items: EquipmentItem[]): Promise<void> {

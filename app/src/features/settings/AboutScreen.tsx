@@ -8,7 +8,11 @@ import { Logo } from '@/components/Logo';
 const CREDITS = [
   { id: 'geonames', name: 'GeoNames', url: 'https://www.geonames.org/about.html' },
   { id: 'osm', name: 'OpenStreetMap', url: 'https://www.openstreetmap.org/copyright' },
-  { id: 'naturalEarth', name: 'Natural Earth', url: 'https://www.naturalearthdata.com/about/terms-of-use/' },
+  {
+    id: 'naturalEarth',
+    name: 'Natural Earth',
+    url: 'https://www.naturalearthdata.com/about/terms-of-use/',
+  },
 ] as const;
 
 export function AboutScreen(): ReactNode {
@@ -17,7 +21,11 @@ export function AboutScreen(): ReactNode {
   return (
     <Screen title={t('settings.about.title')}>
       <Card>
-        <Row leading={<Logo />} title={t('common.appName')} caption={version && t('settings.about.version', { version })} />
+        <Row
+          leading={<Logo />}
+          title={t('common.appName')}
+          caption={version && t('settings.about.version', { version })}
+        />
       </Card>
       <Card title={t('settings.about.safety')}>
         <Text>{t('settings.about.toolsOnly')}</Text>
@@ -26,7 +34,13 @@ export function AboutScreen(): ReactNode {
       </Card>
       <Card title={t('settings.about.credits')}>
         {CREDITS.map(({ id, name, url }) => (
-          <Row key={id} icon="external-link" title={name} caption={t(`settings.about.${id}`)} onPress={() => Linking.openURL(url)} />
+          <Row
+            key={id}
+            icon="external-link"
+            title={name}
+            caption={t(`settings.about.${id}`)}
+            onPress={() => Linking.openURL(url)}
+          />
         ))}
         <Text variant="caption">{t('settings.translated')}</Text>
       </Card>

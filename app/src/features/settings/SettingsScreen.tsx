@@ -11,7 +11,10 @@ export function SettingsScreen(): ReactNode {
   const { t } = useTranslation();
   const { theme, language } = useSettings();
   const isSignedIn = useUserId() !== undefined;
-  const themes = (['system', 'light', 'dark'] as const).map((value) => ({ value, label: t(`settings.themes.${value}`) }));
+  const themes = (['system', 'light', 'dark'] as const).map((value) => ({
+    value,
+    label: t(`settings.themes.${value}`),
+  }));
   const languages = [
     { value: 'system', label: t('settings.deviceLanguage') },
     { value: 'en', label: SPOKEN_LANGUAGE_NAMES.en },
@@ -23,17 +26,33 @@ export function SettingsScreen(): ReactNode {
         <Segmented options={themes} value={theme} onChange={chooseTheme} />
       </Card>
       <Card title={t('settings.language')}>
-        <Segmented options={languages} value={language} onChange={(chosen) => useSettings.setState({ language: chosen })} />
+        <Segmented
+          options={languages}
+          value={language}
+          onChange={(chosen) => useSettings.setState({ language: chosen })}
+        />
         <Text variant="caption">{t('settings.translated')}</Text>
       </Card>
       <Card>
         {isSignedIn && (
           <>
-            <Row icon="bell" title={t('settings.notifications')} onPress={() => router.push('/settings/notifications')} />
-            <Row icon="slash" title={t('settings.blocked')} onPress={() => router.push('/settings/blocked')} />
+            <Row
+              icon="bell"
+              title={t('settings.notifications')}
+              onPress={() => router.push('/settings/notifications')}
+            />
+            <Row
+              icon="slash"
+              title={t('settings.blocked')}
+              onPress={() => router.push('/settings/blocked')}
+            />
           </>
         )}
-        <Row icon="info" title={t('settings.about.title')} onPress={() => router.push('/settings/about')} />
+        <Row
+          icon="info"
+          title={t('settings.about.title')}
+          onPress={() => router.push('/settings/about')}
+        />
       </Card>
     </Screen>
   );

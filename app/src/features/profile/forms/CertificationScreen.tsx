@@ -1,4 +1,13 @@
-import { AGENCIES, certificationInput, certificationRoutes, findLevel, levelsOf, RANKS, rankOf, type Certification } from '@dive/core/profile';
+import {
+  AGENCIES,
+  certificationInput,
+  certificationRoutes,
+  findLevel,
+  levelsOf,
+  RANKS,
+  rankOf,
+  type Certification,
+} from '@dive/core/profile';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +21,15 @@ import { closeForm, ItemFormScreen } from './ItemFormScreen';
 import { ListedOrTypedField } from './ListedOrTypedField';
 import { LoadedItem } from './Loaded';
 
-const BLANK = { agency: '', level: '', rank: null, number: '', issuedOn: null, cardFileId: null, public: false };
+const BLANK = {
+  agency: '',
+  level: '',
+  rank: null,
+  number: '',
+  issuedOn: null,
+  cardFileId: null,
+  public: false,
+};
 
 function CertificationForm({ item }: { item?: Certification }): ReactNode {
   const { t } = useTranslation();
@@ -22,7 +39,11 @@ function CertificationForm({ item }: { item?: Certification }): ReactNode {
     write: (body, signal): Promise<Certification> => {
       if (!item) return call(certificationRoutes.add, { body }, { signal });
       const change = { ...changedValues(body, form.formState.defaultValues), rank: body.rank };
-      return call(certificationRoutes.change, { params: { id: item.id }, body: change }, { signal });
+      return call(
+        certificationRoutes.change,
+        { params: { id: item.id }, body: change },
+        { signal },
+      );
     },
     onDone: closeForm,
   });
@@ -34,12 +55,25 @@ function CertificationForm({ item }: { item?: Certification }): ReactNode {
     { value: null, label: t('profile.certifications.noRank') },
   ];
   const meaning = rank
-    ? t('profile.certifications.countsAs', { level: t('profile.rankLevel', { rank: t(`profile.ranks.${rank}`) }) })
+    ? t('profile.certifications.countsAs', {
+        level: t('profile.rankLevel', { rank: t(`profile.ranks.${rank}`) }),
+      })
     : t('profile.certifications.countsAsNone');
 
   return (
-    <ItemFormScreen of="certifications" routes={certificationRoutes} form={form} stored={item && { id: item.id, name: item.level }}>
-      <ListedOrTypedField control={control} name="agency" label={t('profile.certifications.agency')} typedLabel={t('profile.certifications.agencyName')} names={AGENCIES} />
+    <ItemFormScreen
+      of="certifications"
+      routes={certificationRoutes}
+      form={form}
+      stored={item && { id: item.id, name: item.level }}
+    >
+      <ListedOrTypedField
+        control={control}
+        name="agency"
+        label={t('profile.certifications.agency')}
+        typedLabel={t('profile.certifications.agencyName')}
+        names={AGENCIES}
+      />
       {(agency !== '' || level !== '') && (
         <ListedOrTypedField
           control={control}
@@ -51,18 +85,46 @@ function CertificationForm({ item }: { item?: Certification }): ReactNode {
         />
       )}
       {level !== '' && !findLevel(agency, level) && (
-        <ChoiceField control={control} name="rank" label={t('profile.certifications.rank')} options={ranks} />
+        <ChoiceField
+          control={control}
+          name="rank"
+          label={t('profile.certifications.rank')}
+          options={ranks}
+        />
       )}
       {level !== '' && <Notice message={meaning} />}
-      <TextField control={control} name="number" label={t('profile.certifications.number')} autoCapitalize="characters" autoCorrect={false} />
-      <PickerField control={control} name="issuedOn" mode="date" optional label={t('profile.certifications.issuedOn')} />
+      <TextField
+        control={control}
+        name="number"
+        label={t('profile.certifications.number')}
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+      <PickerField
+        control={control}
+        name="issuedOn"
+        mode="date"
+        optional
+        label={t('profile.certifications.issuedOn')}
+      />
       <UploadField control={control} name="cardFileId" label={t('profile.certifications.card')} />
-      <SwitchField control={control} name="public" label={t('profile.showPublicly')} hint={t('profile.certifications.publicHint')} />
+      <SwitchField
+        control={control}
+        name="public"
+        label={t('profile.showPublicly')}
+        hint={t('profile.certifications.publicHint')}
+      />
     </ItemFormScreen>
   );
 }
 
 export function CertificationScreen(): ReactNode {
   const { t } = useTranslation();
-  return <LoadedItem title={t('profile.certifications.one')} query={useCertifications()} form={CertificationForm} />;
+  return (
+    <LoadedItem
+      title={t('profile.certifications.one')}
+      query={useCertifications()}
+      form={CertificationForm}
+    />
+  );
 }

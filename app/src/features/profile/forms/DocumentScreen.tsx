@@ -1,4 +1,9 @@
-import { DOCUMENT_KINDS, documentInput, documentRoutes, type ProfileDocument } from '@dive/core/profile';
+import {
+  DOCUMENT_KINDS,
+  documentInput,
+  documentRoutes,
+  type ProfileDocument,
+} from '@dive/core/profile';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -26,18 +31,40 @@ function DocumentForm({ item }: { item?: ProfileDocument }): ReactNode {
     onDone: closeForm,
   });
   const { control } = form;
-  const kinds = DOCUMENT_KINDS.map((value) => ({ value, label: t(`profile.documentKinds.${value}`) }));
+  const kinds = DOCUMENT_KINDS.map((value) => ({
+    value,
+    label: t(`profile.documentKinds.${value}`),
+  }));
   return (
-    <ItemFormScreen of="documents" routes={documentRoutes} form={form} stored={item && { id: item.id, name: t(`profile.documentKinds.${item.kind}`) }}>
+    <ItemFormScreen
+      of="documents"
+      routes={documentRoutes}
+      form={form}
+      stored={item && { id: item.id, name: t(`profile.documentKinds.${item.kind}`) }}
+    >
       <ChoiceField control={control} name="kind" label={t('profile.type')} options={kinds} />
       <UploadField control={control} name="fileId" label={t('profile.documents.file')} />
-      <PickerField control={control} name="expiresOn" mode="date" optional label={t('profile.documents.expiresOn')} hint={t('profile.documents.expiryHint')} />
-      <SwitchField control={control} name="public" label={t('profile.showPublicly')} hint={t('profile.documents.publicHint')} />
+      <PickerField
+        control={control}
+        name="expiresOn"
+        mode="date"
+        optional
+        label={t('profile.documents.expiresOn')}
+        hint={t('profile.documents.expiryHint')}
+      />
+      <SwitchField
+        control={control}
+        name="public"
+        label={t('profile.showPublicly')}
+        hint={t('profile.documents.publicHint')}
+      />
     </ItemFormScreen>
   );
 }
 
 export function DocumentScreen(): ReactNode {
   const { t } = useTranslation();
-  return <LoadedItem title={t('profile.documents.one')} query={useDocuments()} form={DocumentForm} />;
+  return (
+    <LoadedItem title={t('profile.documents.one')} query={useDocuments()} form={DocumentForm} />
+  );
 }

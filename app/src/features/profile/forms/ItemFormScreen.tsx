@@ -22,7 +22,13 @@ interface ItemFormScreenProps {
   children: ReactNode;
 }
 
-export function ItemFormScreen({ of, routes, form, stored, children }: ItemFormScreenProps): ReactNode {
+export function ItemFormScreen({
+  of,
+  routes,
+  form,
+  stored,
+  children,
+}: ItemFormScreenProps): ReactNode {
   const { t } = useTranslation();
   const isDeleted = useRef(false);
   const removal = useAction({
@@ -49,7 +55,13 @@ export function ItemFormScreen({ of, routes, form, stored, children }: ItemFormS
     >
       <Card>{children}</Card>
       {stored && (
-        <Button variant="danger" icon="trash-2" label={t('common.delete')} busy={removal.busy} onPress={() => askToDelete(stored)} />
+        <Button
+          variant="danger"
+          icon="trash-2"
+          label={t('common.delete')}
+          busy={removal.busy}
+          onPress={() => askToDelete(stored)}
+        />
       )}
     </FormScreen>
   );

@@ -32,9 +32,20 @@ export function ListedOrTypedField<Values extends FieldValues, Valid>(
     <Field {...labels} error={fieldState.error?.message}>
       <View role="radiogroup" aria-label={labels.label} className="flex-row flex-wrap gap-x-2">
         {names.map((listed) => (
-          <Chip key={listed} role="radio" label={listed} selected={!isTyped && listed === field.value} onPress={() => choose(listed)} />
+          <Chip
+            key={listed}
+            role="radio"
+            label={listed}
+            selected={!isTyped && listed === field.value}
+            onPress={() => choose(listed)}
+          />
         ))}
-        <Chip role="radio" label={t('profile.certifications.other')} selected={isTyped} onPress={() => choose('')} />
+        <Chip
+          role="radio"
+          label={t('profile.certifications.other')}
+          selected={isTyped}
+          onPress={() => choose('')}
+        />
       </View>
       {isTyped && (
         <Input

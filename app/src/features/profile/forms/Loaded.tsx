@@ -11,7 +11,11 @@ export function NotLoaded({ title, query }: { title: string; query: UseQueryResu
   const { t } = useTranslation();
   return (
     <Screen title={title}>
-      <SignedInOnly icon="user" title={t('profile.guest.title')} message={t('profile.guest.message')}>
+      <SignedInOnly
+        icon="user"
+        title={t('profile.guest.title')}
+        message={t('profile.guest.message')}
+      >
         {query.data && !query.isFetching ? <NotFound /> : <QueryFallback query={query} />}
       </SignedInOnly>
     </Screen>
