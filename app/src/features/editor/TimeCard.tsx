@@ -1,0 +1,55 @@
+import { fromWallClock } from '@dive/core/time';
+import type { ReactNode } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Card } from '@/components';
+import { formatInstant } from '@/lib/dates';
+import { SearchPicker } from '../places/SearchPicker';
+import { ClockField } from './ClockField';
+import { isComplete, type Clock } from './form-values';
+import type { ActivityForm } from './use-activity-form';
+
+const zoneName = (zone: string): string => zone.replaceAll('_', ' ');
+
+/** What the organizer's own clock shows then, where that differs. */
+function ownTime(clock: Clock, zone: string): string | null {
+  if (!isComplete(clock)) return null;
+  const instant = fromWallClock(clock, zone);
+  const own = formatInstant(instant);
+  return own === formatInstant(instant, zone) ? null : own;
+}
+
+export function TimeCard({ form }: { form: ActivityForm }): ReactNode {
+  const { control, getValues, setValue, formState } = form;
+  const { t } = useTranslation();
+  const { field: zone, fieldState } = useController({ control, name: 'timeZone' });
+  const time = ownTime(useWatch({ control, name: 'startAt' }), zone.value);
+
+  function moveEnd(day: string | null, previous: string | null): void {
+    const end = getValues('endAt');
+    if (end.day && end.day !== previous && (!day || end.day >= day)) return;
+    setValue('endAt', { ...end, day }, { shouldValidate: formState.isSubmitted });
+  }
+
+  return (
+    <Card title={t('editor.when')}>
+      <ClockField
+        control={control}
+        name="startAt"
+        hint={time ? t('editor.yourTime', { time }) : undefined}
+        onDayChange={moveEnd}
+      />
+      <ClockField control={control} name="endAt" />
+      <SearchPicker
+        label={t('editor.timeZone')}
+        hint={t('editor.timeZoneHint')}
+        error={fieldState.error?.message}
+        value={zoneName(zone.value)}
+        prompt={t('editor.zoneSearch')}
+        finds={['places']}
+        captionOf={({ area, timeZone }) => [zoneName(timeZone), area].filter(Boolean).join(' · ')}
+        onChoose={({ place }) => place && zone.onChange(place.timeZone)}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,77 @@
+import { activityChanges, activityRoutes, type Activity } from '@dive/core/activities';
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import * as z from 'zod';
+import { Button, Sheet, SubmitButton, Text, TextField } from '@/components';
+import { call, queryClient, useAction } from '@/lib/api';
+import { useWriteForm } from '@/lib/use-write-form';
+import { confirm } from '@/stores/confirmation';
+import { showToast } from '@/stores/toast';
+import { leaveEditor, showSaved } from './use-activity-form';
+
+interface Props {
+  activity: Activity;
+  /** Called once it is cancelled or deleted, before the editor is left. */
+  onWithdrawn(): void;
+}
+
+const cancellation = z.object({ cancelReason: activityChanges.shape.cancelReason.unwrap().min(1) });
+
+export function CancelActivity({ activity, onWithdrawn }: Props): ReactNode {
+  const { t } = useTranslation();
+  const [open, setOpen] = useState(false);
+  const form = useWriteForm({
+    schema: cancellation,
+    defaultValues: { cancelReason: '' },
+    write: (reason, signal) =>
+      call(
+        activityRoutes.update,
+        { params: { id: activity.id }, body: { ...reason, status: 'cancelled' } },
+        { signal },
+      ),
+    onDone(cancelled) {
+      setOpen(false);
+      onWithdrawn();
+      showSaved(cancelled, t('editor.cancel.done'));
+      leaveEditor(cancelled);
+    },
+  });
+  const label = t('editor.cancel.action');
+  return (
+    <>
+      <Button variant="danger" icon="slash" label={label} onPress={() => setOpen(true)} />
+      <Sheet open={open} onClose={() => setOpen(false)} title={t('editor.cancel.title')}>
+        <Text>{t('editor.cancel.message')}</Text>
+        <TextField
+          control={form.control}
+          name="cancelReason"
+          label={t('editor.cancel.reason')}
+          multiline
+        />
+        <SubmitButton form={form} variant="danger" label={label} />
+      </Sheet>
+    </>
+  );
+}
+
+export function DeleteDraft({ activity, onWithdrawn }: Props): ReactNode {
+  const { t } = useTranslation();
+  const remove = useAction({
+    write: () => call(activityRoutes.deleteDraft, { params: { id: activity.id } }),
+    onDone() {
+      onWithdrawn();
+      showToast(t('editor.delete.done'));
+      // The draft's own screen lies beneath this one.
+      if (router.canDismiss()) router.dismiss(2);
+      else router.replace('/');
+      void queryClient.invalidateQueries();
+    },
+  });
+  const label = t('editor.delete.action');
+  async function ask(): Promise<void> {
+    const [title, message] = [t('editor.delete.title'), t('editor.delete.message')];
+    if (await confirm({ title, message, confirmLabel: label })) remove.run();
+  }
+  return <Button variant="danger" icon="trash-2" label={label} busy={remove.busy} onPress={ask} />;
+}
