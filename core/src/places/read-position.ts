@@ -66,8 +66,7 @@ function halvesOf(text: string): [Half, Half] | null {
   if (a) return /[NSEW]/.test(a) ? [[b, a], [d, c]] : [[a, b], [c, d]];
 
   const starts = [...text.matchAll(/[+-]? ?\d+(\.\d+)?/g)].map(({ index }) => index);
-  const separator = text.search(/[,;/]/);
-  const middle = separator > 0 ? separator : starts[starts.length / 2];
+  const middle = starts.length % 2 === 0 && starts[starts.length / 2];
   return middle ? [[text.slice(0, middle), ''], [text.slice(middle), '']] : null;
 }
 
