@@ -63,11 +63,25 @@ function halvesOf(text: string): [Half, Half] | null {
     /^([NSEW])([^NSEW]+)([NSEW])([^NSEW]+)$/.exec(text) ??
     /^([^NSEW]+)([NSEW])([^NSEW]+)([NSEW])$/.exec(text) ??
     [];
-  if (a) return /[NSEW]/.test(a) ? [[b, a], [d, c]] : [[a, b], [c, d]];
+  if (a)
+    return /[NSEW]/.test(a)
+      ? [
+          [b, a],
+          [d, c],
+        ]
+      : [
+          [a, b],
+          [c, d],
+        ];
 
   const starts = [...text.matchAll(/[+-]? ?\d+(\.\d+)?/g)].map(({ index }) => index);
   const middle = starts.length % 2 === 0 && starts[starts.length / 2];
-  return middle ? [[text.slice(0, middle), ''], [text.slice(middle), '']] : null;
+  return middle
+    ? [
+        [text.slice(0, middle), ''],
+        [text.slice(middle), ''],
+      ]
+    : null;
 }
 
 function readAngle([angle, hemisphere]: Half): number | PositionProblem {

@@ -14,7 +14,7 @@ import { deviceZone } from '@/lib/dates';
 /** A date and a time as the pickers hold them: either may be empty. */
 export type Clock = { [Part in keyof WallClock]: string | null };
 
-export const CLOCK_FIELDS = ['startAt', 'endAt', 'regDeadline'] as const;
+const CLOCK_FIELDS = ['startAt', 'endAt', 'regDeadline'] as const;
 export type ClockName = (typeof CLOCK_FIELDS)[number];
 
 export function isComplete(clock: Clock): clock is WallClock {
@@ -60,10 +60,10 @@ export function activityForm(saved?: Activity): z.ZodType<ActivityInput, FormVal
         }
         return instant ?? null;
       }
-      const instants = Object.fromEntries(CLOCK_FIELDS.map((name) => [name, instantOf(name)]));
-      return { ...values, ...position, ...instants };
+      const [startAt, endAt, regDeadline] = CLOCK_FIELDS.map(instantOf);
+      return { ...values, ...position, startAt, endAt, regDeadline } as ActivityInput;
     })
-    .pipe(z.custom<ActivityInput>().check(...scheduleRules) as z.ZodType<ActivityInput, never>);
+    .pipe(z.custom<ActivityInput>().check(...scheduleRules));
 }
 
 /** Only what was edited is sent, so that a co-organizer's other changes stand. */

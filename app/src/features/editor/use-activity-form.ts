@@ -29,7 +29,7 @@ export function leaveEditor({ id }: Activity): void {
 }
 
 export function useActivityForm(saved?: Activity, site?: Site): ActivityForm {
-  return useWriteForm({
+  return useWriteForm<FormValues, ActivityInput, Activity>({
     schema: activityForm(saved),
     defaultValues: saved ? valuesOf(saved) : blankValues(site),
     write: (input, signal) =>
@@ -42,7 +42,10 @@ export function useActivityForm(saved?: Activity, site?: Site): ActivityForm {
         : call(activityRoutes.create, { body: input }, { signal }),
     onDone(activity) {
       const published = saved?.status === 'published' ? 'changesSaved' : 'published';
-      showSaved(activity, i18n.t(`editor.${activity.status === 'draft' ? 'draftSaved' : published}`));
+      showSaved(
+        activity,
+        i18n.t(`editor.${activity.status === 'draft' ? 'draftSaved' : published}`),
+      );
       if (saved) leaveEditor(activity);
       else router.replace(activityPath(activity.id));
     },
