@@ -22,7 +22,7 @@ export function SearchField({ onClear, ...input }: SearchFieldProps): ReactNode 
         autoCapitalize="none"
         enterKeyHint="search"
         maxLength={100}
-        style={{ paddingLeft: 26, paddingRight: 26 }}
+        style={{ paddingLeft: 26, paddingRight: input.value ? 26 : 0 }}
         {...input}
       />
       <View className="pointer-events-none absolute left-3.5">

@@ -2,11 +2,14 @@ import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'rea
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform, View, type TextInput } from 'react-native';
 import { Button, COLUMN, SearchField } from '@/components';
+import { FONT } from '@/theme';
 import { changeSearch, lookIn } from './changes';
 import type { Search } from './search';
 import { submit } from './suggestions/reading';
 import { Suggestions } from './suggestions/Suggestions';
 import { wordWhere } from './word-where';
+
+const CHOSEN = { fontFamily: FONT.semibold, fontSize: 14 };
 
 interface SearchBarProps {
   search: Search;
@@ -22,6 +25,7 @@ export function SearchBar({ search, isOpen, onOpenChange, children }: SearchBarP
   const field = useRef<TextInput>(null);
   const [typed, setTyped] = useState<string | null>(null);
   const { text, where } = search;
+  const hasChoice = text !== '' || where !== null;
 
   function close(): void {
     field.current?.blur();
@@ -55,6 +59,7 @@ export function SearchBar({ search, isOpen, onOpenChange, children }: SearchBarP
             label={t('discover.search.label')}
             value={typed ?? (text || (where ? wordWhere(where) : ''))}
             selectTextOnFocus
+            contentStyle={hasChoice && !isOpen ? CHOSEN : undefined}
             onFocus={() => onOpenChange(true)}
             onChangeText={(changed) => {
               setTyped(changed);

@@ -1,11 +1,8 @@
-import { useLocalSearchParams, useNavigation } from 'expo-router';
-import { useLayoutEffect, useRef } from 'react';
+import { useFocusEffect, useLocalSearchParams, useNavigation } from 'expo-router';
+import { useCallback, useLayoutEffect, useRef } from 'react';
 import { useMemory } from './memory';
 import { useStoredSearch } from './search';
 import { fromLink, toLink, type LinkParams } from './search-link';
-
-const currentLink = (): LinkParams =>
-  toLink(useStoredSearch.getState(), useMemory.getState().hasLocated);
 
 /** Keeps the search in the page's address, and takes over the search of a link that is opened. */
 export function useSearchLink(): void {
@@ -27,7 +24,15 @@ export function useSearchLink(): void {
     lastShown.current = shown;
     // On a reload the two agree, and the stored search also has what a link leaves out.
     if (isOpened && shown !== wanted) useStoredSearch.setState(fromLink(JSON.parse(shown)));
-    written.current = JSON.stringify(currentLink());
-    if (written.current !== shown) navigation.setParams(currentLink());
-  }, [shown, wanted, navigation]);
+  }, [shown, wanted]);
+
+  useFocusEffect(
+    useCallback(() => {
+      const latest = toLink(useStoredSearch.getState(), useMemory.getState().hasLocated);
+      // A link was just taken over, and the next render brings it.
+      if (JSON.stringify(latest) !== wanted) return;
+      written.current = wanted;
+      if (wanted !== shown) navigation.setParams(latest);
+    }, [shown, wanted, navigation]),
+  );
 }

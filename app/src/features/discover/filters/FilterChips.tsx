@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow } from '@/components';
+import { useIsWide } from '@/theme';
 import { changeSearch, lookIn, NO_FILTERS, toggleFlag } from '../changes';
 import { wordDates } from '../date-choice';
 import { formatKm } from '../distance';
@@ -8,6 +9,7 @@ import { FLAG_NAMES } from '../flags';
 import { searchNearMe, useNearMe } from '../near-me';
 import { countFilters, type Search } from '../search';
 import { wordWhere } from '../word-where';
+import { Choices } from './Choices';
 import type { Panel } from './FilterSheet';
 
 function ActiveChip({ label, onClear }: { label: string; onClear(): void }): ReactNode {
@@ -27,6 +29,8 @@ export function FilterChips({
   onOpen(panel: Panel): void;
 }): ReactNode {
   const { t } = useTranslation();
+  // A mouse cannot swipe a row sideways.
+  const Row = useIsWide() ? Choices : ChipRow;
   const isLocating = useNearMe((nearMe) => nearMe.busy);
   const { where, text, dates, radiusKm, types, flags } = search;
 
@@ -46,7 +50,7 @@ export function FilterChips({
     );
 
   return (
-    <ChipRow>
+    <Row>
       {/* The search field shows the place, unless it is taken by words. */}
       {where && text !== '' && <ActiveChip label={wordWhere(where)} onClear={() => lookIn(null)} />}
       {chip('dates', dates ? wordDates(dates) : '', { dates: null })}
@@ -73,6 +77,6 @@ export function FilterChips({
       {countFilters(search) > 1 && (
         <Chip label={t('discover.filters.clear')} onPress={() => changeSearch(NO_FILTERS)} />
       )}
-    </ChipRow>
+    </Row>
   );
 }

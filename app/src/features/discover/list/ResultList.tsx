@@ -25,7 +25,7 @@ function Summary({ search, results }: Omit<ResultListProps, 'besideMap'>): React
   const { count, paged } = results;
   const sort = t(`discover.sort.${search.sort}`);
   return (
-    <View className={`${COLUMN} -mt-1 min-h-11 flex-row flex-wrap items-center gap-x-2`}>
+    <View className={`${COLUMN} min-h-11 flex-row flex-wrap content-center items-center gap-x-2`}>
       <Text variant="pill" tone="muted" aria-live="polite">
         {count === undefined ? '' : t('discover.count', { count })}
       </Text>

@@ -18,7 +18,11 @@ import { useMarkers, type DrawnMarker } from './use-markers';
 
 /** Closer than this nothing more comes apart, so a cluster opens as a list. */
 const CLOSEST_ZOOM = 16;
+/** One tap on a cluster goes no closer than where the coast still shows the way. */
+const COAST_ZOOM = 11;
 const CARD_MARGIN = 14;
+/** The room for "Search this area". */
+const CHIP_HEIGHT = 48;
 
 interface ResultMapProps {
   search: Search;
@@ -58,11 +62,12 @@ export function ResultMap({
   useEffect(() => () => useHighlight.setState(useHighlight.getInitialState()), [asked]);
 
   function press(marker: Marker): void {
-    const canZoom = (view?.zoom ?? 0) < CLOSEST_ZOOM - 0.1;
-    if (marker.kind !== 'cluster' || !canZoom) return open(marker);
+    const zoom = view?.zoom ?? 0;
+    if (marker.kind !== 'cluster' || zoom > CLOSEST_ZOOM - 0.1) return open(marker);
     useHighlight.setState(useHighlight.getInitialState());
     noteMove();
-    map.current?.show({ bounds: marker.bounds, maxZoom: CLOSEST_ZOOM });
+    const maxZoom = Math.min(Math.max(zoom + 3, COAST_ZOOM), CLOSEST_ZOOM);
+    map.current?.show({ bounds: marker.bounds, maxZoom });
   }
 
   return (
@@ -73,7 +78,7 @@ export function ResultMap({
         initialCamera={camera}
         markers={markers}
         selectedKey={lit?.key}
-        inset={{ top: coveredTop, bottom: coveredBottom }}
+        inset={{ top: coveredTop + CHIP_HEIGHT, bottom: coveredBottom }}
         onMarkerPress={press}
         onMarkerHover={(marker) => besideList && useHighlight.setState({ marker })}
         onPress={() => open(null)}

@@ -110,7 +110,7 @@ function Matches({ typed, choose }: { typed: string; choose: Choose }): ReactNod
         {sites.map(({ id, name, area }) => (
           <Row
             key={id}
-            icon="target"
+            icon="droplet"
             tone="good"
             title={name}
             caption={line(area)}
