@@ -18,7 +18,7 @@ declare module 'i18next' {
   }
 }
 
-export function currentLanguage(): Language {
+function chosenLanguage(): Language {
   const { language } = useSettings.getState();
   if (language !== 'system') return language;
   const preferred = getLocales().map(({ languageCode }) =>
@@ -30,15 +30,20 @@ export function currentLanguage(): Language {
 export const i18n = createInstance();
 void i18n.use(initReactI18next).init({
   resources,
-  lng: currentLanguage(),
+  lng: chosenLanguage(),
   fallbackLng: 'en',
   initAsync: false,
   interpolation: { escapeValue: false },
 });
 
 useSettings.subscribe(() => {
-  if (i18n.language !== currentLanguage()) void i18n.changeLanguage(currentLanguage());
+  if (i18n.language !== chosenLanguage()) void i18n.changeLanguage(chosenLanguage());
 });
+
+/** Cheap enough for every date on every card, which asking the device is not. */
+export function currentLanguage(): Language {
+  return i18n.language as Language;
+}
 
 /** Words a field error exactly as the server would. */
 export const wordProblem: WordProblem = (code, values) =>
