@@ -1,6 +1,6 @@
 import path from 'node:path';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, cleanup, fireEvent, screen } from '@testing-library/react-native';
+import { act, cleanupAsync, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
 import { queryClient } from '@/lib/api';
@@ -16,8 +16,12 @@ export { screen, waitFor, within } from '@testing-library/react-native';
 export const newDiver = (displayName?: string) => signUpDiver(SERVER_URL, displayName);
 export const fixedUser = () => signInFixedUser(SERVER_URL);
 
+// Unmounting takes a turn of the event loop, and React cannot start another tree during it.
+let closing: Promise<void> | undefined;
+
 /** Starts the whole app at an address, as a guest or signed in. */
 export async function openApp(url = '/', diver?: RemoteDiver) {
+  await closing;
   if (diver) keychain.set('dive.session', `${diver.id} ${diver.token}`);
   const app = renderRouter(path.join(__dirname, '../app'), { initialUrl: url });
   jest.useRealTimers();
@@ -27,7 +31,7 @@ export async function openApp(url = '/', diver?: RemoteDiver) {
 
 /** Closes the app and keeps what is on the device, for a test of a restart. */
 export function closeApp() {
-  cleanup();
+  closing = cleanupAsync();
   queryClient.clear();
   useSession.setState(useSession.getInitialState());
 }
@@ -45,6 +49,7 @@ export const setOnline = (online: boolean) => act(() => setConnected(online));
 
 afterEach(async () => {
   closeApp();
+  await closing;
   setConnected(true);
   keychain.clear();
   await AsyncStorage.clear();
