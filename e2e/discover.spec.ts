@@ -4,22 +4,38 @@ import { button, expect, expectAccessible, inDays, shown, test, unique } from '.
 const field = (page: Page) => page.getByLabel('Place, site or activity');
 const card = (page: Page, title: string) => page.getByRole('link', { name: title });
 
-test('"Dahab, second week of March" takes two taps, and the search can be shared', async ({ page, newDiver, pageOf }) => {
+test('"Dahab, second week of March" takes two taps, and the search can be shared', async ({
+  page,
+  newDiver,
+  pageOf,
+}) => {
   const organizer = await newDiver();
   const year = new Date().getFullYear() + (new Date().toISOString().slice(5, 10) > '03-13' ? 1 : 0);
-  const on = (day: number) => ({ startAt: `${year}-03-${day}T05:30:00Z`, endAt: `${year}-03-${day}T12:00:00Z` });
+  const on = (day: number) => ({
+    startAt: `${year}-03-${day}T05:30:00Z`,
+    endAt: `${year}-03-${day}T12:00:00Z`,
+  });
   const match = await organizer.publish({ ...on(14), priceText: '€85' });
   const later = await organizer.publish(on(15));
-  const elsewhere = await organizer.publish({ ...on(14), lat: 36.05, lon: 14.19, placeName: 'Gozo' });
+  const elsewhere = await organizer.publish({
+    ...on(14),
+    lat: 36.05,
+    lon: 14.19,
+    placeName: 'Gozo',
+  });
 
   await page.goto('/');
   await field(page).click();
   await page.keyboard.type(`Dahab, second week of March ${year}`);
-  const place = page.getByRole('group', { name: 'Places' }).getByRole('button', { name: /^Dahab.*Egypt · 8 – 14 Mar/ });
+  const place = page
+    .getByRole('group', { name: 'Places' })
+    .getByRole('button', { name: /^Dahab.*Egypt · 8 – 14 Mar/ });
   await expect(place.first()).toBeVisible();
   await expectAccessible(page);
   await place.first().click();
-  await expect(card(page, match.title)).toContainText(/07:30 – 14:00 local time.*km.*8 of 8 spots left.*€85/);
+  await expect(card(page, match.title)).toContainText(
+    /07:30 – 14:00 local time.*km.*8 of 8 spots left.*€85/,
+  );
   await expect(card(page, later.title)).toHaveCount(0);
   await expect(card(page, elsewhere.title)).toHaveCount(0);
   await expectAccessible(page);
@@ -41,12 +57,21 @@ test('"Dahab, second week of March" takes two taps, and the search can be shared
   await expect(card(page, match.title)).toBeVisible();
 });
 
-test('the list pages to its end, and Back keeps the scroll position', async ({ page, newDiver }) => {
+test('the list pages to its end, and Back keeps the scroll position', async ({
+  page,
+  newDiver,
+}) => {
   const organizer = await newDiver();
   const word = unique('wreck');
   const titleOf = (number: number) => `No. ${number} ${word}`;
   for (let number = 1; number <= 45; number++)
-    await organizer.publish({ title: titleOf(number), startAt: inDays(number), endAt: inDays(number + 0.1), lat: -8.27, lon: 115.59 });
+    await organizer.publish({
+      title: titleOf(number),
+      startAt: inDays(number),
+      endAt: inDays(number + 0.1),
+      lat: -8.27,
+      lon: 115.59,
+    });
 
   await page.goto(`/?q=${word}`);
   await expect(shown(page, '45 activities')).toBeVisible();
@@ -71,7 +96,10 @@ test.describe('side by side', () => {
     permissions: ['geolocation'],
   });
 
-  test('near me across 180°, with highlights, a late reply, and no position in the address', async ({ page, newDiver }) => {
+  test('near me across 180°, with highlights, a late reply, and no position in the address', async ({
+    page,
+    newDiver,
+  }) => {
     const organizer = await newDiver();
     const fiji = { lat: -16.8, placeName: 'Taveuni, Fiji' };
     const west = await organizer.publish({ ...fiji, lon: 179.6 });
@@ -86,7 +114,8 @@ test.describe('side by side', () => {
 
     await card(page, east.title).hover();
     await expect(pin(east)).toHaveAttribute('aria-current', 'true');
-    const border = () => card(page, west.title).evaluate((element) => getComputedStyle(element).borderColor);
+    const border = () =>
+      card(page, west.title).evaluate((element) => getComputedStyle(element).borderColor);
     const resting = await border();
     await pin(west).hover();
     await expect.poll(border).not.toBe(resting);

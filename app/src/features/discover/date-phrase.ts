@@ -42,7 +42,7 @@ function phrasesOfMonth(month: DayRange): Phrase[] {
     [`${numbers} ${ofMonth}`, between],
     [`${name} ${numbers}${year}`, between],
     // Alone, a short name is too often a word: "Viña del Mar".
-    [`${fullName}${year}`, () => month],
+    [`(?<!\\d )${fullName}${year}`, () => month],
   ];
 }
 

@@ -1,7 +1,7 @@
 import { text } from '@dive/core/contract';
 import * as z from 'zod';
 import { createDeviceStore } from '@/stores/device-store';
-import { where } from './search';
+import { search, where } from './search';
 
 const RECENTS_KEPT = 6;
 
@@ -14,6 +14,7 @@ export const useMemory = createDeviceStore(
   z.object({
     recents: z.array(recent).catch([]),
     lastPlace: where.nullable().catch(null),
+    lastLoaded: search.nullable().catch(null),
     /** The map has shown the device's position, so any view of it could give that away. */
     hasLocated: z.boolean().catch(false),
   }),

@@ -1,8 +1,10 @@
 import type { ActivityCard } from '@dive/core/activities';
 import { discoverRoutes, type FiltersInput, type Sort } from '@dive/core/discover';
+import { useEffect } from 'react';
 import { queryClient, routeKey, usePagedQuery, useRouteQuery, type Paged } from '@/lib/api';
 import { useIsOnline } from '@/stores/connection';
 import { daysOf } from './date-choice';
+import { useMemory } from './memory';
 import type { Search } from './search';
 
 type ListInput = FiltersInput & { sort?: Sort };
@@ -26,18 +28,16 @@ export function listInputOf(search: Search): ListInput {
   return { ...filtersOf(search), ...order };
 }
 
-/** The input of the list that was loaded last, if this one never was. */
-function savedInsteadOf(query: ListInput): ListInput | undefined {
-  const saved = (key: readonly unknown[]) =>
-    queryClient
-      .getQueryCache()
-      .findAll({ queryKey: key })
-      .filter(({ meta, state }) => meta?.offline && state.data);
-  if (queryClient.getQueryData([...routeKey(discoverRoutes.list, { query }), 'pages'])) return;
-  const [newest] = saved(routeKey(discoverRoutes.list)).sort(
-    (a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt,
-  );
-  return (newest?.queryKey[1] as { query: ListInput } | undefined)?.query;
+const isSaved = (search: Search): boolean =>
+  queryClient.getQueryData([
+    ...routeKey(discoverRoutes.list, { query: listInputOf(search) }),
+    'pages',
+  ]) !== undefined;
+
+/** The search whose results were shown last, if those of this one were never loaded. */
+function savedInsteadOf(search: Search): Search | undefined {
+  const { lastLoaded } = useMemory.getState();
+  return lastLoaded && !isSaved(search) && isSaved(lastLoaded) ? lastLoaded : undefined;
 }
 
 export interface Results {
@@ -50,10 +50,8 @@ export interface Results {
 }
 
 export function useResults(search: Search): Results {
-  const wanted = listInputOf(search);
-  const earlier = useIsOnline() ? undefined : savedInsteadOf(wanted);
-  const query = earlier ?? wanted;
-  const { sort: _, near, ...filters } = query;
+  const earlier = useIsOnline() ? undefined : savedInsteadOf(search);
+  const query = listInputOf(earlier ?? search);
   const paged = usePagedQuery(
     discoverRoutes.list,
     { query },
@@ -61,15 +59,24 @@ export function useResults(search: Search): Results {
   );
   const counted = useRouteQuery(
     discoverRoutes.count,
-    { query: { ...filters, near: filters.radiusKm ? near : undefined } },
+    { query: filtersOf(earlier ?? search) },
     { offline: true, keepPrevious: true },
   );
-  // A list that is all here counts itself, and so stays right after a pull to refresh.
   const { data, hasNextPage, isPlaceholderData } = paged.query;
-  const isWhole = data && !hasNextPage && !isPlaceholderData;
+  const isLoaded = data !== undefined && !isPlaceholderData;
+
+  useEffect(() => {
+    // With its days spelt out, "Next 7 days" finds its saved results tomorrow too.
+    if (isLoaded && !earlier)
+      useMemory.setState({
+        lastLoaded: { ...search, dates: search.dates && daysOf(search.dates) },
+      });
+  }, [isLoaded, earlier, search]);
+
   return {
     paged,
-    count: isWhole ? paged.items.length : counted.data?.count,
+    // A list that is all here counts itself, so the two cannot disagree.
+    count: isLoaded && !hasNextPage ? paged.items.length : counted.data?.count,
     identity: JSON.stringify(query),
     isEarlier: earlier !== undefined,
   };
