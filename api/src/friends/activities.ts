@@ -1,12 +1,9 @@
 import type { ActivityCard } from '@dive/core/activities';
-import { id, instant, type Page, type PageQuery } from '@dive/core/contract';
-import { and, eq, gt, isNull, sql, type SQL } from 'drizzle-orm';
-import * as z from 'zod';
-import { cardColumns, toCard } from '../activities/cards';
-import { personalise } from '../activities/personalise';
+import type { Page, PageQuery } from '@dive/core/contract';
+import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
+import { listComing } from '../activities/coming';
 import { activities } from '../activities/tables';
 import type { Context } from '../platform/context';
-import { readCursor, toPage } from '../platform/database';
 import { registrations } from '../registrations/tables';
 import { areFriends } from './conditions';
 import { requireVisible } from './lookup';
@@ -16,32 +13,6 @@ import { activeFriendIdsOf } from './public-columns';
 function isShownBy(diverIds: SQL): SQL {
   return sql`${activities.id} = any(array(select seat.activity_id from ${registrations} seat
     where seat.user_id = any(array(${diverIds})) and seat.status = 'confirmed' and seat.show_going))`;
-}
-
-async function listComing(
-  context: Context,
-  viewerId: string | null,
-  condition: SQL | undefined,
-  { cursor, limit }: PageQuery,
-): Promise<Page<ActivityCard>> {
-  const now = context.now();
-  const after = readCursor(cursor, z.tuple([instant, id]));
-  const rows = await context.db
-    .select(cardColumns)
-    .from(activities)
-    .where(
-      and(
-        condition,
-        eq(activities.status, 'published'),
-        gt(activities.endAt, now),
-        after && sql`(${activities.startAt}, ${activities.id}) > (${after[0]}, ${after[1]})`,
-      ),
-    )
-    .orderBy(activities.startAt, activities.id)
-    .limit(limit + 1);
-  const { items, nextCursor } = toPage(rows, limit, (row) => [row.startAt, row.id]);
-  const cards = items.map((row) => toCard(row, now));
-  return { items: await personalise(context, viewerId, cards), nextCursor };
 }
 
 export function listFriendsActivities(

@@ -1,0 +1,36 @@
+import type { ActivityCard } from '@dive/core/activities';
+import { id, instant, type Page, type PageQuery } from '@dive/core/contract';
+import { and, eq, gt, sql, type SQL } from 'drizzle-orm';
+import * as z from 'zod';
+import type { Context } from '../platform/context';
+import { readCursor, toPage } from '../platform/database';
+import { cardColumns, toCard } from './cards';
+import { personalise } from './personalise';
+import { activities } from './tables';
+
+/** Published activities that meet the condition, soonest first. Those in progress are listed too. */
+export async function listComing(
+  context: Context,
+  viewerId: string | null,
+  condition: SQL | undefined,
+  { cursor, limit }: PageQuery,
+): Promise<Page<ActivityCard>> {
+  const now = context.now();
+  const after = readCursor(cursor, z.tuple([instant, id]));
+  const rows = await context.db
+    .select(cardColumns)
+    .from(activities)
+    .where(
+      and(
+        condition,
+        eq(activities.status, 'published'),
+        gt(activities.endAt, now),
+        after && sql`(${activities.startAt}, ${activities.id}) > (${after[0]}, ${after[1]})`,
+      ),
+    )
+    .orderBy(activities.startAt, activities.id)
+    .limit(limit + 1);
+  const { items, nextCursor } = toPage(rows, limit, (row) => [row.startAt, row.id]);
+  const cards = items.map((row) => toCard(row, now));
+  return { items: await personalise(context, viewerId, cards), nextCursor };
+}
