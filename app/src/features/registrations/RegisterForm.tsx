@@ -11,7 +11,6 @@ import {
   SectionLabel,
   SubmitButton,
   Switch,
-  Text,
   TextField,
   type Tone,
 } from '@/components';
@@ -85,6 +84,15 @@ export function RegisterForm({
         {gaps.map((gap) => (
           <ChecklistLine key={gap} activity={activity} requirement={gap} />
         ))}
+        <Row
+          icon="eye"
+          title={t('registrations.form.sharedTitle')}
+          caption={
+            card
+              ? t('registrations.form.sharedCard', { card: `${card.agency} ${card.level}` })
+              : t('registrations.form.shared')
+          }
+        />
       </Card>
       {requiredDocKinds.length > 0 && (
         <SectionLabel>{t('registrations.form.documents')}</SectionLabel>
@@ -113,12 +121,6 @@ export function RegisterForm({
           }
         />
       </Card>
-      <SectionLabel>{t('registrations.form.sharedTitle')}</SectionLabel>
-      <Text variant="caption">
-        {card
-          ? t('registrations.form.sharedCard', { card: `${card.agency} ${card.level}` })
-          : t('registrations.form.shared')}
-      </Text>
     </FormScreen>
   );
 }

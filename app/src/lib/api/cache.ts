@@ -44,7 +44,7 @@ export const queryClient = new QueryClient({
 
 let pinnedHashes = new Set<string>();
 
-/** These allow-listed queries, in place of the last ones named, are kept whatever their age or number. */
+/** These queries, in place of the last ones named, are kept on the device whatever their age or number. */
 export function pinQueries(keys: QueryKey[]): void {
   pinnedHashes = new Set(keys.map(hashKey));
 }
@@ -131,7 +131,8 @@ export function runCache(): () => void {
         return cacheOwner();
       },
       dehydrateOptions: {
-        shouldDehydrateQuery: ({ meta, state }) => meta?.offline === true && state.data != null,
+        shouldDehydrateQuery: ({ meta, state, queryHash }) =>
+          (meta?.offline === true || pinnedHashes.has(queryHash)) && state.data != null,
         shouldDehydrateMutation: () => false,
       },
     }),

@@ -39,7 +39,7 @@ export function ChangesCard({ activity }: SectionProps): ReactNode {
         <Row
           icon="calendar"
           tone="amber"
-          title={wordDates(now)}
+          title={wordDates(now, '\n')}
           caption={t('registrations.changed.was', { old: oldDates })}
         />
       )}

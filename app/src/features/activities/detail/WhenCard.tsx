@@ -1,4 +1,4 @@
-import { phaseOf } from '@dive/core/activities';
+import { isActive, phaseOf } from '@dive/core/activities';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Row } from '@/components';
@@ -38,8 +38,12 @@ export function WhenCard({ activity }: SectionProps): ReactNode {
   const { t } = useTranslation();
   return (
     <Card>
-      <Row icon="calendar" title={wordDates(activity)} caption={wordDatesCaption(t, activity)} />
-      <Deadline activity={activity} />
+      <Row
+        icon="calendar"
+        title={wordDates(activity, '\n')}
+        caption={wordDatesCaption(t, activity)}
+      />
+      {!isActive(activity.standing?.status) && <Deadline activity={activity} />}
       {activity.status !== 'cancelled' && <Spots activity={activity} />}
     </Card>
   );

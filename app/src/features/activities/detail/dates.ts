@@ -10,10 +10,10 @@ const isWithinADay = ({ startAt, endAt }: Dates): boolean =>
   Date.parse(endAt) - Date.parse(startAt) < DAY_MS;
 
 /** "Sat 13 March, 07:30 – 14:00", in the place's zone. The end names its day when that differs. */
-export function wordDates(dates: Dates): string {
+export function wordDates(dates: Dates, beforeEndDay = ' '): string {
   const { startAt, endAt, timeZone } = dates;
   const start = formatInstant(startAt, timeZone);
-  if (!isWithinADay(dates)) return `${start} – ${formatInstant(endAt, timeZone)}`;
+  if (!isWithinADay(dates)) return `${start} –${beforeEndDay}${formatInstant(endAt, timeZone)}`;
   const end = toWallClock(endAt, timeZone);
   const isOvernight = end.day !== dayIn(startAt, timeZone);
   return `${start} – ${isOvernight ? `${formatDay(end.day, 'weekday')} ` : ''}${end.time}`;
