@@ -10,6 +10,8 @@ export interface InputProps extends Omit<
 > {
   label: string;
   invalid?: boolean;
+  /** Styles the text, where `style` styles the box. */
+  contentStyle?: TextInputProps['style'];
   ref?: Ref<NativeInput>;
 }
 
