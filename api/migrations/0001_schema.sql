@@ -259,6 +259,14 @@ CREATE TABLE "organizations" (
 	"created_at" timestamp (3) with time zone DEFAULT clock_timestamp() NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "buddy_pairs" (
+	"activity_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"buddy_id" uuid NOT NULL,
+	CONSTRAINT "buddy_pairs_activity_id_user_id_pk" PRIMARY KEY("activity_id","user_id"),
+	CONSTRAINT "buddy_pairs_two_divers" CHECK ("buddy_pairs"."user_id" <> "buddy_pairs"."buddy_id")
+);
+--> statement-breakpoint
 CREATE TABLE "certifications" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -381,6 +389,9 @@ ALTER TABLE "notifications" ADD CONSTRAINT "notifications_org_id_organizations_i
 ALTER TABLE "org_members" ADD CONSTRAINT "org_members_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "org_members" ADD CONSTRAINT "org_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "organizations" ADD CONSTRAINT "organizations_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "buddy_pairs" ADD CONSTRAINT "buddy_pairs_activity_id_activities_id_fk" FOREIGN KEY ("activity_id") REFERENCES "public"."activities"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "buddy_pairs" ADD CONSTRAINT "buddy_pairs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "buddy_pairs" ADD CONSTRAINT "buddy_pairs_buddy_id_users_id_fk" FOREIGN KEY ("buddy_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "certifications" ADD CONSTRAINT "certifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "certifications" ADD CONSTRAINT "certifications_card_file_id_files_id_fk" FOREIGN KEY ("card_file_id") REFERENCES "public"."files"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "documents" ADD CONSTRAINT "documents_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -435,6 +446,8 @@ CREATE INDEX "notifications_unread" ON "notifications" USING btree ("user_id") W
 CREATE UNIQUE INDEX "notifications_one_per_conversation" ON "notifications" USING btree ("user_id","actor_id") WHERE "notifications"."kind" = 'message';--> statement-breakpoint
 CREATE INDEX "notifications_undelivered" ON "notifications" USING btree ("created_at") WHERE "notifications"."delivered_at" is null;--> statement-breakpoint
 CREATE INDEX "org_members_user_id_index" ON "org_members" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "buddy_pairs_user_id_buddy_id_index" ON "buddy_pairs" USING btree ("user_id","buddy_id");--> statement-breakpoint
+CREATE INDEX "buddy_pairs_buddy_id_index" ON "buddy_pairs" USING btree ("buddy_id");--> statement-breakpoint
 CREATE INDEX "certifications_user_id_index" ON "certifications" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "certifications_card_file_id_index" ON "certifications" USING btree ("card_file_id");--> statement-breakpoint
 CREATE INDEX "documents_owner_id_index" ON "documents" USING btree ("owner_id");--> statement-breakpoint
