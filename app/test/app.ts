@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, cleanupAsync, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
+import { removeCopies } from '@/features/files/temporary-copies';
 import { queryClient } from '@/lib/api';
 import { SERVER_URL } from '@/lib/server-url';
 import { useSession } from '@/stores/session';
@@ -52,6 +53,7 @@ afterEach(async () => {
   await closing;
   setConnected(true);
   keychain.clear();
+  await removeCopies();
   await AsyncStorage.clear();
 });
 

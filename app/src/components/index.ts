@@ -4,6 +4,7 @@ export * from './Card';
 export * from './Chip';
 export * from './CountBadge';
 export * from './Icon';
+export * from './IdentityCard';
 export * from './Notice';
 export * from './PagedList';
 export * from './Pill';

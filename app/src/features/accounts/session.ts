@@ -1,6 +1,7 @@
 import { accountRoutes, type Session, type User } from '@dive/core/accounts';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { unregisterDevice } from '@/features/notifications/device';
+import { removeCopies } from '@/features/files/temporary-copies';
 import { call, queryClient, routeKey, useRouteQuery } from '@/lib/api';
 import { clearCache } from '@/lib/api/cache';
 import { keepCredentials, useSession } from '@/stores/session';
@@ -32,4 +33,5 @@ export async function signOut(): Promise<void> {
   unregisterDevice();
   call(accountRoutes.signOut, {}).catch(() => undefined);
   await forgetSession();
+  await removeCopies();
 }

@@ -13,7 +13,7 @@ interface FileImageProps extends Omit<ImageProps, 'source'> {
   isPublic?: boolean;
 }
 
-export function FileImage({ fileId, full, isPublic, ...image }: FileImageProps): ReactNode {
+export function FileImage({ fileId, alt, full, isPublic, ...image }: FileImageProps): ReactNode {
   const uri = serverUrl(full ? fileUrl(fileId) : thumbnailUrl(fileId));
   // On the web, expo-image fetches again for each new source object.
   const source = useMemo(
@@ -23,6 +23,8 @@ export function FileImage({ fileId, full, isPublic, ...image }: FileImageProps):
   return (
     <Image
       source={source}
+// On the web, expo-image drops `alt`.
+accessibilityLabel={alt}
       recyclingKey={uri}
       cachePolicy={isPublic ? 'memory-disk' : 'none'}
       {...image}

@@ -63,7 +63,7 @@ export function SendingRow({ file, control, onDone, ...row }: SendingRowProps): 
           isPdf ? (
             <IconTile name="file-text" />
           ) : (
-            <Image source={file.uri} cachePolicy="none" alt="" style={PREVIEW} />
+            <Image source={file.uri} cachePolicy="none" accessibilityLabel="" style={PREVIEW} />
           )
         }
         title={file.name}

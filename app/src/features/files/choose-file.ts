@@ -33,7 +33,10 @@ export async function chooseFile(source: FileSource): Promise<LocalFile | undefi
   if (!(await ask()).granted) {
     throw new ApiError(403, PERMISSION_DENIED, i18n.t(`files.denied.${source}`));
   }
-  const photo = (await launch({ mediaTypes: 'images' })).assets?.[0];
+  const picked = await launch({ mediaTypes: 'images' }).catch(() => {
+    throw new ApiError(422, 'no_photo', i18n.t('files.noPhoto'));
+  });
+  const photo = picked.assets?.[0];
   return (
     photo && { uri: photo.uri, name: photo.fileName ?? 'photo', pixels: photo.width * photo.height }
   );

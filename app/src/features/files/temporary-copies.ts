@@ -5,6 +5,7 @@ import type { Download } from './download';
 const HANDOVER_MS = 60_000;
 
 let copyCount = 0;
+const removalTimers: ReturnType<typeof setTimeout>[] = [];
 
 const copiesFolder = (): Directory => new Directory(Paths.cache, 'handed-over');
 
@@ -27,11 +28,12 @@ export async function lendCopy(
   lend: (file: File) => Promise<unknown>,
 ): Promise<void> {
   const copy = writeCopy(download);
-  await lend(copy.file).finally(() => setTimeout(copy.remove, HANDOVER_MS));
+  await lend(copy.file).finally(() => removalTimers.push(setTimeout(copy.remove, HANDOVER_MS)));
 }
 
-/** Deletes what an app that was stopped midway left behind, the pickers' copies included. */
+/** At a start and at sign-out: deletes every copy that is left, the pickers' included. */
 export async function removeCopies(): Promise<void> {
+  removalTimers.splice(0).forEach((timer) => clearTimeout(timer));
   const pickerFolders = ['ImagePicker', 'ImageManipulator', 'DocumentPicker'];
   [copiesFolder(), ...pickerFolders.map((name) => new Directory(Paths.cache, name))].forEach(
     remove,

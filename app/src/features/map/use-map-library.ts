@@ -1,21 +1,13 @@
 import { useEffect, useState } from 'react';
-import { serverUrl } from '@/lib/api';
+import { importServed } from '@/lib/import-served';
 
 export type MapLibre = typeof import('maplibre-gl');
 
 let loaded: MapLibre | undefined;
-let failures = 0;
 
 /** The build copies MapLibre as it ships, beside the worker that it looks for. */
 async function load(): Promise<MapLibre> {
-  // A browser remembers a failed import by its address.
-  const address = serverUrl(`/map/maplibre-gl.mjs${failures ? `?try=${failures}` : ''}`);
-  try {
-    return (loaded ??= (await import(/* @metro-ignore */ address)) as MapLibre);
-  } catch (error) {
-    failures += 1;
-    throw error;
-  }
+  return (loaded ??= await importServed<MapLibre>('/map/maplibre-gl.mjs'));
 }
 
 /** Fetches MapLibre when the first map is shown. `retry` is there once that has failed. */

@@ -5,17 +5,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
-  Avatar,
   Button,
   Card,
   IconButton,
+  IdentityCard,
   Pill,
-  PillRow,
   QueryFallback,
   Row,
   Screen,
   SignedInOnly,
-  Text,
 } from '@/components';
 import { signOut, useMe } from '@/features/accounts/session';
 import { Bell } from '@/features/notifications/Bell';
@@ -28,25 +26,7 @@ function Identity({ me }: { me: User }): ReactNode {
   const cards = useCertifications().data?.items ?? [];
   const rank = RANKS.filter((one) => cards.some((card) => card.rank === one)).at(-1);
   return (
-    <Card>
-      <View className="flex-row items-center gap-4">
-        <Avatar name={me.displayName} imageUrl={me.avatarUrl} size={80} />
-        <View className="flex-1 gap-1">
-          <Text variant="detail">{me.displayName}</Text>
-          <Text variant="caption">@{me.username}</Text>
-          {rank && (
-            <PillRow>
-              <Pill icon="award" label={t(`profile.ranks.${rank}`)} />
-            </PillRow>
-          )}
-        </View>
-      </View>
-      {me.bio !== '' && (
-        <View className="rounded-2xl bg-soft p-3">
-          <Text>{me.bio}</Text>
-        </View>
-      )}
-      <View className="flex-row flex-wrap gap-2">
+    <IdentityCard diver={me} pills={rank && <Pill label={t(`profile.ranks.${rank}`)} />}><View className="flex-row flex-wrap gap-2">
         <Button
           className="grow"
           label={t('profile.edit')}
@@ -58,8 +38,7 @@ function Identity({ me }: { me: User }): ReactNode {
           label={t('profile.preview')}
           onPress={() => router.push(`/diver/${me.username}?preview=1`)}
         />
-      </View>
-    </Card>
+      </View></IdentityCard>
   );
 }
 

@@ -5,6 +5,7 @@ import { startActivityAsync } from 'expo-intent-launcher';
 import { router } from 'expo-router';
 import { shareAsync } from 'expo-sharing';
 import { Linking, Platform } from 'react-native';
+import { signOut } from '@/features/accounts/session';
 import { today } from '@/lib/dates';
 import { HEIC, PDF, PNG } from '../../../../api/test/files';
 import {
@@ -114,7 +115,7 @@ test('a guest’s HEIC photo named card.jpg is converted, kept, and uploaded aft
   expect(disk.size).toBe(0);
 });
 
-test('a failed upload is retried, and the PDF opens from a copy that does not stay', async () => {
+test('a failed upload is retried, and the PDF opens from a copy that is gone after sign-out', async () => {
   await openApp('/document/new?kind=insurance', await newDiver());
   await setOnline(false);
   willPick('policy.pdf', PDF);
@@ -124,7 +125,6 @@ test('a failed upload is retried, and the PDF opens from a copy that does not st
   await press('Retry');
   await screen.findByText('Attached');
 
-  const timers = jest.spyOn(global, 'setTimeout');
   await press(/^policy.pdf/);
   if (Platform.OS === 'ios') await screen.findByTestId('pdf');
   else await waitFor(() => expect(startActivityAsync).toHaveBeenCalledTimes(1));
@@ -140,7 +140,6 @@ test('a failed upload is retried, and the PDF opens from a copy that does not st
 
   await press('Back');
   expect(await screen.findByRole('radio', { name: 'Dive insurance' })).toBeChecked();
-  // The minute that another app is given to read its copy.
-  for (const [run, ms] of timers.mock.calls) if (ms === 60_000) run();
+  await act(signOut);
   expect(disk.size).toBe(0);
 });

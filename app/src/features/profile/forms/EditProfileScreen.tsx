@@ -23,6 +23,7 @@ import {
 } from '@/components';
 import { useMe } from '@/features/accounts/session';
 import { UploadField } from '@/features/files/UploadField';
+import { PlaceField } from '@/features/places/PlaceField';
 import { call } from '@/lib/api';
 import { useWriteForm } from '@/lib/use-write-form';
 import { changedValues } from './changed-values';
@@ -105,7 +106,8 @@ function EditProfileForm({ me }: { me: User }): ReactNode {
           optional
           label={t('profile.details.lastDive')}
         />
-        <ChoiceField
+        <PlaceField control={control} name="home" optional label={t('profile.details.home')} hint={t('profile.details.homeHint')} />
+<ChoiceField
           control={control}
           name="interests"
           multiple
