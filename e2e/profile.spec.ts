@@ -151,3 +151,17 @@ test('a guest’s theme moves to the account, and the page follows the language'
     'true',
   );
 });
+
+test('a fix opened from an activity goes back to it, with the checklist met', async ({
+  page,
+  newDiver,
+}) => {
+  const activity = await (await newDiver()).publish({ minCertRank: 2 });
+  await signIn(page, await newDiver());
+  await page.goto(`/activity/${activity.id}`);
+  await button(page, /^Add card/).click();
+  await page.getByRole('radio', { name: 'SSI' }).click();
+  await page.getByRole('radio', { name: 'Open Water Diver', exact: true }).click();
+  await button(page, 'Save').click();
+  await expect(shown(page, 'You qualify').first()).toBeVisible();
+});

@@ -34,7 +34,12 @@ export function Avatar({ name, imageUrl, size = 44 }: AvatarProps): ReactNode {
       style={[circle, { backgroundColor }]}
     >
       {imageUrl ? (
-        <Image source={serverUrl(imageUrl)} recyclingKey={imageUrl} accessibilityLabel="" style={circle} />
+        <Image
+          source={serverUrl(imageUrl)}
+          recyclingKey={imageUrl}
+          accessibilityLabel=""
+          style={circle}
+        />
       ) : (
         <Text
           variant="strong"

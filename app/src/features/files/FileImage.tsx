@@ -23,8 +23,8 @@ export function FileImage({ fileId, alt, full, isPublic, ...image }: FileImagePr
   return (
     <Image
       source={source}
-// On the web, expo-image drops `alt`.
-accessibilityLabel={alt}
+      // On the web, expo-image drops `alt`.
+      accessibilityLabel={alt}
       recyclingKey={uri}
       cachePolicy={isPublic ? 'memory-disk' : 'none'}
       {...image}

@@ -26,7 +26,8 @@ function Identity({ me }: { me: User }): ReactNode {
   const cards = useCertifications().data?.items ?? [];
   const rank = RANKS.filter((one) => cards.some((card) => card.rank === one)).at(-1);
   return (
-    <IdentityCard diver={me} pills={rank && <Pill label={t(`profile.ranks.${rank}`)} />}><View className="flex-row flex-wrap gap-2">
+    <IdentityCard diver={me} pills={rank && <Pill label={t(`profile.ranks.${rank}`)} />}>
+      <View className="flex-row flex-wrap gap-2">
         <Button
           className="grow"
           label={t('profile.edit')}
@@ -38,7 +39,8 @@ function Identity({ me }: { me: User }): ReactNode {
           label={t('profile.preview')}
           onPress={() => router.push(`/diver/${me.username}?preview=1`)}
         />
-      </View></IdentityCard>
+      </View>
+    </IdentityCard>
   );
 }
 

@@ -11,19 +11,24 @@ export function DiverIdentity({ profile }: { profile: PublicProfile }): ReactNod
   const { rank, standing } = diver;
   const isOpen = ['sent', 'received', 'partner_sent', 'partner_received'].includes(standing);
   return (
-    <IdentityCard diver={diver} pills={<>
-            {isFriend(standing) && (
-              <Pill
-                tone="good"
-                icon="check"
-                label={t(`friends.standing.${standing === 'partner' ? 'partner' : 'friend'}`)}
-              />
-            )}
-            {rank && <Pill label={t(`profile.ranks.${rank}`)} />}
-            {isOpen && standing !== 'none' && (
-              <Pill tone="amber" icon="clock" label={t(`friends.standing.${standing}`)} />
-            )}
-          </>}>
+    <IdentityCard
+      diver={diver}
+      pills={
+        <>
+          {isFriend(standing) && (
+            <Pill
+              tone="good"
+              icon="check"
+              label={t(`friends.standing.${standing === 'partner' ? 'partner' : 'friend'}`)}
+            />
+          )}
+          {rank && <Pill label={t(`profile.ranks.${rank}`)} />}
+          {isOpen && standing !== 'none' && (
+            <Pill tone="amber" icon="clock" label={t(`friends.standing.${standing}`)} />
+          )}
+        </>
+      }
+    >
       {standing !== 'self' && <DiverActions diver={diver} />}
     </IdentityCard>
   );

@@ -106,8 +106,14 @@ function EditProfileForm({ me }: { me: User }): ReactNode {
           optional
           label={t('profile.details.lastDive')}
         />
-        <PlaceField control={control} name="home" optional label={t('profile.details.home')} hint={t('profile.details.homeHint')} />
-<ChoiceField
+        <PlaceField
+          control={control}
+          name="home"
+          optional
+          label={t('profile.details.home')}
+          hint={t('profile.details.homeHint')}
+        />
+        <ChoiceField
           control={control}
           name="interests"
           multiple
