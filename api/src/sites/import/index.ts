@@ -55,18 +55,20 @@ function readCredit(given = ''): string | null {
 
 /** Gives the number added. A site imported earlier with no credit gets this one. */
 async function store(db: Db, batch: NewSite[], credit: string | null): Promise<number> {
-  const rows = batch.map(({ name, lat, lon, maxDepthM }) => {
-    return { name, search_text: siteSearchText(name), lat, lon, depth: maxDepthM };
+  const rows = batch.map(({ name, lat, lon, maxDepthM }, place) => {
+    return { place, name, search_text: siteSearchText(name), lat, lon, depth: maxDepthM };
   });
   const { rows: counts } = await db.execute<{ added: number }>(sql`
-    with given as (select * from json_to_recordset(${JSON.stringify(rows)}::text::json)
-      as given (name text, search_text text, lat float8, lon float8, depth float8)),
-    credited as (update ${sites} set credit = ${credit} from given
-      where ${credit !== null} and sites.credit is null and sites.created_by is null
-        and (sites.search_text, sites.lat, sites.lon) = (given.search_text, given.lat, given.lon)),
-    added as (insert into ${sites} (name, search_text, lat, lon, max_depth_m, credit)
-      select *, ${credit}::text from given on conflict do nothing returning 1)
-    select count(*)::int as added from added`);
+    with written as (
+      insert into ${sites} (name, search_text, lat, lon, max_depth_m, credit)
+      select distinct on (search_text, lat, lon) name, search_text, lat, lon, depth, ${credit}::text
+      from json_to_recordset(${JSON.stringify(rows)}::text::json)
+        as given (place int, name text, search_text text, lat float8, lon float8, depth float8)
+      order by search_text, lat, lon, place
+      on conflict (search_text, lat, lon) do update set credit = excluded.credit
+        where excluded.credit is not null and sites.credit is null and sites.created_by is null
+      returning xmax = 0 as is_new)
+    select count(*)::int as added from written where is_new`);
   return counts[0]?.added ?? 0;
 }
 
