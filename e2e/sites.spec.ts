@@ -93,3 +93,21 @@ test('a map that did not load can be tried again', async ({ page, newDiver }) =>
   await button(page, 'Retry').click();
   await expect(page.getByRole('img', { name: `Pin at ${site.name}` })).toBeVisible();
 });
+
+test('a diver adds a site from the map, past the hint of a namesake', async ({ page, newDiver }) => {
+  const diver = await newDiver();
+  const { name } = await addSite(diver);
+  await signIn(page, diver);
+  await page.goto('/?view=map');
+  await button(page, 'Add a dive site').click();
+  await page.getByLabel('Name', { exact: true }).fill(name);
+  await button(page, 'Add site').click();
+  await expect(shown(page, 'This is required')).toBeVisible();
+  await button(page, 'Position').click();
+  await page.getByLabel('Place or coordinates').fill('28.5722, 34.5375');
+  await button(page, /Use these coordinates/).click();
+  await expect(shown(page, 'A site of this name is close by')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Add as another site').click();
+  await expect(shown(page, '28.57220, 34.53750')).toBeVisible();
+});

@@ -67,6 +67,7 @@ test('a bad row is reported by its line and does not stop the rest', async () =>
       'Nowhere,0,0,,',
       'Nul\0,6,6,,',
       'D 6" pipe,7,7,9 metres,',
+      'Lopsided,28 30 15,34,,',
     ].join('\n'),
   );
   expect(report.problems.map(({ line, message }) => `${line} ${message}`)).toEqual(
@@ -80,6 +81,7 @@ test('a bad row is reported by its line and does not stop the rest', async () =>
       /^10 skipped: it has more cells/,
       /^11 skipped: 0, 0/,
       /^12 skipped: .* control character/,
+      /^14 skipped: the latitude "28 30 15"/,
     ].map((pattern) => expect.stringMatching(pattern)),
   );
   expect(await stored()).toEqual([

@@ -1,4 +1,6 @@
 import { parseDecimal } from '@dive/core/contract';
+import type { Position } from '@dive/core/geo';
+import { readPosition } from '@dive/core/places';
 import { MAX_SITE_DEPTH_M, MAX_SITE_NAME, newSite, type NewSite } from '@dive/core/sites';
 import type { Header } from './header';
 
@@ -12,36 +14,30 @@ const METRES_PER_FOOT = 0.3048;
 const NO_VALUE = /^(|-|–|—|n\/?a|#n\/a|null|none|unknown)$/i;
 const DEPTH = /^([\d.,]+)\s*(?:(m|met(?:re|er|ro)s?)|(ft|feet|foot|'|′))?\.?$/i;
 
-const NUMBER = String.raw`\d+(?:[.,]\d+)?`;
-const ANGLE = new RegExp(
-  String.raw`^([-+−NSEW])?\s*(${NUMBER})\s*[°º]?(?:(?<=[°º\s])\s*(${NUMBER})\s*['′’]?(?:(?<=['′’\s])\s*(${NUMBER})\s*(?:["″”]|'')?)?)?\s*([NSEW])?$`,
-  'i',
-);
-const AXES = {
-  latitude: { limit: 90, signs: { '': 1, '+': 1, '-': -1, '−': -1, N: 1, S: -1 } },
-  longitude: { limit: 180, signs: { '': 1, '+': 1, '-': -1, '−': -1, E: 1, W: -1 } },
-} satisfies Record<string, { limit: number; signs: Record<string, number> }>;
-type Axis = keyof typeof AXES;
+const LIMITS = { latitude: 90, longitude: 180 };
 
 /** JSON's quoting keeps a file's control characters off the terminal. */
 const quoted = (cell: string): string => JSON.stringify(cell.slice(0, 60));
 
-/** Decimal degrees, or degrees, minutes and seconds. NaN for anything else. */
-function readAngle(cell: string, axis: Axis): number {
-  const plain = parseDecimal(cell);
-  if (!Number.isNaN(plain)) return plain;
-  if (/^[-+]?\d+([.,]\d+)?e[-+]\d+$/i.test(cell)) return Number(cell.replace(',', '.'));
-  const [, before = '', ...parts] = ANGLE.exec(cell) ?? [];
-  const [degrees = '', minutes = '0', seconds = '0', after = ''] = parts;
-  const signs: Record<string, number> = AXES[axis].signs;
-  const sign = signs[(before + after).toUpperCase()] ?? NaN;
-  const [sixtieths, smaller] = [parseDecimal(minutes), parseDecimal(seconds)];
-  if (sixtieths >= 60 || smaller >= 60) return NaN;
-  return sign * (parseDecimal(degrees) + sixtieths / 60 + smaller / 3600);
+/** A spreadsheet writes a tiny number as 1.2E-05. */
+function readDecimal(cell: string): number {
+  const [, digits = cell, exponent = 0] = /^(.+)e([-+]\d+)$/i.exec(cell) ?? [];
+  return parseDecimal(digits) * 10 ** Number(exponent);
 }
 
-function angleFault(cell: string, angle: number, axis: Axis): string | undefined {
-  const { limit } = AXES[axis];
+/** Decimal degrees, or any spelling that can be pasted as a position. NaN for what is neither. */
+function readAngles(latCell: string, lonCell: string): Position {
+  const decimal = { lat: readDecimal(latCell), lon: readDecimal(lonCell) };
+  if (!Number.isNaN(decimal.lat + decimal.lon) || (latCell + lonCell).length > 100) return decimal;
+  // With no hemispheres, the joined text is parted in the middle, which must be between the cells.
+  const numbersIn = (cell: string): number | undefined => cell.match(/\d+([.,]\d+)?/g)?.length;
+  const partsCleanly = /[NS]/i.test(latCell) || numbersIn(latCell) === numbersIn(lonCell);
+  const reading = partsCleanly ? readPosition(`${latCell} ${lonCell}`) : null;
+  return reading && 'position' in reading ? reading.position : decimal;
+}
+
+function angleFault(cell: string, angle: number, axis: keyof typeof LIMITS): string | undefined {
+  const limit = LIMITS[axis];
   if (cell === '') return `the ${axis} is empty`;
   if (Number.isNaN(angle)) return `the ${axis} ${quoted(cell)} is not a number of degrees`;
   if (Math.abs(angle) > limit) return `the ${axis} ${quoted(cell)} is outside ±${limit}`;
@@ -85,7 +81,7 @@ export function readRow(cells: string[] | null, header: Header): RowResult {
   const cell = (at: number): string => (cells[at] ?? '').replace(/\s+/g, ' ').trim();
   const name = cell(columns.name).normalize();
   const [latCell, lonCell] = [cell(columns.lat), cell(columns.lon)];
-  const [lat, lon] = [readAngle(latCell, 'latitude'), readAngle(lonCell, 'longitude')];
+  const { lat, lon } = readAngles(latCell, lonCell);
   const fault =
     nameFault(name) ??
     angleFault(latCell, lat, 'latitude') ??

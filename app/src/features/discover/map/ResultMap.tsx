@@ -1,6 +1,7 @@
 import type { ActivityCard } from '@dive/core/activities';
 import type { Marker } from '@dive/core/discover';
 import type { Bounds } from '@dive/core/geo';
+import { router } from 'expo-router';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -101,7 +102,10 @@ export function ResultMap({
           />
         ) : null}
       </View>
-      <View className="absolute right-5" style={{ bottom: coveredBottom + CARD_MARGIN }}>
+      <View className="absolute right-5 gap-2" style={{ bottom: coveredBottom + CARD_MARGIN }}>
+        {!opened && (
+          <IconButton icon="map-pin" label={t('sites.new.title')} onPress={() => router.push('/site/new')} />
+        )}
         <IconButton
           icon={isLocating ? 'loader' : 'navigation'}
           label={t('discover.nearMe.label')}
