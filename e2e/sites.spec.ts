@@ -94,7 +94,10 @@ test('a map that did not load can be tried again', async ({ page, newDiver }) =>
   await expect(page.getByRole('img', { name: `Pin at ${site.name}` })).toBeVisible();
 });
 
-test('a diver adds a site from the map, past the hint of a namesake', async ({ page, newDiver }) => {
+test('a diver adds a site from the map, past the hint of a namesake', async ({
+  page,
+  newDiver,
+}) => {
   const diver = await newDiver();
   const { name } = await addSite(diver);
   await signIn(page, diver);

@@ -35,7 +35,7 @@ export function NewSiteScreen(): ReactNode {
     defaultValues: { name: '', maxDepthM: null },
     write: ({ position, ...rest }, signal) =>
       call(siteRoutes.create, { body: { ...rest, ...position } }, { signal }),
-    refreshes: [siteRoutes.list, siteRoutes.namesakes, discoverRoutes.map, discoverRoutes.search],
+    refreshes: [siteRoutes.list, siteRoutes.namesakes, discoverRoutes.map, discoverRoutes.suggest],
     onDone({ id }) {
       showToast(t('sites.new.saved'));
       router.replace(`/site/${id}`);

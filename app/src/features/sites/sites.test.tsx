@@ -1,5 +1,15 @@
 import { Platform } from 'react-native';
-import { FIXED_USER, newDiver, openApp, PASSWORD, press, screen, type, unique, waitFor } from '../../../test/app';
+import {
+  FIXED_USER,
+  newDiver,
+  openApp,
+  PASSWORD,
+  press,
+  screen,
+  type,
+  unique,
+  waitFor,
+} from '../../../test/app';
 import { extra } from '../../../test/mocks/constants';
 import { mapBounds, pressMap } from '../../../test/mocks/maps';
 import { willPick } from '../../../test/mocks/pickers';

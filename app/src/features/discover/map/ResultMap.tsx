@@ -104,7 +104,11 @@ export function ResultMap({
       </View>
       <View className="absolute right-5 gap-2" style={{ bottom: coveredBottom + CARD_MARGIN }}>
         {!opened && (
-          <IconButton icon="map-pin" label={t('sites.new.title')} onPress={() => router.push('/site/new')} />
+          <IconButton
+            icon="map-pin"
+            label={t('sites.new.title')}
+            onPress={() => router.push('/site/new')}
+          />
         )}
         <IconButton
           icon={isLocating ? 'loader' : 'navigation'}
