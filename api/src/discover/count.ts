@@ -11,13 +11,12 @@ import { talliedGroups } from './tallies';
 
 async function countRows(db: Db, criteria: Criteria, cover: Cover): Promise<number> {
   if (cover.size && cover.cells.length === 0) return 0;
-  const [row] = await run(
+  return run(
     db,
     shapeOf('count', criteria, cover),
-    () => db.select({ count: sql<number>`count(*)::int` }).from(listingsIn(criteria, cover)),
+    () => sql<number>`(select count(*)::int from ${listingsIn(criteria, cover)})`,
     shelfValues(criteria, cover),
   );
-  return row?.count ?? 0;
 }
 
 /** Cells wholly inside the area come from the tallies; only those on its edge are read. */

@@ -5,7 +5,7 @@ import { DAY_MS } from '@dive/core/time';
 import { sql, type SQL } from 'drizzle-orm';
 import { reachOf, type Area } from './area';
 import { personalConditions } from './personal';
-import { given } from './statements';
+import { given, unseen } from './statements';
 import { categoryOf, SITE_CATEGORY } from './tables';
 import { hasWords, wordsOf, wordValues } from './words';
 
@@ -79,4 +79,4 @@ export const matches = sql`coalesce(${onDays} and ${inCategories}
   and lat >= ${number('south')} and lat <= ${number('north')}
   and (lon >= ${number('west')})::int + (lon <= ${number('east')})::int + ${given('crosses', 'bool')}::int = 2
   and end_at > ${given('now', 'timestamptz')}
-  and (${number('maxHaversine')} is null or ${haversine} <= ${number('maxHaversine')}), false)`;
+  and (${unseen('maxHaversine', 'float8')} is null or ${haversine} <= ${number('maxHaversine')}), false)`;

@@ -1,7 +1,7 @@
 import type { ActivityType } from '@dive/core/activities';
 import { sql } from 'drizzle-orm';
 import { activities } from '../activities/tables';
-import type { Db } from '../platform/database';
+import { jsonRows, type Db } from '../platform/database';
 import { sites } from '../sites/tables';
 import type { Criteria } from './criteria';
 import type { Cell } from './grid';
@@ -54,7 +54,7 @@ export async function readGroups(
     db,
     shapeOf('groups', criteria, cover),
     () =>
-      db.select({ column: sql<number>`x`, row: sql<number>`y`, ...groupColumns, lone }).from(sql`(
+      jsonRows({ column: sql<number>`x`, row: sql<number>`y`, ...groupColumns, lone }, sql`from (
         select floor(lon / ${size})::int as x, floor(lat / ${size})::int as y, count(*)::int as count,
           sum(lat) / count(*) as lat, sum(lon) / count(*) as lon, (array_agg(id))[1] as any_id,
           min(lon) as west, min(lat) as south, max(lon) as east, max(lat) as north

@@ -7,7 +7,7 @@ import { cardColumns, toCard } from '../activities/cards';
 import { personalise } from '../activities/personalise';
 import { activities } from '../activities/tables';
 import type { Context } from '../platform/context';
-import { readCursor, toPage } from '../platform/database';
+import { jsonRows, readCursor, toPage } from '../platform/database';
 import { criteriaOf, haversine, matches, type Criteria } from './criteria';
 import { coverOf, eachShelf, listingsIn, onShelf, shapeOf, shelfValues } from './shelves';
 import { given, run, unseen, type Values } from './statements';
@@ -108,14 +108,11 @@ export async function listActivities(
     db,
     shape && `${shape}_${mostRows}`,
     () =>
-      db
-        .select({ ...cardColumns, far: sql<number>`page.far` })
-        .from(activities)
-        .innerJoin(
-          sql`(select * from (${candidates()}) candidates order by far, start_at, id limit ${rows}) page`,
-          sql`page.id = ${activities.id}`,
-        )
-        .orderBy(sql`page.far, page.start_at, page.id`),
+      jsonRows(
+        { ...cardColumns, far: sql<number>`page.far` },
+        sql`from (select * from (${candidates()}) candidates order by far, start_at, id limit ${rows}) page
+          join ${activities} on ${activities.id} = page.id order by page.far, page.start_at, page.id`,
+      ),
     { ...values, afterFar: after[0], afterStart: after[1], afterId: after[2] },
   );
   const { items, nextCursor } = toPage(found, query.limit, (row) => [row.far, row.startAt, row.id]);

@@ -1,14 +1,10 @@
 import { sql, type SQL } from 'drizzle-orm';
-import { preparedOnce, type Db } from '../platform/database';
+import { found, preparedOnce, type Db } from '../platform/database';
 
 export type Values = Record<string, unknown>;
 
-interface Statement<Row> {
-  execute(values: Values): Promise<Row[]>;
-}
-
-interface Query<Row> {
-  prepare(name: string): Statement<Row>;
+interface Statement {
+  execute(values: Values): Promise<{ value: unknown }[]>;
 }
 
 export function given(name: string, type: string): SQL {
@@ -23,21 +19,21 @@ export function unseen(name: string, type: string): SQL {
   return sql`((select ${given(name, type)})::${sql.raw(type)})`;
 }
 
-const statements = preparedOnce(() => new Map<string, Statement<unknown>>());
+const statements = preparedOnce(() => new Map<string, Statement>());
 
 /**
- * Runs the statement of that name, which is built on first use. With no name it is built and
- * planned for this call alone.
+ * Reads one value with the prepared statement of that name, which is built on first use. With no
+ * name it is built and planned for this call alone.
  */
-export function run<Row>(
+export async function run<Value>(
   db: Db,
   name: string | null,
-  build: () => Query<Row>,
+  build: () => SQL<Value>,
   values: Values,
-): Promise<Row[]> {
-  if (name === null) return build().prepare('').execute(values);
-  const known = statements(db);
-  const statement = known.get(name) ?? build().prepare(name);
-  known.set(name, statement);
-  return (statement as Statement<Row>).execute(values);
+): Promise<Value> {
+  const statement =
+    statements(db).get(name ?? '') ??
+    db.select({ value: sql`${build()}` }).from(sql`(select) once`).prepare(name ?? '');
+  if (name) statements(db).set(name, statement);
+  return found(await statement.execute(values)).value as Value;
 }

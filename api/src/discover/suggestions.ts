@@ -5,13 +5,19 @@ import { activities } from '../activities/tables';
 import { searchPlaces } from '../places/search';
 import { nearestTown } from '../places/towns';
 import type { Context } from '../platform/context';
-import type { Db } from '../platform/database';
+import { jsonRows, type Db } from '../platform/database';
 import { searchText } from '../platform/search-text';
 import { sites } from '../sites/tables';
 import { given, run, type Values } from './statements';
 import { isActivity, isSite } from './tables';
 import { mendedReadings } from './typos';
 import { hasWords, wordsOf, wordValues } from './words';
+
+type Listed = Omit<Suggestions, 'places'>;
+
+interface Matches extends Pick<Listed, 'activities'> {
+  sites: Omit<Listed['sites'][number], 'area'>[];
+}
 
 const PER_GROUP = 5;
 const perGroup = sql.raw(`${PER_GROUP}`);
@@ -40,51 +46,40 @@ function matchingActivities(wordCount: number): SQL {
     ) each_once order by place limit ${perGroup}) best`;
 }
 
+function bestMatches(wordCount: number): SQL<Matches> {
+  const { id, type, title, placeName, startAt, timeZone, lat, lon } = activities;
+  const bestSites = jsonRows(
+    { id: sites.id, name: sites.name, lat: sites.lat, lon: sites.lon },
+    sql`from ${matchingSites(wordCount)} join ${sites} using (id) order by place`,
+  );
+  const bestActivities = jsonRows(
+    { id, type, title, placeName, startAt, timeZone, lat, lon },
+    sql`from ${matchingActivities(wordCount)} join ${activities} using (id) order by place`,
+  );
+  return sql`json_build_object('sites', ${bestSites}, 'activities', ${bestActivities})`;
+}
+
 async function findListed(
   db: Db,
   words: string[],
-  given: Values,
-): Promise<Omit<Suggestions, 'places'>> {
-  const values = { ...given, ...wordValues(words) };
+  values: Values,
+): Promise<Listed> {
   const wordCount = Math.min(words.length, 2);
-  const { id, type, title, placeName, startAt, timeZone, lat, lon } = activities;
-  const [foundSites, foundActivities] = await Promise.all([
-    run(
-      db,
-      `suggested_sites_${wordCount}`,
-      () =>
-        db
-          .select({ id: sites.id, name: sites.name, lat: sites.lat, lon: sites.lon })
-          .from(sites)
-          .innerJoin(matchingSites(wordCount), sql`best.id = ${sites.id}`)
-          .orderBy(sql`best.place`),
-      values,
-    ),
-    run(
-      db,
-      `suggested_activities_${wordCount}`,
-      () =>
-        db
-          .select({ id, type, title, placeName, startAt, timeZone, lat, lon })
-          .from(activities)
-          .innerJoin(matchingActivities(wordCount), sql`best.id = ${activities.id}`)
-          .orderBy(sql`best.place`),
-      values,
-    ),
-  ]);
-  return {
-    sites: foundSites.map((site) => ({ ...site, area: nearestTown(site)?.label ?? null })),
-    activities: foundActivities,
-  };
+  const found = await run(db, `suggestions_${wordCount}`, () => bestMatches(wordCount), {
+    ...values,
+    ...wordValues(words),
+  });
+  const named = found.sites.map((site) => ({ ...site, area: nearestTown(site)?.label ?? null }));
+  return { sites: named, activities: found.activities };
 }
 
-const isEmpty = (found: Omit<Suggestions, 'places'>): boolean =>
+const isEmpty = (found: Listed): boolean =>
   found.sites.length + found.activities.length === 0;
 
 async function suggestListed(
   { db, now }: Context,
   q: string,
-): Promise<Omit<Suggestions, 'places'>> {
+): Promise<Listed> {
   const values = { typed: searchText(q), now: now() };
   if (values.typed.length < 2) return { sites: [], activities: [] };
   const words = wordsOf(q);

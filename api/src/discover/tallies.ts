@@ -1,5 +1,5 @@
 import { sql, type SQL } from 'drizzle-orm';
-import type { Db } from '../platform/database';
+import { jsonRows, type Db } from '../platform/database';
 import { FIRST_DAY, inCategories, LAST_DAY, onDays, type Criteria } from './criteria';
 import { cellKey, cellKeySql, cellOfKey, TALLIED_SIZES, type Cell, type CellSize } from './grid';
 import { groupColumns, type Group } from './groups';
@@ -94,7 +94,7 @@ export async function talliedGroups(
     db,
     isDated ? 'tallies_on_days' : 'tallies',
     () =>
-      db.select({ key: sql<number>`cell`, ...groupColumns }).from(sql`(
+      jsonRows({ key: sql<number>`cell`, ...groupColumns }, sql`from (
         select cell, sum(count)::int as count,
           sum(lat_sum) / sum(total) as lat, sum(lon_sum) / sum(total) as lon,
           min(west) as west, min(south) as south, max(east) as east, max(north) as north

@@ -1,5 +1,5 @@
 import { sql, type SQL } from 'drizzle-orm';
-import type { Db } from '../platform/database';
+import { jsonRows, type Db } from '../platform/database';
 import { run, unseen } from './statements';
 
 const LETTERS = [...'abcdefghijklmnopqrstuvwxyz'];
@@ -31,7 +31,7 @@ async function guessesFor(db: Db, word: string): Promise<string[]> {
     db,
     'mended_words',
     () =>
-      db.select({ guess: sql<string>`guess` }).from(sql`(
+      jsonRows({ guess: sql<string>`guess` }, sql`from (
         select guess, place, ${completion(sql`guess`)} as completed
         from string_to_table(${unseen('guesses', 'text')}, ' ') with ordinality guesses (guess, place)
         where ${completion(unseen('word', 'text'))} is null offset 0) tried

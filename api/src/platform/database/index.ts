@@ -1,3 +1,4 @@
+export * from './json-rows';
 export * from './paging';
 export * from './prepared';
 export * from './results';

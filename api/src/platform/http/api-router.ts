@@ -1,5 +1,6 @@
 import { Refusal, type Route } from '@dive/core/contract';
 import express, { Router, type Request, type RequestHandler } from 'express';
+import * as z from 'zod';
 import type { Endpoint, Viewer } from './endpoint';
 import { JSON_BODY_LIMIT } from './errors';
 import { validated } from './validate';
@@ -19,8 +20,16 @@ function readQuery(route: Route, request: Request): unknown {
   return validated(route.query, Object.fromEntries(given));
 }
 
-function serve({ route, handle }: Endpoint, authenticate: Authenticate): RequestHandler {
+/** The route with its query and reply schemas turned into plain functions, which run faster. */
+function compiled(route: Route): Route {
+  const { query, response } = route;
+  return { ...route, query: query && z.compile(query), response: response && z.compile(response) };
+}
+
+function serve({ route: declared, handle }: Endpoint, authenticate: Authenticate): RequestHandler {
+  let route: Route | undefined;
   return async (request, response) => {
+    route ??= compiled(declared);
     const token = /^bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
     const viewer = token ? await authenticate(token) : null;
     if (!viewer && route.access === 'user') throw new Refusal(401, 'sign_in_required');
