@@ -47,9 +47,9 @@ export function currentStatus(
 }
 
 export function toCard<Row extends CardRow>(row: Row, now: string): Row & ActivityCard {
-  return {
-    ...row,
+  // In place: copying twenty rows with a spread takes longer than parsing and writing their JSON.
+  return Object.assign(row, {
     status: currentStatus(row, now),
     freeSpots: row.capacity - row.confirmedCount - row.pendingCount,
-  };
+  });
 }

@@ -15,6 +15,7 @@ async function countRows(db: Db, criteria: Criteria, cover: Cover): Promise<numb
     db,
     shapeOf('count', criteria, cover),
     () => sql<number>`(select count(*)::int from ${listingsIn(criteria, cover)})`,
+    criteria.values,
     shelfValues(criteria, cover),
   );
 }

@@ -1,6 +1,6 @@
 import { ACTIVITY_TYPES } from '@dive/core/activities';
 import type { Filters } from '@dive/core/discover';
-import { EARTH_RADIUS_KM } from '@dive/core/geo';
+import { EARTH_RADIUS_KM, radians } from '@dive/core/geo';
 import { DAY_MS } from '@dive/core/time';
 import { sql, type SQL } from 'drizzle-orm';
 import { reachOf, type Area } from './area';
@@ -46,9 +46,10 @@ export function criteriaOf(filters: Filters, viewerId: string | null, now: strin
     south,
     east,
     north,
-    crosses: west > east,
+    crosses: Number(west > east),
     lat: snapped(near?.lat),
     lon: snapped(near?.lon),
+    cosLat: Math.cos(radians(near?.lat ?? 0)),
     maxHaversine:
       radiusKm === undefined || radiusKm >= Math.PI * EARTH_RADIUS_KM
         ? null
@@ -69,14 +70,17 @@ const number = (name: string): SQL => given(name, 'float8');
 
 /** Grows with the distance from `near`. */
 export const haversine = sql`(sin(radians(lat - ${number('lat')}) / 2) ^ 2
-  + cos(radians(lat)) * cos(radians(${number('lat')})) * sin(radians(lon - ${number('lon')}) / 2) ^ 2)`;
+  + cos(radians(lat)) * ${number('cosLat')} * sin(radians(lon - ${number('lon')}) / 2) ^ 2)`;
 
 export const inCategories = sql`category & ${given('categories', 'int2')} <> 0`;
 export const onDays = sql`end_day >= ${given('fromDay', 'int')} and start_day <= ${given('toDay', 'int')}`;
 
-/** Every filter but `extra`. `coalesce` keeps the planner from guessing at so many conditions. */
+/**
+ * Every filter but `extra`. `coalesce` keeps the planner from guessing at so many conditions. No
+ * part depends on given values alone, or working it out early would make a fresh plan look cheaper.
+ */
 export const matches = sql`coalesce(${onDays} and ${inCategories}
   and lat >= ${number('south')} and lat <= ${number('north')}
-  and (lon >= ${number('west')})::int + (lon <= ${number('east')})::int + ${given('crosses', 'bool')}::int = 2
+  and (lon >= ${number('west')})::int + (lon <= ${number('east')})::int + ${given('crosses', 'int')} = 2
   and end_at > ${given('now', 'timestamptz')}
   and (${unseen('maxHaversine', 'float8')} is null or ${haversine} <= ${number('maxHaversine')}), false)`;

@@ -59,7 +59,9 @@ export async function readGroups(
           sum(lat) / count(*) as lat, sum(lon) / count(*) as lon, (array_agg(id))[1] as any_id,
           min(lon) as west, min(lat) as south, max(lon) as east, max(lat) as north
         from ${listingsIn(criteria, cover)} group by 1, 2) groups`),
-    { ...shelfValues(criteria, cover), groupSize },
+    criteria.values,
+ shelfValues(criteria, cover),
+ { groupSize },
   );
 }
 

@@ -75,7 +75,7 @@ function nearestOutwards(criteria: Criteria, rows: SQL): Plan {
   }
   return {
     shape: criteria.extra.length > 0 ? null : 'nearest_outwards',
-    values: criteria.values,
+    values: {},
     candidates,
   };
 }
@@ -97,12 +97,8 @@ export async function listActivities(
   // The planner must see the limit, and two sizes keep the number of prepared statements small.
   const mostRows = query.limit <= 20 ? 21 : 101;
   const rows = sql.raw(`${mostRows}`);
-  const { shape, candidates, values } = planFor(
-    query,
-    criteriaOf(query, viewerId, now),
-    rows,
-    after,
-  );
+  const criteria = criteriaOf(query, viewerId, now);
+  const { shape, candidates, values } = planFor(query, criteria, rows, after);
 
   const found = await run(
     db,
@@ -113,7 +109,9 @@ export async function listActivities(
         sql`from (select * from (${candidates()}) candidates order by far, start_at, id limit ${rows}) page
           join ${activities} on ${activities.id} = page.id order by page.far, page.start_at, page.id`,
       ),
-    { ...values, afterFar: after[0], afterStart: after[1], afterId: after[2] },
+    criteria.values,
+ values,
+ { afterFar: after[0], afterStart: after[1], afterId: after[2] },
   );
   const { items, nextCursor } = toPage(found, query.limit, (row) => [row.far, row.startAt, row.id]);
   const cards = items.map((row) => toCard(row, now));

@@ -23,7 +23,7 @@ const ACTIVITY_LANES = LANE_DAYS.map((_, lane) => lane);
 // A local day is at most this far from the same day in UTC.
 const ZONE_MS = 15 * 3_600_000;
 
-/** The values for `onShelf` and `listingsIn`. Activities that start before `notBefore` are passed over. */
+/** The values that `onShelf` and `listingsIn` need beside the criteria's. Activities that start before `notBefore` are passed over. */
 export function shelfValues(
   { values }: Criteria,
   { size, cells }: Cover,
@@ -38,7 +38,6 @@ export function shelfValues(
     (days) => Math.max(notBefore, (values.fromDay - days) * DAY_MS - ZONE_MS) / 1000,
   );
   return {
-    ...values,
     shelves: `{${shelves.join()}}`,
     earliest: `{${earliest.join()}}`,
     latest: ((values.toDay + 1) * DAY_MS + ZONE_MS) / 1000,

@@ -29,11 +29,11 @@ export async function run<Value>(
   db: Db,
   name: string | null,
   build: () => SQL<Value>,
-  values: Values,
+  ...values: Values[]
 ): Promise<Value> {
   const statement =
     statements(db).get(name ?? '') ??
     db.select({ value: sql`${build()}` }).from(sql`(select) once`).prepare(name ?? '');
   if (name) statements(db).set(name, statement);
-  return found(await statement.execute(values)).value as Value;
+  return found(await statement.execute(Object.assign({}, ...values) as Values)).value as Value;
 }

@@ -65,10 +65,7 @@ async function findListed(
   values: Values,
 ): Promise<Listed> {
   const wordCount = Math.min(words.length, 2);
-  const found = await run(db, `suggestions_${wordCount}`, () => bestMatches(wordCount), {
-    ...values,
-    ...wordValues(words),
-  });
+  const found = await run(db, `suggestions_${wordCount}`, () => bestMatches(wordCount), values, wordValues(words));
   const named = found.sites.map((site) => ({ ...site, area: nearestTown(site)?.label ?? null }));
   return { sites: named, activities: found.activities };
 }

@@ -100,7 +100,8 @@ export async function talliedGroups(
           min(west) as west, min(south) as south, max(east) as east, max(north) as north
         from (${stored(isDated)} union all ${unstored}) parts
         group by cell having sum(count) > 0) groups`),
-    { ...values, size, cells: `{${cells.map(cellKey).join()}}` },
+    values,
+ { size, cells: `{${cells.map(cellKey).join()}}` },
   );
   return rows.map((row) => Object.assign(row, cellOfKey(row.key)));
 }

@@ -6,6 +6,7 @@ import {
 } from '@dive/core/activities';
 import { unmetRequirements, type Demands } from '@dive/core/registrations';
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { isoText } from '../platform/database';
 import { attachedDocuments, highestCard, loggedDives, profileDocuments } from './qualifications';
 import { registrations } from './tables';
 
@@ -28,7 +29,7 @@ export function viewerFacts(userId: SQLWrapper, activityIds: SQLWrapper): SQL<Vi
     'registrations', (select coalesce(json_agg(json_build_object(
         'id', id, 'activityId', activity_id, 'userId', user_id, 'status', status, 'note', note,
         'showGoing', show_going, 'bookedPlan', booked_plan,
-        'createdAt', to_char(created_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'),
+        'createdAt', ${isoText(sql`created_at`)},
         'waitlistPosition', ${waitlistPosition},
         'documents', ${attachedDocuments(sql`${registrations}.id`)})), '[]')
       from ${registrations} where user_id = ${userId} and activity_id = any(${activityIds})))`;
