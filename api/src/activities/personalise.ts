@@ -28,7 +28,9 @@ export async function personalise<Card extends ActivityCard>(
   if (!viewerId || cards.length === 0) return cards;
   const ids = cards.map(({ id }) => id);
   const { facts, managed } = found(await standingsQuery(db).execute({ viewerId, ids }));
-  return cards.map((card) => Object.assign(card, {
-    standing: viewerFields(card, facts, managed.includes(card.id)).standing,
-  }));
+  return cards.map((card) =>
+    Object.assign(card, {
+      standing: viewerFields(card, facts, managed.includes(card.id)).standing,
+    }),
+  );
 }

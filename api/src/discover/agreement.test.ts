@@ -185,7 +185,9 @@ test('list, count and map agree with a brute-force filter, through every kind of
   server.setClock(`${START}T00:10:00Z`);
   await server.db.insert(activities).values(fc.sample(activity, { seed: 1, numRuns: 500 }));
   const places = fc.sample(position, { seed: 2, numRuns: 80 });
-  await server.db.insert(sites).values(places.map((at) => ({ ...at, name: 'S', searchText: 's' })));
+  await server.db
+    .insert(sites)
+    .values(places.map((at, n) => ({ ...at, name: `S${n}`, searchText: `s${n}` })));
   await foldChanges(server.db);
   await expectAgreement(3);
 

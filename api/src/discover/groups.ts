@@ -54,14 +54,17 @@ export async function readGroups(
     db,
     shapeOf('groups', criteria, cover),
     () =>
-      jsonRows({ column: sql<number>`x`, row: sql<number>`y`, ...groupColumns, lone }, sql`from (
+      jsonRows(
+        { column: sql<number>`x`, row: sql<number>`y`, ...groupColumns, lone },
+        sql`from (
         select floor(lon / ${size})::int as x, floor(lat / ${size})::int as y, count(*)::int as count,
           sum(lat) / count(*) as lat, sum(lon) / count(*) as lon, (array_agg(id))[1] as any_id,
           min(lon) as west, min(lat) as south, max(lon) as east, max(lat) as north
-        from ${listingsIn(criteria, cover)} group by 1, 2) groups`),
+        from ${listingsIn(criteria, cover)} group by 1, 2) groups`,
+      ),
     criteria.values,
- shelfValues(criteria, cover),
- { groupSize },
+    shelfValues(criteria, cover),
+    { groupSize },
   );
 }
 

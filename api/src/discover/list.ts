@@ -110,8 +110,8 @@ export async function listActivities(
           join ${activities} on ${activities.id} = page.id order by page.far, page.start_at, page.id`,
       ),
     criteria.values,
- values,
- { afterFar: after[0], afterStart: after[1], afterId: after[2] },
+    values,
+    { afterFar: after[0], afterStart: after[1], afterId: after[2] },
   );
   const { items, nextCursor } = toPage(found, query.limit, (row) => [row.far, row.startAt, row.id]);
   const cards = items.map((row) => toCard(row, now));

@@ -33,7 +33,10 @@ export async function run<Value>(
 ): Promise<Value> {
   const statement =
     statements(db).get(name ?? '') ??
-    db.select({ value: sql`${build()}` }).from(sql`(select) once`).prepare(name ?? '');
+    db
+      .select({ value: sql`${build()}` })
+      .from(sql`(select) once`)
+      .prepare(name ?? '');
   if (name) statements(db).set(name, statement);
   return found(await statement.execute(Object.assign({}, ...values) as Values)).value as Value;
 }

@@ -59,24 +59,22 @@ function bestMatches(wordCount: number): SQL<Matches> {
   return sql`json_build_object('sites', ${bestSites}, 'activities', ${bestActivities})`;
 }
 
-async function findListed(
-  db: Db,
-  words: string[],
-  values: Values,
-): Promise<Listed> {
+async function findListed(db: Db, words: string[], values: Values): Promise<Listed> {
   const wordCount = Math.min(words.length, 2);
-  const found = await run(db, `suggestions_${wordCount}`, () => bestMatches(wordCount), values, wordValues(words));
+  const found = await run(
+    db,
+    `suggestions_${wordCount}`,
+    () => bestMatches(wordCount),
+    values,
+    wordValues(words),
+  );
   const named = found.sites.map((site) => ({ ...site, area: nearestTown(site)?.label ?? null }));
   return { sites: named, activities: found.activities };
 }
 
-const isEmpty = (found: Listed): boolean =>
-  found.sites.length + found.activities.length === 0;
+const isEmpty = (found: Listed): boolean => found.sites.length + found.activities.length === 0;
 
-async function suggestListed(
-  { db, now }: Context,
-  q: string,
-): Promise<Listed> {
+async function suggestListed({ db, now }: Context, q: string): Promise<Listed> {
   const values = { typed: searchText(q), now: now() };
   if (values.typed.length < 2) return { sites: [], activities: [] };
   const words = wordsOf(q);

@@ -94,14 +94,17 @@ export async function talliedGroups(
     db,
     isDated ? 'tallies_on_days' : 'tallies',
     () =>
-      jsonRows({ key: sql<number>`cell`, ...groupColumns }, sql`from (
+      jsonRows(
+        { key: sql<number>`cell`, ...groupColumns },
+        sql`from (
         select cell, sum(count)::int as count,
           sum(lat_sum) / sum(total) as lat, sum(lon_sum) / sum(total) as lon,
           min(west) as west, min(south) as south, max(east) as east, max(north) as north
         from (${stored(isDated)} union all ${unstored}) parts
-        group by cell having sum(count) > 0) groups`),
+        group by cell having sum(count) > 0) groups`,
+      ),
     values,
- { size, cells: `{${cells.map(cellKey).join()}}` },
+    { size, cells: `{${cells.map(cellKey).join()}}` },
   );
   return rows.map((row) => Object.assign(row, cellOfKey(row.key)));
 }

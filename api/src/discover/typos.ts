@@ -31,11 +31,14 @@ async function guessesFor(db: Db, word: string): Promise<string[]> {
     db,
     'mended_words',
     () =>
-      jsonRows({ guess: sql<string>`guess` }, sql`from (
+      jsonRows(
+        { guess: sql<string>`guess` },
+        sql`from (
         select guess, place, ${completion(sql`guess`)} as completed
         from string_to_table(${unseen('guesses', 'text')}, ' ') with ordinality guesses (guess, place)
         where ${completion(unseen('word', 'text'))} is null offset 0) tried
-        where completed is not null order by completed = guess desc, place limit ${sql.raw(`${MOST_GUESSES}`)}`),
+        where completed is not null order by completed = guess desc, place limit ${sql.raw(`${MOST_GUESSES}`)}`,
+      ),
     { word, guesses: withoutOneSlip(word).join(' ') },
   );
   return rows.map(({ guess }) => guess);
