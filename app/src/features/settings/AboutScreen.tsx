@@ -13,6 +13,7 @@ const CREDITS = [
     name: 'Natural Earth',
     url: 'https://www.naturalearthdata.com/about/terms-of-use/',
   },
+  { id: 'countries', name: 'mledoze/countries', url: 'https://github.com/mledoze/countries' },
 ] as const;
 
 export function AboutScreen(): ReactNode {
