@@ -1,8 +1,9 @@
 import type { ActivityCard } from '@dive/core/activities';
+import { project } from '@dive/core/basemap';
 import type { Marker } from '@dive/core/discover';
-import type { Bounds } from '@dive/core/geo';
+import type { Bounds, Position } from '@dive/core/geo';
 import { router } from 'expo-router';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip, IconButton } from '@/components';
@@ -22,6 +23,7 @@ const CLOSEST_ZOOM = 16;
 /** One tap on a cluster goes no closer than where the coast still shows the way. */
 const COAST_ZOOM = 11;
 const CARD_MARGIN = 14;
+const MARKER_ROOM = 28;
 /** The room for "Search this area". */
 const CHIP_HEIGHT = 48;
 
@@ -41,6 +43,12 @@ function searchArea({ bounds, center }: Viewport): void {
   lookIn({ kind: 'area', label: '', lat, lon, extent: bounds.map(rounded) as Bounds });
 }
 
+/** How far above the map's foot a position is drawn, as a share of the map's height. */
+function riseOf({ lat }: Position, [, south, , north]: Bounds): number {
+  const y = (latitude: number): number => project({ lat: latitude, lon: 0 }).y;
+  return (y(south) - y(lat)) / (y(south) - y(north));
+}
+
 export function ResultMap({
   search,
   listed,
@@ -50,6 +58,7 @@ export function ResultMap({
   const { t } = useTranslation();
   const map = useRef<GeoMapHandle>(null);
   const [view, setView] = useState<Viewport>();
+  const [height, setHeight] = useState(0);
   const [cardsHeight, setCardsHeight] = useState(0);
   const { camera, isMoved, noteMove } = useCamera(map, search, listed);
   const filters = filtersOf(search);
@@ -62,6 +71,17 @@ export function ResultMap({
   const asked = JSON.stringify(filters);
   useEffect(() => () => useHighlight.setState(useHighlight.getInitialState()), [asked]);
 
+  const keepInSight = useEffectEvent(() => {
+    if (
+      opened &&
+      view &&
+      height > 0 &&
+      riseOf(opened, view.bounds) * height < coveredBottom + MARKER_ROOM
+    )
+      map.current?.show({ center: opened, zoom: view.zoom });
+  });
+  useEffect(() => keepInSight(), [opened, cardsHeight]);
+
   function press(marker: Marker): void {
     const zoom = view?.zoom ?? 0;
     if (marker.kind !== 'cluster' || zoom > CLOSEST_ZOOM - 0.1) return open(marker);
@@ -72,7 +92,7 @@ export function ResultMap({
   }
 
   return (
-    <View className="flex-1">
+    <View className="flex-1" onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
       <GeoMap<DrawnMarker>
         ref={map}
         label={t('discover.map.label')}
