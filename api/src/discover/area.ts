@@ -1,6 +1,5 @@
 import type { Filters } from '@dive/core/discover';
 import {
-  contains,
   distanceKm,
   EARTH_RADIUS_KM,
   radians,
@@ -32,20 +31,24 @@ export function reachOf({ bounds, near, radiusKm }: Area): Bounds {
   return bounds && sizeOf(bounds) < sizeOf(circle) ? bounds : circle;
 }
 
-function boxHolds(bounds: Bounds, [west, south, east, north]: Bounds): boolean {
-  const spansTheGap = bounds[0] > bounds[2] && west <= bounds[2] && east >= bounds[0];
-  return (
-    !spansTheGap &&
-    contains(bounds, { lat: south, lon: west }) &&
-    contains(bounds, { lat: north, lon: east })
-  );
+export type Overlap = 'none' | 'part' | 'all';
+
+function boxOverlap(bounds: Bounds, [west, south, east, north]: Bounds): Overlap {
+  if (north < bounds[1] || south > bounds[3]) return 'none';
+  const crosses = bounds[0] > bounds[2];
+  const either = (a: boolean, b: boolean): boolean => (crosses ? a || b : a && b);
+  if (!either(east >= bounds[0], west <= bounds[2])) return 'none';
+  const holdsWidth = either(west >= bounds[0], east <= bounds[2]);
+  return holdsWidth && south >= bounds[1] && north <= bounds[3] ? 'all' : 'part';
 }
 
-/** True only if every point of the cell is in the area. */
-export function holdsCell({ bounds, near, radiusKm }: Area, cell: Cell, size: number): boolean {
+/** How much of the cell is in the area. In doubt, `part`. */
+export function overlapOf({ bounds, near, radiusKm }: Area, cell: Cell, size: number): Overlap {
   const box = boundsOfCells(cell, cell, size);
-  if (bounds && !boxHolds(bounds, box)) return false;
-  if (!near || radiusKm === undefined) return true;
+  const inBounds = boxOverlap(bounds ?? WORLD, box);
+  if (inBounds === 'none' || !near || radiusKm === undefined) return inBounds;
   const middle = { lat: (box[1] + box[3]) / 2, lon: (box[0] + box[2]) / 2 };
-  return distanceKm(near, middle) + size * KM_A_DEGREE * Math.SQRT1_2 < radiusKm;
+  const [away, halfDiagonal] = [distanceKm(near, middle), size * KM_A_DEGREE * 0.71];
+  if (away - halfDiagonal > radiusKm) return 'none';
+  return away + halfDiagonal < radiusKm ? inBounds : 'part';
 }

@@ -1,10 +1,11 @@
 import { ACTIVITY_TYPES } from '@dive/core/activities';
+import { Refusal } from '@dive/core/contract';
 import type { Filters } from '@dive/core/discover';
 import { EARTH_RADIUS_KM, radians } from '@dive/core/geo';
 import { DAY_MS } from '@dive/core/time';
 import { sql, type SQL } from 'drizzle-orm';
 import { reachOf, type Area } from './area';
-import { personalConditions } from './personal';
+import { PERSONAL } from './personal';
 import { given, unseen } from './statements';
 import { categoryOf, SITE_CATEGORY } from './tables';
 import { hasWords, wordsOf, wordValues } from './words';
@@ -16,6 +17,8 @@ export interface Criteria {
   values: { categories: number; fromDay: number; toDay: number; now: string };
   /** Conditions that neither the shelves' indexes nor the tallies can answer. */
   extra: SQL[];
+  /** Of `q`: none, one, or two for any more. */
+  wordCount: number;
 }
 
 // Before and after every day that the API accepts.
@@ -39,6 +42,7 @@ export function criteriaOf(filters: Filters, viewerId: string | null, now: strin
   const words = q ? wordsOf(q) : [];
   const values = {
     now,
+    viewerId,
     categories: categoriesOf(filters),
     fromDay: from ? Date.parse(from) / DAY_MS : FIRST_DAY,
     toDay: to ? Date.parse(to) / DAY_MS : LAST_DAY,
@@ -56,9 +60,12 @@ export function criteriaOf(filters: Filters, viewerId: string | null, now: strin
         : Math.sin(radiusKm / EARTH_RADIUS_KM / 2) ** 2,
     ...(q && wordValues(words)),
   };
-  const extra = personalConditions(filters, viewerId);
+  const extra: SQL[] = [];
+  if (filters.qualify) extra.push(PERSONAL.qualify);
+  if (filters.friendsGoing) extra.push(PERSONAL.friendsGoing);
+  if (extra.length > 0 && !viewerId) throw new Refusal(401, 'sign_in_required');
   if (q) extra.push(hasWords(words.length, given));
-  return { area: filters, values, extra };
+  return { area: filters, values, extra, wordCount: Math.min(words.length, 2) };
 }
 
 export function siteCriteria(bounds: Area['bounds'], now: string): Criteria {

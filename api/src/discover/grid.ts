@@ -1,12 +1,11 @@
 import type { Bounds } from '@dive/core/geo';
 
 /**
- * The sizes of cell, in degrees, that listings are indexed by. Powers of two divide exactly, so
+ * The sizes of cell, in degrees, that listings are indexed and tallied by. Powers of two divide exactly, so
  * JavaScript and SQL always agree on a point's cell.
  */
 export const CELL_SIZES = [32, 8, 2, 0.5, 0.125] as const;
 export type CellSize = (typeof CELL_SIZES)[number];
-export const TALLIED_SIZES: readonly CellSize[] = [32, 8, 2, 0.5];
 
 export const WORLD: Bounds = [-180, -90, 180, 90];
 

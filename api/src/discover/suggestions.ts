@@ -11,7 +11,7 @@ import { sites } from '../sites/tables';
 import { given, run, type Values } from './statements';
 import { isActivity, isSite } from './tables';
 import { mendedReadings } from './typos';
-import { hasWords, wordsOf, wordValues } from './words';
+import { hasWords, nextFew, wordsOf, wordValues } from './words';
 
 type Listed = Omit<Suggestions, 'places'>;
 
@@ -34,9 +34,7 @@ function matchingSites(wordCount: number): SQL {
 function matchingActivities(wordCount: number): SQL {
   const matches = sql`${hasWords(wordCount)} and coalesce(end_at > ${given('now', 'timestamptz')}, false)`;
   return sql`(with soon as (
-      select id, start_at, words from (
-        select id, start_at, end_at, words from listings where ${isActivity} order by start_at, id limit 300
-      ) next_few where ${matches} limit ${perGroup}
+      select id, start_at, words from ${nextFew} where ${matches} limit ${perGroup}
     ), anywhere as materialized (select id, start_at, words from listings where ${isActivity} and ${matches})
     select id, row_number() over (order by ${startsAsTyped} desc, start_at) as place from (
       select distinct on (words) * from (

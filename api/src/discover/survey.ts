@@ -1,7 +1,7 @@
 import type { Bounds } from '@dive/core/geo';
 import type { Db } from '../platform/database';
 import type { Criteria } from './criteria';
-import { cellKey, cellsTouching, TALLIED_SIZES, type Cell } from './grid';
+import { cellKey, cellsTouching, CELL_SIZES, type Cell } from './grid';
 import { absorb, readGroups, type Group } from './groups';
 import { coverOf } from './shelves';
 import { talliedGroups } from './tallies';
@@ -27,7 +27,7 @@ export async function survey(
   criteria: Criteria,
   { bounds, size, exactUpTo }: { bounds: Bounds; size: number; exactUpTo: number },
 ): Promise<Group[]> {
-  const talliedSize = TALLIED_SIZES.find((tallied) => tallied <= size);
+  const talliedSize = CELL_SIZES.find((tallied) => tallied <= size);
   if (!talliedSize || criteria.extra.length > 0 || criteria.area.radiusKm !== undefined) {
     return readGroups(db, criteria, coverOf(criteria, 30), size);
   }

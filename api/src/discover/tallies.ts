@@ -1,7 +1,7 @@
 import { sql, type SQL } from 'drizzle-orm';
 import { jsonRows, type Db } from '../platform/database';
 import { FIRST_DAY, inCategories, LAST_DAY, onDays, type Criteria } from './criteria';
-import { cellKey, cellKeySql, cellOfKey, TALLIED_SIZES, type Cell, type CellSize } from './grid';
+import { cellKey, cellKeySql, cellOfKey, CELL_SIZES, type Cell, type CellSize } from './grid';
 import { groupColumns, type Group } from './groups';
 import { given, run, unseen } from './statements';
 import { SITE_CATEGORY } from './tables';
@@ -29,7 +29,7 @@ const FOLD = sql.raw(`with taken as (delete from listing_changes returning *)
   from (
     select size, ${cellKeySql('size')} as cell, first_day, category, weight, lat, lon,
       start_day - first_day as begins, end_day - first_day as ends
-    from taken, unnest(array[${TALLIED_SIZES.join()}]::float8[]) size, lateral (
+    from taken, unnest(array[${CELL_SIZES.join()}]::float8[]) size, lateral (
       select ${ALWAYS} as first_day union all
       select generate_series(start_day & -${PERIOD_DAYS}, end_day, ${PERIOD_DAYS}) where category <> ${SITE_CATEGORY}
     ) periods offset 0

@@ -1,6 +1,7 @@
 import { sql, type SQL } from 'drizzle-orm';
 import { searchText } from '../platform/search-text';
-import { unseen, given, type Values } from './statements';
+import { given, unseen, type Values } from './statements';
+import { isActivity } from './tables';
 
 /** The distinct words of what was typed, longest first. */
 export function wordsOf(typed: string): string[] {
@@ -26,3 +27,7 @@ export function hasWords(wordCount: number, value: typeof given = unseen): SQL {
   return sql`${leading} and words like ${value('second', 'text')}
     and coalesce(words like all (${given('patterns', 'text[]')}), false)`;
 }
+
+/** A sample that costs little to read, and tells a common word from a rare one. */
+export const nextFew = sql`(select id, start_at, end_at, words from listings
+  where ${isActivity} order by start_at, id limit 200) next_few`;
