@@ -35,7 +35,8 @@ function follow(keys: Texts, start: Branch, text: string): Branch {
   const branch = { ...start };
   for (let at = 0; at < text.length && !isEmpty(branch); at++) {
     branch.from = firstAtLeast(keys, branch, text.charCodeAt(at));
-    branch.to = firstAtLeast(keys, branch, text.charCodeAt(at) + 1);
+    const isThere = codeAt(keys, branch.from, branch.depth) === text.charCodeAt(at);
+    branch.to = isThere ? firstAtLeast(keys, branch, text.charCodeAt(at) + 1) : branch.from;
     branch.depth++;
   }
   return branch;
@@ -51,11 +52,12 @@ export function startingNearly(keys: Texts, typed: string): Branch[] {
   let stem = startingWith(keys, '');
   for (let at = 0; at < typed.length && !isEmpty(stem); at++) {
     const [letter, rest] = [typed.charAt(at), typed.slice(at + 1)];
-    const endings = [rest, rest.charAt(0) + letter + rest.slice(1)];
+    const swapped = rest.charAt(0) + letter + rest.slice(1);
+    branches.push(follow(keys, stem, rest), follow(keys, stem, swapped));
     for (const other of 'abcdefghijklmnopqrstuvwxyz') {
-      endings.push(other + rest, other + letter + rest);
+      const twig = follow(keys, stem, other);
+      if (!isEmpty(twig)) branches.push(follow(keys, twig, rest), follow(keys, twig, letter + rest));
     }
-    branches.push(...endings.map((ending) => follow(keys, stem, ending)));
     stem = follow(keys, stem, letter);
   }
   return branches.filter((branch) => !isEmpty(branch));
