@@ -51,7 +51,8 @@ const activity = fc
   .map(({ position, startHour, hours, ...rest }) => {
     const at = (hour: number) => new Date(Date.parse(START) + hour * HOUR_MS).toISOString();
     const dates = { startAt: at(startHour), endAt: at(startHour + hours) };
-    const row = { ...rest, ...position, ...dates, placeName: 'Coast', capacity: 2 };
+    const title = startHour % 90 === 0 && startHour > 1000 ? 'Manta rays' : rest.title;
+    const row = { ...rest, title, ...position, ...dates, placeName: 'Coast', capacity: 2 };
     return { ...row, ...derivedColumns(row) };
   });
 
@@ -73,7 +74,7 @@ const search = fc.record({
   type: sometimes(fc.subarray([...TYPES], { minLength: 1 })),
   spots: sometimes(fc.constant(true)),
   dates: fc.tuple(between(-3, 100), fc.constantFrom(0, 1, 7, 31, 70), between(0, 4)),
-  q: sometimes(fc.constantFrom('wreck', 'night wr', 'coast'), 6),
+  q: sometimes(fc.constantFrom('wreck', 'night wr', 'coast', 'manta'), 5),
 });
 
 function filtersOf({ view, isBounded, dates: [first, length, which], sort, ...rest }) {
@@ -202,3 +203,28 @@ test('list, count and map agree with a brute-force filter, through every kind of
   await foldChanges(server.db);
   await expectAgreement(7);
 }, 120_000);
+
+test('the count is exact where the edge of an area cuts through a crowd', async () => {
+  await server.db.delete(activities);
+  server.setClock('2031-01-01T00:00:00Z');
+  const crowd = fc.sample(activity, { seed: 8, numRuns: 1800 }).map((row, n) => ({
+    ...row,
+    status: 'published' as const,
+    lat: 28.1 + (n % 40) / 110,
+    lon: 34.1 + (n % 37) / 100,
+  }));
+  await server.db.insert(activities).values(crowd);
+  await foldChanges(server.db);
+  const near = { lat: 10, lon: 20 };
+  const radiusKm = distanceKm(near, { lat: 28.3, lon: 34.3 }) + 0.01;
+  for (const filters of [
+    { near, bounds: [-100, -50, 34.305, 28.305] },
+    { near, bounds: [34.305, -50, -170, 60] },
+    { near, radiusKm },
+  ]) {
+    const count = bruteForce(crowd, filters).length;
+    expect(count).toBeGreaterThan(200);
+    expect(count).toBeLessThan(1600);
+    expect(await get('/activities/count', filters)).toEqual({ count });
+  }
+}, 60_000);

@@ -1,11 +1,5 @@
 import type { Filters } from '@dive/core/discover';
-import {
-  distanceKm,
-  EARTH_RADIUS_KM,
-  radians,
-  type Bounds,
-  type Position,
-} from '@dive/core/geo';
+import { distanceKm, EARTH_RADIUS_KM, radians, type Bounds, type Position } from '@dive/core/geo';
 import { boundsOfCells, widthOf, WORLD, type Cell } from './grid';
 
 export type Area = Pick<Filters, 'bounds' | 'near' | 'radiusKm'>;

@@ -4,7 +4,14 @@ import type { Context } from '../platform/context';
 import type { Db } from '../platform/database';
 import { overlapOf, reachOf } from './area';
 import { criteriaOf, type Criteria } from './criteria';
-import { boundsOfCells, CELL_SIZES, cellsTouching, finestSize, type Cell, type CellSize } from './grid';
+import {
+  boundsOfCells,
+  CELL_SIZES,
+  cellsTouching,
+  finestSize,
+  type Cell,
+  type CellSize,
+} from './grid';
 import { coverOf, listingsIn, shapeOf, shelfValues, type Cover } from './shelves';
 import { run } from './statements';
 import { talliedGroups } from './tallies';

@@ -122,6 +122,21 @@ describe('the list', () => {
     expect(await titles('q=&type=')).toHaveLength(3);
   });
 
+  test('shows a diver what they qualify for, in every order and on the map', async () => {
+    const me = await server.diver({ loggedDives: 30 });
+    await add('Within reach', { minDives: 30 });
+    await add('Too few dives', { minDives: 31 });
+    await add('No card', { minCertRank: 2 });
+    await add('No medical', { requiredDocKinds: ['medical'] });
+    for (const query of ['', 'q=dahab', 'q=reach', 'near=28,34&sort=nearest']) {
+      expect(await titles(`qualify=true&${query}`, me)).toEqual(['Within reach']);
+    }
+    expect(await get('/activities/count?qualify=true', me)).toEqual({ count: 1 });
+    expect((await get(`/activities/map?qualify=true&bounds=${WORLD}`, me)).markers).toMatchObject([
+      { name: 'Within reach' },
+    ]);
+  });
+
   test('shows where friends are going only if they chose to show it', async () => {
     const [me, friend, stranger] = await Promise.all([1, 2, 3].map(() => server.diver()));
     await server.db
@@ -225,6 +240,14 @@ describe('suggestions', () => {
       });
     },
   );
+
+  test('put places beside sites, which are told apart by their nearest town', async () => {
+    await addSite('Blue Hole');
+    await addSite('Blue Hole', { ...DAHAB, lat: 36.05, lon: 14.19 });
+    const countries = (await suggest('blue ho')).sites.map(({ area }) => area.split(', ').at(-1));
+    expect(countries.sort()).toEqual(['Egypt', 'Malta']);
+    expect((await suggest('Paris, Texas')).places[0].label).toBe('Paris, Texas, United States');
+  });
 
   test('give a repeated activity once, with its next date', async () => {
     await add('Night dive', { startAt: server.inDays(9) });

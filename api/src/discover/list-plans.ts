@@ -26,7 +26,8 @@ function soonest(query: ListQuery, criteria: Criteria, rows: SQL, afterStart: st
   const { extra, wordCount } = criteria;
   const cover = coverOf(criteria, 5);
   const rest = [afterCursor(EQUALLY_FAR), ...extra];
-  const fromShelves = (): SQL => sql`select ${EQUALLY_FAR} as far, start_at, id from ${eachShelf}, lateral (
+  const fromShelves =
+    (): SQL => sql`select ${EQUALLY_FAR} as far, start_at, id from ${eachShelf}, lateral (
     select start_at, id ${onShelf(cover)} and coalesce(${allOf(rest)}, false)
     order by start_at, id limit ${rows}) first_rows`;
   // A rare word would leave the shelves to be read to their ends, so it goes by the trigram index.

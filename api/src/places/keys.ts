@@ -56,7 +56,8 @@ export function startingNearly(keys: Texts, typed: string): Branch[] {
     branches.push(follow(keys, stem, rest), follow(keys, stem, swapped));
     for (const other of 'abcdefghijklmnopqrstuvwxyz') {
       const twig = follow(keys, stem, other);
-      if (!isEmpty(twig)) branches.push(follow(keys, twig, rest), follow(keys, twig, letter + rest));
+      if (!isEmpty(twig))
+        branches.push(follow(keys, twig, rest), follow(keys, twig, letter + rest));
     }
     stem = follow(keys, stem, letter);
   }
