@@ -131,3 +131,15 @@ test('a shared link has a preview and a calendar entry; a draft is not found', a
   await page.goto(`/activity/${draft.id}`);
   await expect(shown(page, 'Not found')).toBeVisible();
 });
+
+test('opening a card paints from the list before the server answers', async ({ page, newDiver }) => {
+  const organizer = await newDiver();
+  const { id, title } = await organizer.publish({ minDives: 20 });
+  await signIn(page, organizer);
+  await page.route(`**/api/activities/${id}`, () => undefined);
+  await page.goto('/my-activities?list=organized');
+  await shown(page, title).click();
+  await expect(shown(page, '20 logged dives')).toBeVisible();
+  await button(page, 'Manage').click();
+  await expect(page).toHaveURL(new RegExp(`/activity/${id}/`));
+});
