@@ -132,7 +132,10 @@ test('a shared link has a preview and a calendar entry; a draft is not found', a
   await expect(shown(page, 'Not found')).toBeVisible();
 });
 
-test('opening a card paints from the list before the server answers', async ({ page, newDiver }) => {
+test('opening a card paints from the list before the server answers', async ({
+  page,
+  newDiver,
+}) => {
   const organizer = await newDiver();
   const { id, title } = await organizer.publish({ minDives: 20 });
   await signIn(page, organizer);

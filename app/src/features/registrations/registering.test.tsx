@@ -1,4 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { Linking, Platform, Share } from 'react-native';
 import {
   closeApp,
@@ -109,4 +111,25 @@ test('a booked page that was never opened is there offline, after weeks away', a
   await openApp(`/activity/${id}`, diver);
   expect(await screen.findByText('By the blue boat')).toBeOnTheScreen();
   expect((await footBar()).getByText('Confirmed')).toBeOnTheScreen();
+});
+
+test('a form that was opened by its link ends on the activity’s page', async () => {
+  const [organizer, diver] = await Promise.all([newDiver(), newDiver()]);
+  const { id } = await organizer.publish({ regMode: 'approval' });
+  await openApp(`/activity/${id}/register`, diver);
+  await press('Send registration');
+  expect(await (await footBar()).findByText('Awaiting approval')).toBeOnTheScreen();
+});
+
+test('after registering, Back returns to the tab that the activity was opened from', async () => {
+  const diver = await newDiver();
+  const { id } = await (await newDiver()).publish();
+  const app = await openApp('/community', diver);
+  act(() => router.push(`/activity/${id}`));
+  await press('Register');
+  await type('Note for the organizer', 'See you there');
+  await press('Send registration');
+  await (await footBar()).findByText('Confirmed');
+  await press('Back');
+  await waitFor(() => expect(app.getPathname()).toBe('/community'));
 });

@@ -1,16 +1,16 @@
 import { accountRoutes } from '@dive/core/accounts';
-import { isActive, type Activity, type Registration } from '@dive/core/activities';
+import { activityPath, isActive, type Activity, type Registration } from '@dive/core/activities';
 import { DOCUMENT_KINDS, type DocumentKind } from '@dive/core/profile';
 import {
   newRegistration,
   registrationRoutes,
   type NewRegistration,
 } from '@dive/core/registrations';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 import { call } from '@/lib/api';
-import { goBack } from '@/lib/navigation';
 import { useWriteForm, type WriteForm } from '@/lib/use-write-form';
 import { showToast } from '@/stores/toast';
 import { SEAT_ROUTES, showOwnRegistration } from './queries';
@@ -79,7 +79,7 @@ export function useRegisterForm(
     onDone(saved) {
       showOwnRegistration(saved);
       if (amended) showToast(t('registrations.form.saved'));
-      goBack();
+      router.dismissTo(activityPath(id));
     },
   });
   return { form, isAmending: amended !== undefined };
