@@ -3,9 +3,11 @@ import type { Context, Feature } from '../platform/context';
 import { endpoint } from '../platform/http/endpoint';
 import { searchPlaces } from './search';
 import { timeZoneAt } from './time-zone';
-import { nearestPlace } from './towns';
+import { nearestPlace, nearestTown } from './towns';
 
-const NAMING_KM = 30;
+// How far away a place may be and still lend its name to a position.
+const TOWN_KM = 12;
+const ANY_PLACE_KM = 30;
 
 export function placesFeature(_context: Context): Feature {
   return {
@@ -15,7 +17,7 @@ export function placesFeature(_context: Context): Feature {
         nextCursor: null,
       })),
       endpoint(placeRoutes.locate, ({ query }) => ({
-        placeName: nearestPlace(query, NAMING_KM)?.label ?? null,
+        placeName: (nearestTown(query, TOWN_KM) ?? nearestPlace(query, ANY_PLACE_KM))?.label ?? null,
         timeZone: timeZoneAt(query),
       })),
     ],

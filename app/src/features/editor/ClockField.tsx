@@ -20,13 +20,15 @@ export function ClockField(props: ClockFieldProps): ReactNode {
   const { control, name, hint, optional, onDayChange } = props;
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name });
-  const { day, time } = field.value;
+  const { ref, value, onChange } = field;
+  const { day, time } = value;
   const [dayLabel, timeLabel] = [t(`editor.${name}.day`), t(`editor.${name}.time`)];
   const note = fieldState.error?.message ?? hint;
   return (
-    <View className="gap-1.5">
+    // Focusable, so that a browser scrolls to it when it is refused.
+    <View ref={ref} tabIndex={-1} className="gap-1.5">
       <View className="flex-row flex-wrap items-end gap-2">
-        <Field label={dayLabel} className="grow-[3] basis-40">
+        <Field label={dayLabel} className="grow basis-40">
           <Picker
             mode="date"
             label={dayLabel}
@@ -34,19 +36,19 @@ export function ClockField(props: ClockFieldProps): ReactNode {
             optional={optional}
             invalid={fieldState.invalid}
             onChange={(chosen) => {
-              field.onChange({ day: chosen, time });
+              onChange({ day: chosen, time });
               onDayChange?.(chosen, day);
             }}
           />
         </Field>
         {(day !== null || !optional) && (
-          <Field label={timeLabel} className="grow basis-32">
+          <Field label={timeLabel} className="grow basis-36">
             <Picker
               mode="time"
               label={timeLabel}
               value={time}
               invalid={fieldState.invalid}
-              onChange={(chosen) => field.onChange({ day, time: chosen })}
+              onChange={(chosen) => onChange({ day, time: chosen })}
             />
           </Field>
         )}

@@ -8,7 +8,7 @@ import { call, queryClient, useAction } from '@/lib/api';
 import { useWriteForm } from '@/lib/use-write-form';
 import { confirm } from '@/stores/confirmation';
 import { showToast } from '@/stores/toast';
-import { leaveEditor, showSaved } from './use-activity-form';
+import { showSaved } from './use-activity-form';
 
 interface Props {
   activity: Activity;
@@ -34,7 +34,6 @@ export function CancelActivity({ activity, onWithdrawn }: Props): ReactNode {
       setOpen(false);
       onWithdrawn();
       showSaved(cancelled, t('editor.cancel.done'));
-      leaveEditor(cancelled);
     },
   });
   const label = t('editor.cancel.action');

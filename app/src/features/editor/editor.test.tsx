@@ -153,7 +153,7 @@ test('coordinates and a pin bring their name and zone, and a chosen zone stays',
 
   await press('Time zone: America/Cancun');
   await type('A town in that zone', 'Mérida, Mexico');
-  await press(/^Mérida.*America\/Merida/);
+  await press(/^America\/Merida/);
   await press('Move the pin');
   await pressMap({ lat: 20.37, lon: -87.03 });
   await press('Save draft');

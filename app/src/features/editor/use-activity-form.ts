@@ -16,16 +16,14 @@ import {
 
 export type ActivityForm = WriteForm<FormValues, ActivityInput>;
 
-/** Lists, maps, sites and profiles all show activities, so every reply is out of date. */
-export function showSaved(activity: Activity, message: string): void {
+/** Leaves the editor for the activity's own screen, which may already lie beneath it. */
+export function showSaved(activity: Activity, message: string, isNew = false): void {
   queryClient.setQueryData(routeKey(activityRoutes.get, { params: { id: activity.id } }), activity);
+  // Lists, maps, sites and profiles all show activities.
   void queryClient.invalidateQueries();
   showToast(message);
-}
-
-export function leaveEditor({ id }: Activity): void {
-  if (router.canGoBack()) router.back();
-  else router.replace(activityPath(id));
+  if (isNew) router.replace(activityPath(activity.id));
+  else router.dismissTo(activityPath(activity.id));
 }
 
 export function useActivityForm(saved?: Activity, site?: Site): ActivityForm {
@@ -42,12 +40,8 @@ export function useActivityForm(saved?: Activity, site?: Site): ActivityForm {
         : call(activityRoutes.create, { body: input }, { signal }),
     onDone(activity) {
       const published = saved?.status === 'published' ? 'changesSaved' : 'published';
-      showSaved(
-        activity,
-        i18n.t(`editor.${activity.status === 'draft' ? 'draftSaved' : published}`),
-      );
-      if (saved) leaveEditor(activity);
-      else router.replace(activityPath(activity.id));
+      const outcome = activity.status === 'draft' ? 'draftSaved' : published;
+      showSaved(activity, i18n.t(`editor.${outcome}`), !saved);
     },
   });
 }

@@ -28,13 +28,14 @@ export function PositionField<Values extends FieldValues, Valid>(
   const { control, name, withSites, onChoose, ...labels } = props;
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name });
-  const position = field.value as Position | null | undefined;
+  const { ref, value, onChange } = field;
+  const position = value as Position | null | undefined;
   // The map takes gestures only on request, so that the form scrolls over it.
   const [isPinning, setPinning] = useState(false);
   const map = useRef<GeoMapHandle>(null);
 
   function choose(choice: Choice): void {
-    field.onChange({ lat: choice.lat, lon: choice.lon });
+    onChange({ lat: choice.lat, lon: choice.lon });
     onChoose?.(choice);
   }
 
@@ -43,6 +44,7 @@ export function PositionField<Values extends FieldValues, Valid>(
   return (
     <SearchPicker
       {...labels}
+      ref={ref}
       error={fieldState.error?.message}
       value={position && formatPosition(position)}
       prompt={t(withSites ? 'places.search.any' : 'places.search.position')}

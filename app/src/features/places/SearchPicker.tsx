@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Field, Icon, IconButton, Sheet, Text, type FieldProps } from '@/components';
@@ -11,10 +11,12 @@ interface SearchPickerProps extends FieldProps, PlaceSearchProps {
   onClear?(): void;
   /** Goes under the box, above the error or hint. */
   children?: ReactNode;
+  /** Lets a form move the focus here when the field is refused. */
+  ref?: Ref<View>;
 }
 
 /** A field that opens a search for places in a sheet. */
-export function SearchPicker(props: SearchPickerProps): ReactNode {
+export function SearchPicker({ ref, ...props }: SearchPickerProps): ReactNode {
   const { label, hint, error, className, value, onClear, onChoose, children, ...search } = props;
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
@@ -22,6 +24,7 @@ export function SearchPicker(props: SearchPickerProps): ReactNode {
     <Field label={label} hint={hint} error={error} className={className}>
       <View className="flex-row items-center gap-2">
         <Pressable
+          ref={ref}
           role="button"
           aria-label={value ? `${label}: ${value}` : label}
           onPress={() => setOpen(true)}
