@@ -81,10 +81,12 @@ test('a guest in Warsaw plans 07:00 in Fiji, signs in, and saves again to no eff
     siteId: site.id,
   });
 
-  await page.goto(`/activity/${id}/edit`);
+  await button(page, 'Manage').click();
   await expect(field(page, 'Start date')).toHaveValue(`${YEAR}-03-13`);
   await expect(field(page, 'Start time')).toHaveValue('07:00');
   await button(page, 'Save changes').click();
   await expect(shown(page, 'Changes saved.')).toBeVisible();
   expect(await diver.get(`/activities/${id}`)).toEqual(saved);
+  await button(page, 'Back').click();
+  await expect(button(page, 'New activity')).toBeVisible();
 });

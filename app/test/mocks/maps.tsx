@@ -12,7 +12,8 @@ export default class MapView extends Component<any> {
   componentDidMount() {
     mounted.push(this);
     this.bounds = boundsOf(this.props.initialRegion);
-    this.props.onMapReady();
+    // As on a phone, it is ready only after its ref has been set.
+    void Promise.resolve().then(() => this.props.onMapReady());
   }
 
   componentWillUnmount() {
