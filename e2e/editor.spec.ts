@@ -20,7 +20,9 @@ async function searchMeetingPoint(page: Page, typed: string) {
   await field(page, 'Place, dive site or coordinates').fill(typed);
 }
 
-test('acceptance 5: in an empty app, a published course is listed and on the map', async ({ page }) => {
+test('acceptance 5: in an empty app, a published course is listed and on the map', async ({
+  page,
+}) => {
   const server = await startEmptyServer();
   try {
     await signIn(page, await signUpDiver(server.url));
@@ -40,7 +42,9 @@ test('acceptance 5: in an empty app, a published course is listed and on the map
     await expect(shown(page, 'Your activity is published.')).toBeVisible();
 
     await button(page, 'Back').click();
-    await expect(page.getByRole('link', { name: /Nitrox course/ })).toContainText('2 of 2 spots left');
+    await expect(page.getByRole('link', { name: /Nitrox course/ })).toContainText(
+      '2 of 2 spots left',
+    );
     await button(page, 'Show map').click();
     await expect(button(page, 'Course: Nitrox course')).toBeInViewport();
   } finally {
@@ -49,7 +53,10 @@ test('acceptance 5: in an empty app, a published course is listed and on the map
   }
 });
 
-test('a guest in Warsaw plans 07:00 in Fiji, signs in, and saves again to no effect', async ({ page, newDiver }) => {
+test('a guest in Warsaw plans 07:00 in Fiji, signs in, and saves again to no effect', async ({
+  page,
+  newDiver,
+}) => {
   const diver = await newDiver();
   const site = await diver.post('/sites', { name: unique('Wall '), lat: -16.8, lon: 179.9 });
   await page.goto('/activity/new');

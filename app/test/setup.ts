@@ -23,6 +23,10 @@ jest.mock('react-native-maps', () => jest.requireActual('./mocks/maps'));
 // A phone's WebSocket is native code.
 global.WebSocket = jest.requireActual('ws').WebSocket;
 
+// While jest compiles the app, the server closes idle connections unnoticed: so none is kept.
+const http = jest.requireActual('node:http');
+http.globalAgent = new http.Agent({ keepAlive: false });
+
 configure({ asyncUtilTimeout: 20_000 });
 
 // Replies from a real server arrive when they will, which is never inside act().

@@ -17,7 +17,8 @@ export function placesFeature(_context: Context): Feature {
         nextCursor: null,
       })),
       endpoint(placeRoutes.locate, ({ query }) => ({
-        placeName: (nearestTown(query, TOWN_KM) ?? nearestPlace(query, ANY_PLACE_KM))?.label ?? null,
+        placeName:
+          (nearestTown(query, TOWN_KM) ?? nearestPlace(query, ANY_PLACE_KM))?.label ?? null,
         timeZone: timeZoneAt(query),
       })),
     ],

@@ -81,7 +81,9 @@ test.each([
   ['Ecuador', ['Wolf and Darwin'], ['Lima']],
 ])('%s covers its coasts, and no more of the world than it must', async (name, within, beyond) => {
   const [{ extent }] = await geocode(name);
-  const covered = [...within, ...beyond].filter((other) => contains(extent, searchPlaces(other)[0]));
+  const covered = [...within, ...beyond].filter((other) =>
+    contains(extent, searchPlaces(other)[0]),
+  );
   expect(covered).toEqual(within);
 });
 
@@ -104,7 +106,23 @@ test('towns are found near a position and within bounds, across 180° too', () =
 });
 
 /** Specks far out at sea that the outlines lack, and how far from drawn land each may be. */
-const REMOTE_KM = { Zabargad: 70, Sipadan: 40, Tenggol: 40, 'Green Island': 40, 'Lizard Island': 40, 'Heron Island': 90, 'Lady Elliot Island': 90, 'Tubbataha Reefs': 200, 'Osprey Reef': 200, 'Wolf and Darwin': 200, 'Flower Garden Banks': 200, 'Layang-Layang': 300, 'Rowley Shoals': 300, Malpelo: 500, 'Cocos Island': 550 };
+const REMOTE_KM = {
+  Zabargad: 70,
+  Sipadan: 40,
+  Tenggol: 40,
+  'Green Island': 40,
+  'Lizard Island': 40,
+  'Heron Island': 90,
+  'Lady Elliot Island': 90,
+  'Tubbataha Reefs': 200,
+  'Osprey Reef': 200,
+  'Wolf and Darwin': 200,
+  'Flower Garden Banks': 200,
+  'Layang-Layang': 300,
+  'Rowley Shoals': 300,
+  Malpelo: 500,
+  'Cocos Island': 550,
+};
 
 describe('the model-written lists', () => {
   const destinations = readDestinations();
@@ -113,7 +131,10 @@ describe('the model-written lists', () => {
     expect(destinations.length).toBeGreaterThan(300);
     const lost = [...destinations, ...readSeas()].flatMap((place) =>
       [place.name, ...place.spellings].filter(
-        (name) => !searchPlaces(name, 5).some((found) => found.name === place.name && contains(found.extent, place)),
+        (name) =>
+          !searchPlaces(name, 5).some(
+            (found) => found.name === place.name && contains(found.extent, place),
+          ),
       ),
     );
     expect(lost).toEqual([]);
@@ -122,15 +143,17 @@ describe('the model-written lists', () => {
   test("each destination lies by its country's outline or one of its towns", () => {
     const towns = groupBy(readTowns(), ({ country }) => country);
     const countries = new Map(readCountryFacts().map((facts) => [facts.cca2, facts]));
-    const misplaced = [...groupBy(destinations, ({ country }) => country)].flatMap(([code, own]) => {
-      const land = [...readOutline(countries.get(code)).flat(), ...(towns.get(code) ?? [])];
-      return own.flatMap((place) => {
-        const km = land.reduce((least, point) => Math.min(least, distanceKm(place, point)), 1e9);
-        const offshoreKm = ['reef', 'atoll', 'wreck', 'park'].includes(place.kind) ? 100 : 20;
-        const allowedKm = REMOTE_KM[place.name] ?? place.radiusKm + offshoreKm;
-        return km > allowedKm ? `${place.name}: ${Math.round(km)} km` : [];
-      });
-    });
+    const misplaced = [...groupBy(destinations, ({ country }) => country)].flatMap(
+      ([code, own]) => {
+        const land = [...readOutline(countries.get(code)).flat(), ...(towns.get(code) ?? [])];
+        return own.flatMap((place) => {
+          const km = land.reduce((least, point) => Math.min(least, distanceKm(place, point)), 1e9);
+          const offshoreKm = ['reef', 'atoll', 'wreck', 'park'].includes(place.kind) ? 100 : 20;
+          const allowedKm = REMOTE_KM[place.name] ?? place.radiusKm + offshoreKm;
+          return km > allowedKm ? `${place.name}: ${Math.round(km)} km` : [];
+        });
+      },
+    );
     expect(misplaced).toEqual([]);
   });
 });

@@ -52,14 +52,20 @@ test('acceptance 5: a published course appears in the Discover list and on the m
   await press('Publish');
   await screen.findByText('Your activity is published.');
   await press('Back');
-  expect(await screen.findByRole('link', { name: new RegExp(title) })).toHaveTextContent(/2 of 2 spots left/);
+  expect(await screen.findByRole('link', { name: new RegExp(title) })).toHaveTextContent(
+    /2 of 2 spots left/,
+  );
   await press('Show map');
   expect(await screen.findByRole('button', { name: `Course: ${title}` })).toBeOnTheScreen();
 });
 
 test('a guest fills in every field, signs in on saving, and loses nothing', async () => {
   const diver = await newDiver();
-  const site = await diver.post('/sites', { name: unique('Great White Wall '), lat: -16.8, lon: 179.9 });
+  const site = await diver.post('/sites', {
+    name: unique('Great White Wall '),
+    lat: -16.8,
+    lon: 179.9,
+  });
   const app = await openApp(`/activity/new?siteId=${site.id}`);
   await type('Title', 'Soft corals');
   await type('Description', 'Two tanks.');
