@@ -129,6 +129,21 @@ CREATE TABLE "tallies" (
 	CONSTRAINT "tallies_size_cell_first_day_category_pk" PRIMARY KEY("size","cell","first_day","category")
 );
 --> statement-breakpoint
+CREATE TABLE "discussion_posts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"activity_id" uuid,
+	"org_id" uuid,
+	"user_id" uuid,
+	"parent_id" uuid,
+	"number" bigserial NOT NULL,
+	"thread" bigint,
+	"body" text NOT NULL,
+	"deleted" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT clock_timestamp() NOT NULL,
+	CONSTRAINT "posts_one_target" CHECK (("discussion_posts"."activity_id" is null) <> ("discussion_posts"."org_id" is null)),
+	CONSTRAINT "posts_deleted_are_erased" CHECK (not "discussion_posts"."deleted" or "discussion_posts"."body" = '')
+);
+--> statement-breakpoint
 CREATE TABLE "files" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"owner_id" uuid NOT NULL,
@@ -240,6 +255,15 @@ CREATE TABLE "notifications" (
 	"read_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "org_invitations" (
+	"org_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"role" text NOT NULL,
+	"invited_by" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT clock_timestamp() NOT NULL,
+	CONSTRAINT "org_invitations_org_id_user_id_pk" PRIMARY KEY("org_id","user_id")
+);
+--> statement-breakpoint
 CREATE TABLE "org_members" (
 	"org_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -251,8 +275,10 @@ CREATE TABLE "org_members" (
 CREATE TABLE "organizations" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"name" text NOT NULL,
+	"search_text" text DEFAULT '' NOT NULL,
 	"description" text DEFAULT '' NOT NULL,
 	"logo_url" text,
+	"place_name" text,
 	"lat" double precision,
 	"lon" double precision,
 	"created_by" uuid,
@@ -365,6 +391,9 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "activities" ADD CONSTRAINT "activities_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "activities" ADD CONSTRAINT "activities_publisher_user_id_users_id_fk" FOREIGN KEY ("publisher_user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "activities" ADD CONSTRAINT "activities_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "discussion_posts" ADD CONSTRAINT "discussion_posts_activity_id_activities_id_fk" FOREIGN KEY ("activity_id") REFERENCES "public"."activities"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "discussion_posts" ADD CONSTRAINT "discussion_posts_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "discussion_posts" ADD CONSTRAINT "discussion_posts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -386,6 +415,9 @@ ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" F
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_activity_id_activities_id_fk" FOREIGN KEY ("activity_id") REFERENCES "public"."activities"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "org_invitations" ADD CONSTRAINT "org_invitations_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "org_invitations" ADD CONSTRAINT "org_invitations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "org_invitations" ADD CONSTRAINT "org_invitations_invited_by_users_id_fk" FOREIGN KEY ("invited_by") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "org_members" ADD CONSTRAINT "org_members_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "org_members" ADD CONSTRAINT "org_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "organizations" ADD CONSTRAINT "organizations_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -422,6 +454,10 @@ CREATE INDEX "listings_point_index" ON "listings" USING gist ("point") WHERE cat
 CREATE INDEX "listings_activity_words" ON "listings" USING gin ("words" gin_trgm_ops) WITH (fastupdate=false) WHERE category < 64;--> statement-breakpoint
 CREATE INDEX "listings_site_words" ON "listings" USING gin ("words" gin_trgm_ops) WITH (fastupdate=false) WHERE category = 64;--> statement-breakpoint
 CREATE INDEX "tallies_emptied" ON "tallies" USING btree ("cell") WHERE total = 0;--> statement-breakpoint
+CREATE INDEX "posts_of_activity" ON "discussion_posts" USING btree ("activity_id",(-coalesce("thread", "number")),"number");--> statement-breakpoint
+CREATE INDEX "posts_of_organization" ON "discussion_posts" USING btree ("org_id",(-coalesce("thread", "number")),"number");--> statement-breakpoint
+CREATE INDEX "discussion_posts_thread_index" ON "discussion_posts" USING btree ("thread");--> statement-breakpoint
+CREATE INDEX "discussion_posts_user_id_index" ON "discussion_posts" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "files_owner_id_index" ON "files" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_index" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "friendships_one_per_pair" ON "friendships" USING btree (least("requester_id", "addressee_id"),greatest("requester_id", "addressee_id"));--> statement-breakpoint
@@ -445,7 +481,13 @@ CREATE INDEX "notifications_org_id_index" ON "notifications" USING btree ("org_i
 CREATE INDEX "notifications_unread" ON "notifications" USING btree ("user_id") WHERE "notifications"."read_at" is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "notifications_one_per_conversation" ON "notifications" USING btree ("user_id","actor_id") WHERE "notifications"."kind" = 'message';--> statement-breakpoint
 CREATE INDEX "notifications_undelivered" ON "notifications" USING btree ("created_at") WHERE "notifications"."delivered_at" is null;--> statement-breakpoint
+CREATE INDEX "org_invitations_user_id_index" ON "org_invitations" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "org_invitations_invited_by_index" ON "org_invitations" USING btree ("invited_by");--> statement-breakpoint
 CREATE INDEX "org_members_user_id_index" ON "org_members" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "org_members_org_id_role_index" ON "org_members" USING btree ("org_id","role");--> statement-breakpoint
+CREATE INDEX "org_members_org_id_created_at_user_id_index" ON "org_members" USING btree ("org_id","created_at","user_id");--> statement-breakpoint
+CREATE INDEX "organizations_search" ON "organizations" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "organizations_logo_url_index" ON "organizations" USING btree ("logo_url");--> statement-breakpoint
 CREATE INDEX "buddy_pairs_user_id_buddy_id_index" ON "buddy_pairs" USING btree ("user_id","buddy_id");--> statement-breakpoint
 CREATE INDEX "buddy_pairs_buddy_id_index" ON "buddy_pairs" USING btree ("buddy_id");--> statement-breakpoint
 CREATE INDEX "certifications_user_id_index" ON "certifications" USING btree ("user_id");--> statement-breakpoint

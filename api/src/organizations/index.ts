@@ -1,5 +1,7 @@
 import type { Context, Feature } from '../platform/context';
 
+export { leaveOrganizations } from './membership';
+
 export function organizationsFeature(_context: Context): Feature {
   return { endpoints: [] };
 }
