@@ -1,6 +1,6 @@
 import type { ListQuery } from '@dive/core/discover';
 import { sql, type SQL } from 'drizzle-orm';
-import { haversine, matches, type Criteria } from './criteria';
+import { haversine, inCategories, matches, type Criteria } from './criteria';
 import { coverOf, eachShelf, listingsIn, onShelf, shapeOf, shelfValues } from './shelves';
 import { given, unseen, type Values } from './statements';
 import { isActivity, shelfColumn, unitVectorSql } from './tables';
@@ -24,7 +24,7 @@ const allOf = (conditions: SQL[]): SQL => sql.join(conditions, sql` and `);
 /** Merges the first rows of a few shelves, each of which is already in order. */
 function soonest(query: ListQuery, criteria: Criteria, rows: SQL, afterStart: string): Plan {
   const { extra, wordCount } = criteria;
-  const cover = coverOf(criteria, 5);
+  const cover = coverOf(criteria, 8);
   const rest = [afterCursor(EQUALLY_FAR), ...extra];
   const fromShelves =
     (): SQL => sql`select ${EQUALLY_FAR} as far, start_at, id from ${eachShelf}, lateral (
@@ -32,7 +32,7 @@ function soonest(query: ListQuery, criteria: Criteria, rows: SQL, afterStart: st
     order by start_at, id limit ${rows}) first_rows`;
   // A rare word would leave the shelves to be read to their ends, so it goes by the trigram index.
   const byWords = (): SQL => sql`with word as materialized (
-      select count(*) < 2 as is_rare from (select from ${nextFew} where ${hasWords(wordCount)} limit 2) hits)
+      select count(*) < 2 as is_rare from (select from ${nextFew} where ${inCategories} and ${hasWords(wordCount)} limit 2) hits)
     ${fromShelves()} where not (select is_rare from word) union all
     select ${EQUALLY_FAR}, start_at, id from listings where (select is_rare from word)
       and ${isActivity} and ${hasWords(wordCount)} and coalesce(${allOf([matches, ...rest])}, false)`;

@@ -4,7 +4,7 @@ import { FIRST_DAY, inCategories, LAST_DAY, onDays, type Criteria } from './crit
 import { cellKey, cellKeySql, cellOfKey, CELL_SIZES, type Cell, type CellSize } from './grid';
 import { groupColumns, type Group } from './groups';
 import { given, run, unseen } from './statements';
-import { SITE_CATEGORY } from './tables';
+import { listingChanges, SITE_CATEGORY } from './tables';
 
 const PERIOD_DAYS = 32;
 /** The `firstDay` of the tally that holds every date. */
@@ -42,8 +42,9 @@ const FOLD = sql.raw(`with taken as (delete from listing_changes returning *)
     ${addCounts('begun')}, ${addCounts('ended')}`);
 
 /** Moves the noted changes into the tallies. Counts are right before and after; this keeps them quick. */
-export function foldChanges(db: Db): Promise<void> {
-  return db.transaction(async (tx) => {
+export async function foldChanges(db: Db): Promise<void> {
+  if ((await db.$count(listingChanges)) === 0) return;
+  await db.transaction(async (tx) => {
     await tx.execute(sql`select pg_advisory_xact_lock(${FOLD_LOCK})`);
     await tx.execute(FOLD);
     await tx.execute(sql`delete from tallies where total = 0`);

@@ -29,5 +29,5 @@ export function hasWords(wordCount: number, value: typeof given = unseen): SQL {
 }
 
 /** A sample that costs little to read, and tells a common word from a rare one. */
-export const nextFew = sql`(select id, start_at, end_at, words from listings
+export const nextFew = sql`(select id, start_at, end_at, category, words from listings
   where ${isActivity} order by start_at, id limit 200) next_few`;
