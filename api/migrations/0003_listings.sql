@@ -4,6 +4,7 @@ CREATE INDEX listings_shelf_2 ON listings (shelf_2, start_at, id) INCLUDE (end_a
 CREATE INDEX listings_shelf_3 ON listings (shelf_3, start_at, id) INCLUDE (end_at, lat, lon, start_day, end_day, category);--> statement-breakpoint
 CREATE INDEX listings_shelf_4 ON listings (shelf_4, start_at, id) INCLUDE (end_at, lat, lon, start_day, end_day, category);--> statement-breakpoint
 CREATE INDEX listings_shelf_5 ON listings (shelf_5, start_at, id) INCLUDE (end_at, lat, lon, start_day, end_day, category);--> statement-breakpoint
+CREATE INDEX listings_shelf_6 ON listings (shelf_6, start_at, id) INCLUDE (end_at, lat, lon, start_day, end_day, category);--> statement-breakpoint
 
 -- Arithmetic on a coordinate such as 1e-320 would fail with an underflow.
 CREATE FUNCTION snapped(degrees float8) RETURNS float8 LANGUAGE sql IMMUTABLE

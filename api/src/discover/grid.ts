@@ -4,7 +4,7 @@ import type { Bounds } from '@dive/core/geo';
  * The sizes of cell, in degrees, that listings are indexed and tallied by. Powers of two divide exactly, so
  * JavaScript and SQL always agree on a point's cell.
  */
-export const CELL_SIZES = [32, 8, 2, 0.5, 0.125] as const;
+export const CELL_SIZES = [32, 8, 2, 0.5, 0.125, 0.03125] as const;
 export type CellSize = (typeof CELL_SIZES)[number];
 
 export const WORLD: Bounds = [-180, -90, 180, 90];
@@ -14,7 +14,8 @@ export interface Cell {
   row: number;
 }
 
-const AXIS = 4096;
+// Room for every column of the finest cells, with a shelf still in 32 bits.
+const AXIS = 16_384;
 const MIDDLE = AXIS / 2;
 
 export function cellKey({ column, row }: Cell): number {
