@@ -1,19 +1,19 @@
 import type { ActivityCard } from '@dive/core/activities';
 import { sql } from 'drizzle-orm';
+import { orgMembers } from '../organizations/tables';
 import type { Context } from '../platform/context';
 import { found, preparedOnce } from '../platform/database';
 import { viewerFacts, viewerFields } from '../registrations/viewer';
-import { managesActivity } from './access';
-import { activities } from './tables';
+import { represents } from './access';
 
 const standingsQuery = preparedOnce((db) => {
   const viewerId = sql.placeholder('viewerId');
-  const ids = sql`${sql.placeholder('ids')}::uuid[]`;
   return db
     .select({
-      facts: viewerFacts(viewerId, ids),
-      managed: sql<string[]>`(select coalesce(json_agg(id), '[]') from ${activities}
-        where id = any(${ids}) and ${managesActivity(viewerId)})`,
+      facts: viewerFacts(viewerId, sql`${sql.placeholder('ids')}::uuid[]`),
+      // Each card names its organizer, which saves reading the activities a second time.
+      represented: sql<string[]>`(select coalesce(json_agg(m.org_id), '[]') from ${orgMembers} m
+        where m.user_id = ${viewerId} and ${represents(viewerId, sql`m.org_id`)})`,
     })
     .from(sql`(select) as once`)
     .prepare('standings');
@@ -27,10 +27,10 @@ export async function personalise<Card extends ActivityCard>(
 ): Promise<Card[]> {
   if (!viewerId || cards.length === 0) return cards;
   const ids = cards.map(({ id }) => id);
-  const { facts, managed } = found(await standingsQuery(db).execute({ viewerId, ids }));
-  return cards.map((card) =>
-    Object.assign(card, {
-      standing: viewerFields(card, facts, managed.includes(card.id)).standing,
-    }),
-  );
+  const { facts, represented } = found(await standingsQuery(db).execute({ viewerId, ids }));
+  const actsFor = new Set<string | undefined>([viewerId, ...represented]);
+  return cards.map((card) => ({
+    ...card,
+    standing: viewerFields(card, facts, actsFor.has(card.organizer?.id)).standing,
+  }));
 }

@@ -326,6 +326,10 @@ describe('around a registration', () => {
     );
     expect(JSON.stringify(first)).not.toContain('@example.com');
     expect(await inbox(editor)).toHaveLength(3);
+    const standingOf = async (who: Diver, list: string) =>
+      (await who.get(`/me/activities?list=${list}`)).body.items[0].standing;
+    expect((await standingOf(editor, 'organized')).canManage).toBe(true);
+    expect((await standingOf(people[0], 'upcoming')).canManage).toBe(false);
     expect((await server.guest.get(`/activities/${activity.id}/organizer`)).body.contact).toBe(
       editor.username,
     );
