@@ -1,6 +1,6 @@
 import type { Route } from '@dive/core/contract';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useCallback, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
 import { refresh, type Paged } from '@/lib/api';
 import { COLUMN } from './Screen';
@@ -29,6 +29,14 @@ export function PagedList<Item>({
   const { query, items } = paged;
   const [pulling, setPulling] = useState(false);
 
+  // While this stays the same, a new page does not redraw the rows on show.
+  const renderItem = useCallback(
+    ({ item, index }: { item: Item; index: number }) => (
+      <View className={`${COLUMN} pb-3`}>{render(item, index)}</View>
+    ),
+    [render],
+  );
+
   function pull(): void {
     if (query.isPaused) return;
     setPulling(true);
@@ -47,9 +55,7 @@ export function PagedList<Item>({
   return (
     <FlashList
       data={items}
-      renderItem={({ item, index }) => (
-        <View className={`${COLUMN} pb-3`}>{render(item, index)}</View>
-      )}
+      renderItem={renderItem}
       keyExtractor={(item, index) => (item as { id?: string }).id ?? String(index)}
       ListHeaderComponent={
         <View className={`${COLUMN} gap-3 ${header ? 'py-3' : 'pt-3'}`}>{header}</View>

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { COLUMN, IconButton, Screen } from '@/components';
@@ -29,7 +29,7 @@ export function DiscoverScreen(): ReactNode {
   const [controlsHeight, setControlsHeight] = useState(CONTROLS_HEIGHT);
   const mapFills = !isWide && search.view === 'map';
   const filterCount = countFilters(search);
-  const openPanel = (panel: Panel): void => setSheet({ open: true, panel });
+  const openPanel = useCallback((panel: Panel) => setSheet({ open: true, panel }), []);
 
   function measureControls({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     if (!isTyping && layout.height > 0) setControlsHeight(layout.height);

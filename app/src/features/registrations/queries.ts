@@ -9,6 +9,8 @@ export const SEAT_ROUTES = [
   registrationRoutes.mine,
   registrationRoutes.list,
   discoverRoutes.list,
+  discoverRoutes.count,
+  discoverRoutes.map,
 ];
 
 export function useMyActivities(list: MyList): Paged<ActivityCard> {

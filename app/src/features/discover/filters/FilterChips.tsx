@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow } from '@/components';
 import { useIsWide } from '@/theme';
@@ -21,7 +21,7 @@ function ActiveChip({ label, onClear }: { label: string; onClear(): void }): Rea
 }
 
 /** A filter that is off opens its choices; one that is on clears with a tap. */
-export function FilterChips({
+export const FilterChips = memo(function FilterChips({
   search,
   onOpen,
 }: {
@@ -79,4 +79,4 @@ export function FilterChips({
       )}
     </Row>
   );
-}
+});

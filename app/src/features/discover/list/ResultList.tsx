@@ -1,7 +1,7 @@
 import type { ActivityCard } from '@dive/core/activities';
 import { discoverRoutes } from '@dive/core/discover';
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { Button, COLUMN, Notice, PagedList, Text } from '@/components';
@@ -18,6 +18,11 @@ interface ResultListProps {
   results: Results;
   besideMap: boolean;
 }
+
+const renderLinked = (activity: ActivityCard): ReactElement => <LinkedCard activity={activity} />;
+const renderMeasured = (activity: ActivityCard): ReactElement => (
+  <MeasuredCard activity={activity} />
+);
 
 function Summary({ search, results }: Omit<ResultListProps, 'besideMap'>): ReactNode {
   const { t } = useTranslation();
@@ -54,7 +59,7 @@ export function ResultList({ search, results, besideMap }: ResultListProps): Rea
   const { t } = useTranslation();
   const { paged, identity, isEarlier } = results;
   const list = useRef<FlashListRef<ActivityCard>>(null);
-  const Card = besideMap ? LinkedCard : MeasuredCard;
+  const render = besideMap ? renderLinked : renderMeasured;
 
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [identity]);
 
@@ -77,7 +82,9 @@ export function ResultList({ search, results, besideMap }: ResultListProps): Rea
       testID="results"
       paged={paged}
       alsoRefreshes={[discoverRoutes.count]}
-      render={(activity) => <Card activity={activity} />}
+      render={render}
+      // Far ahead, so that a new page never arrives with a screenful of cards to draw at once.
+      onEndReachedThreshold={5}
       ListHeaderComponent={
         <>
           <Summary search={search} results={results} />
