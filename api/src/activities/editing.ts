@@ -8,6 +8,7 @@ import {
 import { Refusal } from '@dive/core/contract';
 import { and, eq, lte, sql } from 'drizzle-orm';
 import * as z from 'zod';
+import { readRole } from '../organizations/access';
 import type { Context } from '../platform/context';
 import { found, type Db } from '../platform/database';
 import { validated } from '../platform/http/validate';
@@ -32,6 +33,12 @@ const NEXT_STATUSES: Record<ActivityStatus, ActivityStatus[]> = {
 async function requireRepresentative(db: Db, userId: string, orgId: string): Promise<void> {
   const { rows } = await db.execute(sql`select 1 where ${represents(userId, orgId)}`);
   if (rows.length === 0) throw new Refusal(403, 'not_representative', { field: 'orgId' });
+}
+
+/** Or an editor could keep an activity's participants and documents after being removed. */
+async function requireMayMove(db: Db, userId: string, { orgId, status }: ActivityRow): Promise<void> {
+  if (orgId && status !== 'draft' && (await readRole(db, orgId, userId)) !== 'owner')
+    throw new Refusal(403, 'owner_moves_activity', { field: 'orgId' });
 }
 
 function refusePastEnd(
@@ -82,6 +89,7 @@ export function updateActivity(
     const before = await requireManaged(tx, id, userId);
     const merged = { ...before, ...changes };
     if (merged.orgId !== before.orgId) {
+      await requireMayMove(tx, userId, before);
       if (merged.orgId) await requireRepresentative(tx, userId, merged.orgId);
       merged.publisherUserId = userId;
     }

@@ -1,6 +1,7 @@
 import type { Activity, OrganizerRecord } from '@dive/core/activities';
 import { and, desc, eq, gt, inArray, isNull, lte, ne, sql } from 'drizzle-orm';
 import { users } from '../accounts/tables';
+import { countPosts } from '../discussions/queries';
 import { orgMembers } from '../organizations/tables';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/database';
@@ -40,8 +41,9 @@ export async function readOrganizerRecord(
 ): Promise<OrganizerRecord> {
   const { db } = context;
   const activity = await readActivity(context, activityId, viewerId);
-  const { organizer } = activity;
-  if (!organizer) return { contact: null, pastCount: 0, upcoming: [] };
+  const { organizer, canManage: moderates } = activity;
+  const postCount = await countPosts(db, { targetType: 'activity', targetId: activityId, viewerId, moderates });
+  if (!organizer) return { contact: null, pastCount: 0, postCount, upcoming: [] };
 
   const now = context.now();
   const isTheirs =
@@ -65,5 +67,5 @@ export async function readOrganizerRecord(
       .limit(UPCOMING_SHOWN),
   ]);
   const upcoming = rows.map((row) => toCard(row, now));
-  return { contact, pastCount, upcoming: await personalise(context, viewerId, upcoming) };
+  return { contact, pastCount, postCount, upcoming: await personalise(context, viewerId, upcoming) };
 }

@@ -1,13 +1,14 @@
-import type { RegistrationStatus } from '@dive/core/activities';
+import { ACTIVE_STATUSES, type RegistrationStatus } from '@dive/core/activities';
 import type { Page, PageQuery } from '@dive/core/contract';
 import { unmetRequirements, type Participant } from '@dive/core/registrations';
-import { and, eq, getTableColumns, gt, sql, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, gt, inArray, sql, type SQL } from 'drizzle-orm';
 import * as z from 'zod';
 import { personColumns } from '../accounts/columns';
 import { users } from '../accounts/tables';
 import { requireManaged } from '../activities/access';
 import { activities } from '../activities/tables';
 import { seesDocuments } from '../files/access';
+import { participantBuddy } from '../partners/columns';
 import type { Context } from '../platform/context';
 import { found, readCursor, toPage } from '../platform/database';
 import { judgedColumns } from './seats';
@@ -29,6 +30,7 @@ async function selectParticipants(
       ...judgedColumns,
       waitlistPosition,
       user: personColumns,
+      buddy: participantBuddy,
       demands: { minCertRank, minDives, requiredDocKinds, endAt, timeZone },
       seesPrivate: sql<boolean>`(${registrations.userId} = ${viewerId} or ${seesDocuments(viewerId, now())})`,
     })
@@ -59,12 +61,13 @@ export async function listParticipants(
   context: Context,
   viewerId: string,
   activityId: string,
-  { status, cursor, limit }: PageQuery & { status?: RegistrationStatus },
+  { status, active, cursor, limit }: PageQuery & { status?: RegistrationStatus; active?: boolean },
 ): Promise<Page<Participant>> {
   await requireManaged(context.db, activityId, viewerId);
   const wanted = and(
     eq(registrations.activityId, activityId),
     status && eq(registrations.status, status),
+    active ? inArray(registrations.status, ACTIVE_STATUSES) : undefined,
     gt(registrations.ticket, readCursor(cursor, z.int()) ?? 0),
   );
   return toPage(

@@ -36,6 +36,7 @@ export const registrations = pgTable(
   (table) => [
     unique('registrations_one_per_diver').on(table.activityId, table.userId),
     index().on(table.userId),
+    index().on(table.activityId, table.ticket),
     index().on(table.activityId, table.status, table.ticket),
   ],
 );

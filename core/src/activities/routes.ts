@@ -22,7 +22,7 @@ export const activityRoutes = {
   organizer: route({
     method: 'get',
     path: '/activities/:id/organizer',
-    summary: 'How many activities its organizer has run, and their next few',
+    summary: 'How many activities its organizer has run, their next few, and its number of posts',
     access: 'anyone',
     params: idParams,
     response: organizerRecord,

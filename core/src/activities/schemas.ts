@@ -142,6 +142,8 @@ export const organizerRecord = z.object({
   /** The username that answers messages about the activity. */
   contact: z.string().nullable(),
   pastCount: z.number(),
+  /** The posts in the activity's discussion. */
+  postCount: z.number(),
   upcoming: z.array(activityCard),
 });
 export type OrganizerRecord = z.output<typeof organizerRecord>;

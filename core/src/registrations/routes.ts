@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { activityCard, REGISTRATION_STATUSES } from '../activities';
-import { idParams, pageOf, pageQuery, route } from '../contract';
+import { idParams, pageOf, pageQuery, queryFlag, route } from '../contract';
 import { MY_LISTS, newRegistration, participant, registrationChanges } from './schemas';
 
 export const registrationRoutes = {
@@ -20,7 +20,7 @@ export const registrationRoutes = {
     summary: 'An activity’s registrations in the order of arrival, for its organizers',
     access: 'user',
     params: idParams,
-    query: pageQuery.extend({ status: z.enum(REGISTRATION_STATUSES).optional() }),
+    query: pageQuery.extend({ status: z.enum(REGISTRATION_STATUSES).optional(), active: queryFlag.optional().describe('Leaves out the rejected and the withdrawn') }),
     response: pageOf(participant),
   }),
   get: route({

@@ -43,6 +43,8 @@ export const participant = registration
     card: qualifications.shape.card,
     loggedDives: qualifications.shape.loggedDives,
     unmet: standing.shape.unmet,
+    /** Whom they are paired with on this activity. */
+    buddy: person.nullable(),
   })
   .meta({ id: 'Participant' });
 export type Participant = z.output<typeof participant>;
