@@ -499,6 +499,7 @@ CREATE INDEX "equipment_user_id_index" ON "equipment" USING btree ("user_id");--
 CREATE INDEX "equipment_not_reminded" ON "equipment" USING btree ("next_service_on") WHERE "equipment"."reminded_for" is distinct from "equipment"."next_service_on";--> statement-breakpoint
 CREATE INDEX "registration_documents_file_id_index" ON "registration_documents" USING btree ("file_id");--> statement-breakpoint
 CREATE INDEX "registrations_user_id_index" ON "registrations" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "registrations_activity_id_ticket_index" ON "registrations" USING btree ("activity_id","ticket");--> statement-breakpoint
 CREATE INDEX "registrations_activity_id_status_ticket_index" ON "registrations" USING btree ("activity_id","status","ticket");--> statement-breakpoint
 CREATE INDEX "site_conditions_site_id_observed_on_created_at_index" ON "site_conditions" USING btree ("site_id","observed_on","created_at");--> statement-breakpoint
 CREATE INDEX "site_conditions_user_id_index" ON "site_conditions" USING btree ("user_id");--> statement-breakpoint

@@ -36,7 +36,11 @@ async function requireRepresentative(db: Db, userId: string, orgId: string): Pro
 }
 
 /** Or an editor could keep an activity's participants and documents after being removed. */
-async function requireMayMove(db: Db, userId: string, { orgId, status }: ActivityRow): Promise<void> {
+async function requireMayMove(
+  db: Db,
+  userId: string,
+  { orgId, status }: ActivityRow,
+): Promise<void> {
   if (orgId && status !== 'draft' && (await readRole(db, orgId, userId)) !== 'owner')
     throw new Refusal(403, 'owner_moves_activity', { field: 'orgId' });
 }

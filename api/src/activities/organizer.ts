@@ -42,7 +42,12 @@ export async function readOrganizerRecord(
   const { db } = context;
   const activity = await readActivity(context, activityId, viewerId);
   const { organizer, canManage: moderates } = activity;
-  const postCount = await countPosts(db, { targetType: 'activity', targetId: activityId, viewerId, moderates });
+  const postCount = await countPosts(db, {
+    targetType: 'activity',
+    targetId: activityId,
+    viewerId,
+    moderates,
+  });
   if (!organizer) return { contact: null, pastCount: 0, postCount, upcoming: [] };
 
   const now = context.now();
@@ -67,5 +72,10 @@ export async function readOrganizerRecord(
       .limit(UPCOMING_SHOWN),
   ]);
   const upcoming = rows.map((row) => toCard(row, now));
-  return { contact, pastCount, postCount, upcoming: await personalise(context, viewerId, upcoming) };
+  return {
+    contact,
+    pastCount,
+    postCount,
+    upcoming: await personalise(context, viewerId, upcoming),
+  };
 }

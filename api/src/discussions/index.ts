@@ -15,7 +15,11 @@ export function discussionsFeature({ db }: Context): Feature {
   function discussion(targetType: TargetType, listing: Listing, posting: Posting): Endpoint[] {
     return [
       endpoint(listing, async ({ viewer, params, query }) =>
-        listPosts(db, await requireReader(db, { targetType, targetId: params.id }, viewer.id), query),
+        listPosts(
+          db,
+          await requireReader(db, { targetType, targetId: params.id }, viewer.id),
+          query,
+        ),
       ),
       endpoint(posting, async ({ viewer, params, body }) => {
         await postsByDiver.take(viewer.id);

@@ -18,7 +18,10 @@ export function isIn({ targetType, targetId }: Target): SQL {
 }
 
 /** The post is not deleted, and no block or suspension hides its author. */
-export function isReadable({ viewerId, moderates }: Reading, post: SQLWrapper = posts): SQL<boolean> {
+export function isReadable(
+  { viewerId, moderates }: Reading,
+  post: SQLWrapper = posts,
+): SQL<boolean> {
   const author = sql`${post}.user_id`;
   const isUnblocked = moderates
     ? sql`true`

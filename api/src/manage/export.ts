@@ -57,7 +57,9 @@ export async function exportParticipants(
     .from(registrations)
     .innerJoin(users, eq(users.id, registrations.userId))
     .innerJoin(activities, eq(activities.id, registrations.activityId))
-    .where(and(eq(registrations.activityId, activityId), inArray(registrations.status, STATUS_ORDER)))
+    .where(
+      and(eq(registrations.activityId, activityId), inArray(registrations.status, STATUS_ORDER)),
+    )
     .orderBy(registrations.ticket);
 
   const wordRequirement = (requirement: Requirement): string => word(`csv_${requirement}`);

@@ -11,7 +11,11 @@ const server = useServer();
 test('Export: a name with accents and a note with a formula and a line break are one record of text', async () => {
   const [organizer, buddy, waiting, gone] = await divers(server, 4);
   const lukasz = await server.diver({ displayName: 'Łukasz Żak', loggedDives: 42 });
-  await lukasz.post('/me/certifications', { agency: 'PADI', level: 'Rescue Diver', number: 'N-77123' });
+  await lukasz.post('/me/certifications', {
+    agency: 'PADI',
+    level: 'Rescue Diver',
+    number: 'N-77123',
+  });
   const activity = await publish(server, organizer, { capacity: 2 });
   const path = `/activities/${activity.id}`;
   await setStatus(gone, await register(gone, activity), 'cancelled');
@@ -28,8 +32,16 @@ test('Export: a name with accents and a note with a formula and a line break are
   expect(headers.get('content-type')).toBe('text/csv; charset=utf-8');
   expect([...bytes.subarray(0, 3)]).toEqual([0xef, 0xbb, 0xbf]);
   expect(body).not.toMatch(/@example|N-77123/);
-  expect(parse(bytes, { bom: true, columns: true, record_delimiter: ['\r\n', '\n'] })).toMatchObject([
-    { Name: 'Łukasz Żak', Note: `'=1+1, "hi"\nsecond line`, Card: 'PADI Rescue Diver', 'Logged dives': '42', Buddy: buddy.displayName },
+  expect(
+    parse(bytes, { bom: true, columns: true, record_delimiter: ['\r\n', '\n'] }),
+  ).toMatchObject([
+    {
+      Name: 'Łukasz Żak',
+      Note: `'=1+1, "hi"\nsecond line`,
+      Card: 'PADI Rescue Diver',
+      'Logged dives': '42',
+      Buddy: buddy.displayName,
+    },
     { Status: 'Confirmed', Note: 'one\ntwo', 'Does not meet': 'Logged dives' },
     { Status: 'Waitlist #1', Buddy: '' },
   ]);
@@ -69,12 +81,17 @@ test('materials reach confirmed participants only, and go with their file', asyn
   const path = `/activities/${activity.id}/materials`;
   await register(confirmed, activity);
   await register(waiting, activity);
-  const foreign = await organizer.post(path, { title: 'Theirs', fileId: await giveFile(server, waiting) });
+  const foreign = await organizer.post(path, {
+    title: 'Theirs',
+    fileId: await giveFile(server, waiting),
+  });
   expect(foreign.body.error.code).toBe('file_not_yours');
 
   const fileId = (await organizer.post('/files', fileForm(PDF, 'manual.pdf'))).body.id;
   const { id } = (await organizer.post(path, { title: 'Manual', fileId })).body;
-  expect((await confirmed.get(path)).body.items).toMatchObject([{ title: 'Manual', file: { name: 'manual.pdf' } }]);
+  expect((await confirmed.get(path)).body.items).toMatchObject([
+    { title: 'Manual', file: { name: 'manual.pdf' } },
+  ]);
   expect((await confirmed.get('/notifications')).body.items[0].kind).toBe('material_added');
   expect((await confirmed.get(`/files/${fileId}`)).bytes).toEqual(PDF);
   expect((await waiting.get(path)).status).toBe(403);

@@ -9,7 +9,11 @@ import { found, type Db } from '../platform/database';
 import { reports } from './tables';
 
 /** A block does not stand in the way: whoever harasses and then blocks can still be reported. */
-async function requireTarget(db: Db, reporterId: string, { targetType, targetId }: NewReport): Promise<void> {
+async function requireTarget(
+  db: Db,
+  reporterId: string,
+  { targetType, targetId }: NewReport,
+): Promise<void> {
   if (targetType === 'user') {
     found(await db.select({ id: users.id }).from(users).where(eq(users.id, targetId)));
   }

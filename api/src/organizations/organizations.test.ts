@@ -22,15 +22,22 @@ describe('organizations', () => {
 
     const place = { name: 'Łeba, Poland', lat: 54.76, lon: 17.55 };
     const club = await found(owner, { name: 'Klub Żabka', place, logoFileId: await upload(PNG) });
-    expect(await items(server.guest, '/organizations?q=leba+ZABKA')).toMatchObject([{ id: club.id }]);
+    expect(await items(server.guest, '/organizations?q=leba+ZABKA')).toMatchObject([
+      { id: club.id },
+    ]);
     expect(await items(server.guest, '/organizations?q=%25')).toEqual([]);
     expect((await fetch(server.url + club.logoUrl)).status).toBe(200);
 
     expect(await member.get(`${club.path}/members`)).toMatchObject(refusal(403, 'members_only'));
     await member.post(`${club.path}/members`);
-    expect((await owner.post(`${club.path}/members`)).body).toMatchObject({ role: 'owner', memberCount: 2 });
+    expect((await owner.post(`${club.path}/members`)).body).toMatchObject({
+      role: 'owner',
+      memberCount: 2,
+    });
     expect(await items(member, `${club.path}/members`)).toHaveLength(2);
-    expect(await items(server.guest, `${club.path}/representatives`)).toMatchObject([{ id: owner.id }]);
+    expect(await items(server.guest, `${club.path}/representatives`)).toMatchObject([
+      { id: owner.id },
+    ]);
 
     expect((await member.patch(club.path, { name: 'Mine' })).status).toBe(403);
     const edited = await owner.patch(club.path, { logoFileId: null });
@@ -43,19 +50,27 @@ describe('organizations', () => {
     const club = await found(owner);
     await appoint(club, owner, second, 'owner');
     await guide.post(`${club.path}/members`);
-    expect(await owner.patch(`${club.path}/members/${guide.id}`, { role: 'editor' })).toMatchObject(refusal(409, 'invite_first'));
+    expect(await owner.patch(`${club.path}/members/${guide.id}`, { role: 'editor' })).toMatchObject(
+      refusal(409, 'invite_first'),
+    );
 
     await blocker.post('/blocks', { username: second.username });
     const invite = (username: string) => second.post(`${club.path}/invitations`, { username });
     for (const username of ['nobody', blocker.username, owner.username])
       expect(Object.keys((await invite(username)).body.error.fields)).toEqual(['username']);
     await invite(`@${guide.username.toUpperCase()}`);
-    expect(await items(guide, '/me/organizations')).toMatchObject([{ role: 'member', invitedAs: 'editor' }]);
+    expect(await items(guide, '/me/organizations')).toMatchObject([
+      { role: 'member', invitedAs: 'editor' },
+    ]);
     expect(await items(guide, '/me/organizations?represented=true')).toEqual([]);
-    expect(await items(guide, '/notifications')).toMatchObject([{ kind: 'organization_invitation' }]);
+    expect(await items(guide, '/notifications')).toMatchObject([
+      { kind: 'organization_invitation' },
+    ]);
 
     await owner.delete(`${club.path}/members/${second.id}`);
-    expect(await guide.post(`${club.path}/invitations/accept`)).toMatchObject(refusal(404, 'no_invitation'));
+    expect(await guide.post(`${club.path}/invitations/accept`)).toMatchObject(
+      refusal(404, 'no_invitation'),
+    );
     expect(await items(guide, '/notifications')).toEqual([]);
   });
 
@@ -65,7 +80,10 @@ describe('organizations', () => {
       (path, me) => me.patch(`${path}/members/${me.id}`, { role: 'editor' }),
       (path, me) => me.delete(`${path}/members/${me.id}`),
       (path, me, other) => me.delete(`${path}/members/${other.id}`),
-      (_, me) => server.db.transaction((tx) => leaveOrganizations(tx, me.id)).catch((error) => expect(error.code).toBe('sole_owner')),
+      (_, me) =>
+        server.db
+          .transaction((tx) => leaveOrganizations(tx, me.id))
+          .catch((error) => expect(error.code).toBe('sole_owner')),
     ];
     for (const [first, second] of ways.flatMap((one) => ways.map((other) => [one, other]))) {
       const [a, b] = await divers(server, 2);
@@ -84,12 +102,18 @@ describe('organizations', () => {
     const activity = await publish(server, editor, { orgId: club.id });
     const path = `/activities/${activity.id}`;
     await register(diver, activity);
-    expect(await items(server.guest, `${club.path}/activities`)).toMatchObject([{ organizer: { name: club.name } }]);
-    expect(await editor.patch(path, { orgId: null })).toMatchObject(refusal(403, 'owner_moves_activity'));
+    expect(await items(server.guest, `${club.path}/activities`)).toMatchObject([
+      { organizer: { name: club.name } },
+    ]);
+    expect(await editor.patch(path, { orgId: null })).toMatchObject(
+      refusal(403, 'owner_moves_activity'),
+    );
 
     await owner.delete(`${club.path}/members/${editor.id}`);
     expect((await editor.get(`${path}/participants.csv`)).status).toBe(403);
-    expect((await editor.post('/activities', activityInput(server, { orgId: club.id }))).status).toBe(403);
+    expect(
+      (await editor.post('/activities', activityInput(server, { orgId: club.id }))).status,
+    ).toBe(403);
 
     expect(await owner.delete(club.path)).toMatchObject(refusal(409, 'has_upcoming_activities'));
     await owner.patch(path, { status: 'cancelled' });
@@ -114,18 +138,22 @@ describe('discussions', () => {
     expect(await say(bob, 'old 2', reply)).toMatchObject({ replyTo: { id: bob.id } });
 
     const bodies = [];
-    for (let cursor = ''; cursor !== null; ) {
+    for (let cursor = ''; cursor !== null;) {
       const page = (await ann.get(`${path}?limit=1&cursor=${cursor}`)).body;
       bodies.push(...page.items.map(({ body }) => body));
       cursor = page.nextCursor;
     }
     expect(bodies).toEqual(['new', 'old', 'old 1', 'old 2']);
-    expect(await items(ann, '/notifications')).toMatchObject([{ kind: 'discussion_reply', details: { postId: reply.id } }]);
+    expect(await items(ann, '/notifications')).toMatchObject([
+      { kind: 'discussion_reply', details: { postId: reply.id } },
+    ]);
     expect(await items(bob, '/notifications')).toEqual([]);
     expect((await server.guest.get(`/activities/${activity.id}/organizer`)).body.postCount).toBe(4);
 
     const other = await publish(server, organizer);
-    expect((await poster(`/activities/${other.id}/posts`)(bob, 'lost', old)).error.code).toBe('post_gone');
+    expect((await poster(`/activities/${other.id}/posts`)(bob, 'lost', old)).error.code).toBe(
+      'post_gone',
+    );
     expect(Object.keys((await say(bob, ' ')).error.fields)).toEqual(['body']);
   });
 
@@ -138,14 +166,20 @@ describe('discussions', () => {
 
     await ann.post('/blocks', { username: cat.username });
     await ann.post('/blocks', { username: organizer.username });
-    expect(await items(cat, path)).toMatchObject([{ hidden: true, body: '', author: null }, { body: 'answer', canDelete: false }]);
+    expect(await items(cat, path)).toMatchObject([
+      { hidden: true, body: '', author: null },
+      { body: 'answer', canDelete: false },
+    ]);
     expect((await say(cat, 'hello', question)).error.code).toBe('post_gone');
     expect((await items(organizer, path))[0]).toMatchObject({ body: 'question', canDelete: true });
 
     expect((await bob.delete(`/posts/${question.id}`)).status).toBe(403);
     await organizer.delete(`/posts/${question.id}`);
     await server.db.delete(users).where(eq(users.id, bob.id));
-    expect(await items(ann, path)).toMatchObject([{ deleted: true, body: '', author: null }, { body: 'answer', author: null }]);
+    expect(await items(ann, path)).toMatchObject([
+      { deleted: true, body: '', author: null },
+      { body: 'answer', author: null },
+    ]);
     await organizer.delete(`/posts/${answer.id}`);
     expect(await items(ann, path)).toEqual([]);
   });
@@ -156,7 +190,8 @@ describe('discussions', () => {
     const path = `${club.path}/posts`;
     await member.post(`${club.path}/members`);
     const post = await poster(path)(member, 'hello');
-    const report = (diver: Diver, targetId: string) => diver.post('/reports', { targetType: 'post', targetId, reason: 'spam' });
+    const report = (diver: Diver, targetId: string) =>
+      diver.post('/reports', { targetType: 'post', targetId, reason: 'spam' });
     expect((await stranger.get(path)).status).toBe(403);
     expect((await report(stranger, post.id)).status).toBe(403);
     expect((await report(owner, club.id)).status).toBe(404);

@@ -20,7 +20,10 @@ export const registrationRoutes = {
     summary: 'An activity’s registrations in the order of arrival, for its organizers',
     access: 'user',
     params: idParams,
-    query: pageQuery.extend({ status: z.enum(REGISTRATION_STATUSES).optional(), active: queryFlag.optional().describe('Leaves out the rejected and the withdrawn') }),
+    query: pageQuery.extend({
+      status: z.enum(REGISTRATION_STATUSES).optional(),
+      active: queryFlag.optional().describe('Leaves out the rejected and the withdrawn'),
+    }),
     response: pageOf(participant),
   }),
   get: route({
