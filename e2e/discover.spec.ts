@@ -85,8 +85,15 @@ test('the list pages to its end, and Back keeps the scroll position', async ({
   const before = await top();
   await card(page, titleOf(44)).click();
   await expect(page).toHaveURL(/\/activity\//);
+  await expect(page.getByRole('heading', { name: titleOf(44) })).toBeVisible();
   await page.goBack();
   await expect.poll(top).toBeCloseTo(before, -1);
+
+  await button(page, 'Show map').click();
+  await page.getByRole('tab', { name: 'Calculators' }).click();
+  await page.getByRole('tab', { name: 'Discover' }).click();
+  await button(page, 'Show list').click();
+  await expect(card(page, titleOf(44))).toBeInViewport();
 });
 
 test.describe('side by side', () => {

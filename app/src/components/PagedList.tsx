@@ -60,7 +60,7 @@ export function PagedList<Item>({
       ListHeaderComponent={
         <View className={`${COLUMN} gap-3 ${header ? 'py-3' : 'pt-3'}`}>{header}</View>
       }
-      ListFooterComponent={<View className={`${COLUMN} pb-3`}>{footer()}</View>}
+      ListFooterComponent={<View className={`paged-list ${COLUMN} pb-3`}>{footer()}</View>}
       onEndReached={() => {
         if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError)
           void query.fetchNextPage();

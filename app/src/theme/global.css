@@ -5,3 +5,14 @@
 input {
   text-overflow: ellipsis;
 }
+
+/*
+ * Under `display: none` FlashList measures every row as 0 high, draws them all and loses its scroll
+ * position. So whatever hides a list, such as a screen beneath another, keeps its size.
+ */
+[style*='display: none']:has(.paged-list) {
+  display: flex !important;
+  position: absolute;
+  inset: 0;
+  visibility: hidden;
+}
