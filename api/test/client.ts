@@ -6,7 +6,7 @@ export function createClient(url: () => string, token?: string) {
     body?: unknown,
     headers: Record<string, string> = {},
   ) {
-    const isJson = body !== undefined && !(body instanceof FormData);
+    const isJson = body !== undefined && !(body instanceof FormData || body instanceof Blob);
     const response = await fetch(`${url()}/api${path}`, {
       method,
       headers: {
@@ -14,7 +14,7 @@ export function createClient(url: () => string, token?: string) {
         ...(isJson && { 'content-type': 'application/json' }),
         ...headers,
       },
-      body: isJson ? JSON.stringify(body) : (body as FormData),
+      body: isJson ? JSON.stringify(body) : (body as FormData | Blob),
     });
     const bytes = Buffer.from(await response.arrayBuffer());
     const text = bytes.toString();

@@ -4,11 +4,17 @@ import type { Config } from './config';
 
 export type Log = Logger;
 
+/** PostgreSQL's class of errors whose message quotes the value that it could not take. */
+const DATA_EXCEPTION = '22';
+
 // Drizzle's message and PostgreSQL's detail both quote the values of a query.
 function withoutValues(error: unknown): object {
   const cause = error instanceof DrizzleQueryError ? error.cause : error;
   if (!(cause instanceof Error)) return { message: String(cause) };
-  return { stack: cause.stack, ...(error instanceof DrizzleQueryError && { query: error.query }) };
+  if (!(error instanceof DrizzleQueryError)) return { stack: cause.stack };
+  const { code } = cause as { code?: string };
+  const quotesValue = code?.startsWith(DATA_EXCEPTION);
+  return { code, stack: quotesValue ? undefined : cause.stack, query: error.query };
 }
 
 export function createLog(config: Config): Log {

@@ -35,8 +35,10 @@ export const day = z.iso.date().refine(isPlausibleYear, problem('year_out_of_ran
 export const instantOut = z.string().meta({ format: 'date-time' });
 export const dayOut = z.string().meta({ format: 'date' });
 
-export const latitude = z.number().min(-90).max(90);
-export const longitude = z.number().min(-180).max(180);
+// PostgreSQL refuses to square a number as small as 1e-200, so one stored would fail others' searches.
+const snapToZero = (degrees: number): number => (Math.abs(degrees) < 1e-30 ? 0 : degrees);
+export const latitude = z.number().min(-90).max(90).overwrite(snapToZero);
+export const longitude = z.number().min(-180).max(180).overwrite(snapToZero);
 
 /** A query parameter that clients give as a number and URLs carry as text. */
 export function queryNumber(

@@ -12,3 +12,15 @@ export function brokenConstraint(error: unknown): string | undefined {
   if (!(error instanceof DrizzleQueryError)) return undefined;
   return (error.cause as { constraint?: string } | undefined)?.constraint;
 }
+
+// A socket's error, or PostgreSQL's classes for a lost connection, no resources and a shutdown.
+const OUTAGE_CODE = /^(E[A-Z_]+$|08|53|57P)/;
+// pg gives these no code.
+const OUTAGE_MESSAGE = /^(Connection terminated|timeout exceeded|Client has encountered)/;
+
+/** True when a query failed because the database is away or out of room, through no fault of its own. */
+export function isOutage(error: unknown): boolean {
+  if (!(error instanceof DrizzleQueryError)) return false;
+  const { code = '', message = '' } = (error.cause ?? {}) as { code?: string; message?: string };
+  return OUTAGE_CODE.test(code) || OUTAGE_MESSAGE.test(message);
+}

@@ -61,7 +61,8 @@ const parameterCount = ({ route }: Endpoint): number => route.path.split(':').le
 
 export function apiRouter(endpoints: Endpoint[], authenticate: Authenticate): Router {
   const router = Router();
-  const readJson = express.json({ limit: JSON_BODY_LIMIT });
+  // Whatever its declared type: a body that went unread would make a PATCH succeed and change nothing.
+  const readJson = express.json({ limit: JSON_BODY_LIMIT, type: () => true });
   // So that /activities/count is tried before /activities/:id.
   for (const one of endpoints.toSorted((a, b) => parameterCount(a) - parameterCount(b))) {
     const { method, path, body } = one.route;

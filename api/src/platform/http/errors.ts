@@ -1,5 +1,6 @@
 import { Refusal, type RefusalBody, type WordProblem } from '@dive/core/contract';
 import type { ErrorRequestHandler } from 'express';
+import { isOutage } from '../database';
 import type { Log } from '../log';
 import { wordingFor } from '../wording';
 import { InvalidInput } from './validate';
@@ -9,6 +10,7 @@ export const JSON_BODY_LIMIT = '256 KB';
 // Express and its body parser mark the client's own faults with a 4xx status.
 function asRefusal(error: unknown): Refusal | undefined {
   if (error instanceof Refusal) return error;
+  if (isOutage(error)) return new Refusal(503, 'database_unavailable');
   const status = (error as { status?: number } | null)?.status ?? 500;
   if (status === 404) return new Refusal(404, 'not_found');
   if (status === 413)
@@ -16,7 +18,7 @@ function asRefusal(error: unknown): Refusal | undefined {
   return status < 500 ? new Refusal(400, 'malformed_request') : undefined;
 }
 
-/** The status and body for an error that is the client's doing; undefined for any other. */
+/** The status and body for an error that has a reason to give; undefined for a fault of ours. */
 export function describeRefusal(
   error: unknown,
   word: WordProblem,
@@ -39,9 +41,11 @@ export function answerErrors(log: Log): ErrorRequestHandler {
   return (error: unknown, request, response, _next) => {
     const word = wordingFor(request);
     const refusal = describeRefusal(error, word);
-    // The path alone: a query string can hold the device's position.
-    if (!refusal)
-      log.error({ error, method: request.method, path: request.path }, 'request failed');
+    if (!refusal || isOutage(error)) {
+      // The route's pattern alone: an address can hold a token or the device's position.
+      const route = (request.route as { path: string } | undefined)?.path;
+      log.error({ error, method: request.method, route }, 'request failed');
+    }
     if (response.headersSent) return void response.destroy();
     response
       .status(refusal?.status ?? 500)
