@@ -89,6 +89,7 @@ test('a guest in Warsaw plans 07:00 in Fiji, signs in, and saves again to no eff
   });
 
   await button(page, 'Manage').click();
+  await button(page, 'Edit').click();
   await expect(field(page, 'Start date')).toHaveValue(`${YEAR}-03-13`);
   await expect(field(page, 'Start time')).toHaveValue('07:00');
   await button(page, 'Save changes').click();

@@ -19,7 +19,7 @@ test('two strangers become friends and partners, until one blocks the other', as
   await his.goto('/community');
   await expect(shown(his, 'Nobody dives alone')).toBeVisible();
 
-  await page.getByLabel('Search divers by name').fill(`lukasz zak${name.slice(-6)}`);
+  await page.getByLabel('Divers and organizations').fill(`lukasz zak${name.slice(-6)}`);
   await button(page, `Add ${name} as a friend`).click();
   await expect(shown(page, 'Request sent')).toBeVisible();
   await expectAccessible(page);

@@ -16,7 +16,7 @@ interface SegmentedProps<Value> {
 
 export function Segmented<Value>({ options, value, onChange }: SegmentedProps<Value>): ReactNode {
   return (
-    <View role="tablist" className="flex-row rounded-2xl bg-soft p-1">
+    <View role="tablist" className="flex-row flex-wrap rounded-2xl bg-soft p-1">
       {options.map((option) => (
         <Pressable
           key={option.label}
@@ -24,7 +24,9 @@ export function Segmented<Value>({ options, value, onChange }: SegmentedProps<Va
           aria-selected={option.value === value}
           onPress={() => onChange(option.value)}
           className={clsx(
-            'min-h-11 flex-1 items-center justify-center rounded-xl px-2 active:opacity-70',
+            'min-h-11 items-center justify-center rounded-xl active:opacity-70',
+            // Four equal shares of a small phone would break a long word.
+            options.length > 3 ? 'grow px-1' : 'flex-1 px-2',
             option.value === value && 'bg-card',
           )}
         >

@@ -21,6 +21,15 @@ class Entry {
   open() {
     return { readBytes: (count: number) => disk.get(this.uri).subarray(0, count), close() {} };
   }
+  get name() {
+    return this.uri.split('/').at(-1);
+  }
+  list() {
+    return this.held.map((uri) => new Entry(uri));
+  }
+  async bytes() {
+    return disk.get(this.uri);
+  }
   create() {}
   write(bytes: Uint8Array) {
     disk.set(this.uri, bytes);
@@ -31,4 +40,4 @@ class Entry {
 }
 
 export { Entry as Directory, Entry as File };
-export const Paths = { cache: new Entry('file:///cache') };
+export const Paths = { cache: new Entry('file:///cache'), document: new Entry('file:///document') };

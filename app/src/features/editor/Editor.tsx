@@ -1,5 +1,4 @@
 import type { Activity } from '@dive/core/activities';
-import type { Site } from '@dive/core/sites';
 import { useRef, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -7,8 +6,9 @@ import { View } from 'react-native';
 import { Button, FormScreen, Notice, SubmitNotice, type ButtonProps } from '@/components';
 import { useConnection } from '@/stores/connection';
 import { AboutCard, RegistrationCard, RequirementsCard } from './DetailCards';
-import type { FormValues } from './form-values';
+import type { FormValues, Start } from './form-values';
 import { PlaceCard } from './PlaceCard';
+import { PublisherCard } from './PublisherCard';
 import { TimeCard } from './TimeCard';
 import { useActivityForm, type ActivityForm } from './use-activity-form';
 import { usePlaceDetails } from './use-place-details';
@@ -38,10 +38,10 @@ function DraftButtons({ form }: { form: ActivityForm }): ReactNode {
   );
 }
 
-/** The form for a saved activity, or for a new one, which may start at a dive site. */
-export function Editor({ saved, site }: { saved?: Activity; site?: Site }): ReactNode {
+/** The form for a saved activity, or for a new one, which may start with a site or an organization. */
+export function Editor({ saved, ...start }: { saved?: Activity } & Start): ReactNode {
   const { t } = useTranslation();
-  const form = useActivityForm(saved, site);
+  const form = useActivityForm(saved, start);
   usePlaceDetails(form, saved ? { lat: saved.lat, lon: saved.lon } : null);
   const isWithdrawn = useRef(false);
 
@@ -57,6 +57,7 @@ export function Editor({ saved, site }: { saved?: Activity; site?: Site }): Reac
     >
       {hasDivers && <Notice message={t('editor.participantsTold')} />}
       <AboutCard control={form.control} />
+      <PublisherCard form={form} />
       <PlaceCard form={form} />
       <TimeCard form={form} />
       <RegistrationCard control={form.control} />

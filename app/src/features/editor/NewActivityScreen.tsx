@@ -8,11 +8,11 @@ import { Editor } from './Editor';
 
 export function NewActivityScreen(): ReactNode {
   const { t } = useTranslation();
-  const { siteId: id = '' } = useLocalSearchParams<{ siteId?: string }>();
+  const { siteId: id = '', orgId } = useLocalSearchParams<{ siteId?: string; orgId?: string }>();
   const query = useRouteQuery(siteRoutes.get, { params: { id } }, { enabled: id !== '' });
   // Held here, since signing in empties the cache and must not take the form with it.
   const [start, setStart] = useState<{ site?: Site }>();
-  if (start) return <Editor site={start.site} />;
+  if (start) return <Editor site={start.site} orgId={orgId} />;
   if (!query.isLoading) setStart({ site: query.data });
   return (
     <Screen title={t('editor.new')}>

@@ -29,7 +29,7 @@ const clock = z.custom<Clock>((value) => isComplete(value as Clock), dayAndTime)
 
 const entries = activityChanges
   .required()
-  .omit({ lat: true, lon: true, orgId: true, cancelReason: true })
+  .omit({ lat: true, lon: true, cancelReason: true })
   .extend({
     status: z.enum(['draft', 'published']),
     position: z.custom<Position | null>().refine(Boolean, problem('place_required')),
@@ -81,10 +81,17 @@ export function changesTo(saved: Activity, input: ActivityInput): ActivityChange
 
 const NO_DEADLINE: Clock = { day: null, time: '18:00' };
 
-export function blankValues(site?: Site): Partial<FormValues> {
+/** What a new activity's address already says. */
+export interface Start {
+  site?: Site;
+  orgId?: string;
+}
+
+export function blankValues({ site, orgId }: Start = {}): Partial<FormValues> {
   return {
     status: 'draft',
     type: 'dive',
+    orgId: orgId || null,
     title: '',
     description: '',
     plannedDepthM: null,

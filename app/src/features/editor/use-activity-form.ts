@@ -1,5 +1,4 @@
 import { activityPath, activityRoutes, type Activity } from '@dive/core/activities';
-import type { Site } from '@dive/core/sites';
 import { router } from 'expo-router';
 import { call, queryClient, routeKey } from '@/lib/api';
 import { i18n } from '@/lib/i18n';
@@ -12,6 +11,7 @@ import {
   valuesOf,
   type ActivityInput,
   type FormValues,
+  type Start,
 } from './form-values';
 
 export type ActivityForm = WriteForm<FormValues, ActivityInput>;
@@ -26,10 +26,10 @@ export function showSaved(activity: Activity, message: string, isNew = false): v
   else router.dismissTo(activityPath(activity.id));
 }
 
-export function useActivityForm(saved?: Activity, site?: Site): ActivityForm {
+export function useActivityForm(saved: Activity | undefined, start: Start): ActivityForm {
   return useWriteForm<FormValues, ActivityInput, Activity>({
     schema: activityForm(saved),
-    defaultValues: saved ? valuesOf(saved) : blankValues(site),
+    defaultValues: saved ? valuesOf(saved) : blankValues(start),
     write: (input, signal) =>
       saved
         ? call(

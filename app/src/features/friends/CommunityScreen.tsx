@@ -1,3 +1,5 @@
+import type { Route } from '@dive/core/contract';
+import { organizationRoutes } from '@dive/core/organizations';
 import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +8,7 @@ import { Chip, ChipRow, COLUMN, IconButton, Screen, SearchField } from '@/compon
 import { queryClient, refresh, routeKey } from '@/lib/api';
 import { afterSignIn } from '@/stores/session';
 import { Bell } from '../notifications/Bell';
+import { OrganizationsSection } from '../organizations/OrganizationsSection';
 import { FriendsSection } from './community/FriendsSection';
 import { MyLinkSheet } from './community/MyLinkSheet';
 import { SearchResults } from './community/SearchResults';
@@ -15,11 +18,12 @@ import { FRIEND_READS } from './queries';
 /** Each is a chip, and `?section=` in the address. `reads` are reloaded by a pull. */
 const SECTIONS = [
   { name: 'friends', label: 'friends.groups.friends', Body: FriendsSection, reads: FRIEND_READS },
+  { name: 'organizations', label: 'organizations.title', Body: OrganizationsSection, reads: [organizationRoutes.mine, organizationRoutes.search] },
 ] as const;
 
 // A tab stays mounted, and the end of a friendship comes with no notice.
 function reloadStale(): void {
-  for (const route of SECTIONS.flatMap(({ reads }) => reads)) {
+  for (const route of SECTIONS.flatMap(({ reads }): readonly Route[] => reads)) {
     void queryClient.refetchQueries(
       { queryKey: routeKey(route), type: 'active', stale: true },
       { cancelRefetch: false },

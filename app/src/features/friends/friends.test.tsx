@@ -63,7 +63,7 @@ test('a diver is found without accents and asked, and my code is at hand', async
   const surname = unique('Zak');
   const [me, lukasz] = await Promise.all([newDiver(), newDiver(`Łukasz ${surname}`)]);
   await openApp('/community', me);
-  await type('Search divers by name', `lukasz ${surname}`);
+  await type('Divers and organizations', `lukasz ${surname}`);
   await press(`Add Łukasz ${surname} as a friend`);
   expect(await screen.findByText('Request sent')).toBeOnTheScreen();
   await waitFor(async () => expect(await friendshipsOf(lukasz)).toHaveLength(1));

@@ -1,11 +1,14 @@
 import { accountRoutes } from '@dive/core/accounts';
 import { activityRoutes, type ActivityCard } from '@dive/core/activities';
 import type { idParams, Route } from '@dive/core/contract';
+import { manageRoutes } from '@dive/core/manage';
 import { registrationRoutes } from '@dive/core/registrations';
 import { siteRoutes } from '@dive/core/sites';
 import { HOUR_MS } from '@dive/core/time';
 import type { FetchQueryOptions } from '@tanstack/react-query';
 import { useEffect, type ReactNode } from 'react';
+import { forgetMaterialsAtSignOut, keepMaterials } from '@/features/manage/keep-materials';
+import { allMaterialsOf } from '@/features/manage/materials-query';
 import { pagedKey, queryClient, routeKey, routeQuery } from '@/lib/api';
 import { pinQueries } from '@/lib/api/cache';
 import { useMyActivities } from './queries';
@@ -27,11 +30,13 @@ function kept(route: RouteById, id: string, staleTime: number): FetchQueryOption
 }
 
 /** Every query that an activity's page makes. A new section adds its own here. */
-function pageQueries({ id, siteId }: ActivityCard): FetchQueryOptions[] {
+function pageQueries({ id, siteId, standing }: ActivityCard): FetchQueryOptions[] {
+  const materials = routeQuery(manageRoutes.materials, allMaterialsOf(id), { offline: true });
   return [
     kept(activityRoutes.get, id, 0),
     kept(activityRoutes.organizer, id, HOUR_MS),
     ...(siteId ? [kept(siteRoutes.get, siteId, HOUR_MS)] : []),
+    ...(standing?.status === 'confirmed' ? [materials as FetchQueryOptions] : []),
   ];
 }
 
@@ -47,8 +52,11 @@ export function KeepBookedPages(): ReactNode {
       .flatMap((cards) => cards.slice(0, KEPT_PER_LIST))
       .flatMap(pageQueries);
     pinQueries([...WAY_THERE, ...queries.map(({ queryKey }) => queryKey)]);
-    for (const query of queries) void queryClient.prefetchQuery(query);
+    const confirmedIds = upcoming.items.slice(0, KEPT_PER_LIST).map(({ id }) => id);
+    void Promise.all(queries.map((query) => queryClient.prefetchQuery(query))).then(() => keepMaterials(confirmedIds));
   }, [isKnown, isSettled, upcoming.items, waiting.items]);
+
+  useEffect(() => forgetMaterialsAtSignOut(), []);
 
   return null;
 }

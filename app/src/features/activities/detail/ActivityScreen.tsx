@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice, QueryFallback, Screen } from '@/components';
+import { MaterialsCard } from '@/features/manage/MaterialsCard';
 import { About } from './About';
 import { ChangesCard } from './ChangesCard';
 import { Checklist } from './Checklist';
@@ -42,6 +43,7 @@ export function ActivityScreen(): ReactNode {
       )}
       {!query.data && query.isError && <QueryFallback query={query} />}
       <About activity={activity} />
+      <MaterialsCard activity={activity} />
       <MyRegistration activity={activity} />
       <OrganizerCard activity={activity} />
       <Footnotes activity={activity} />

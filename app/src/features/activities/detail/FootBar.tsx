@@ -11,7 +11,7 @@ import { useNow, type SectionProps } from './use-activity';
 export function FootBar({ activity }: SectionProps): ReactNode {
   const { t } = useTranslation();
   const { label, caption, tone, icon, action } = footState(t, activity, useNow());
-  const form = action === 'manage' ? 'edit' : 'register';
+  const form = action === 'manage' ? 'manage' : 'register';
   return (
     <View testID="foot-bar" className="min-h-12 flex-row flex-wrap items-center gap-x-3 gap-y-2">
       <View className="shrink grow basis-32 flex-row items-center gap-2.5" aria-live="polite">

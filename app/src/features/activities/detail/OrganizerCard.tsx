@@ -1,4 +1,5 @@
 import { activityPath, activityRoutes } from '@dive/core/activities';
+import { organizationPath } from '@dive/core/organizations';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,7 +20,18 @@ export function OrganizerCard({ activity }: SectionProps): ReactNode {
     { params: { id } },
     { offline: true },
   ).data;
-  if (!organizer) return null;
+  const posts = record?.postCount;
+  const discussion = (
+    <Button
+      compact
+      variant="outline"
+      className="grow"
+      icon="message-square"
+      label={posts ? t('discussions.withCount', { posts }) : t('discussions.title')}
+      onPress={afterSignIn(() => router.push(`/activity/${id}/discussion`))}
+    />
+  );
+  if (!organizer) return discussion;
 
   const { name, username, imageUrl } = organizer;
   const contact = username ?? record?.contact;
@@ -33,10 +45,10 @@ export function OrganizerCard({ activity }: SectionProps): ReactNode {
         leading={<Avatar name={name} imageUrl={imageUrl} size={48} />}
         title={name}
         caption={joinFacts(t('registrations.organizer.role'), past)}
-        onPress={username ? () => router.push(`/diver/${username}`) : undefined}
+        onPress={() => router.push(username ? `/diver/${username}` : organizationPath(organizer.id))}
       />
-      {contact && !standing?.canManage && (
         <View className="flex-row flex-wrap gap-2">
+      {contact && !standing?.canManage && (
           <Button
             compact
             variant="outline"
@@ -46,8 +58,9 @@ export function OrganizerCard({ activity }: SectionProps): ReactNode {
             spokenLabel={t('registrations.organizer.messageSpoken')}
             onPress={afterSignIn(() => router.push(`/chat/${contact}`))}
           />
-        </View>
       )}
+      {discussion}
+        </View>
       {record && record.upcoming.length > 0 && (
         <Text variant="label" role="heading" aria-level={3} className="pt-1">
           {t('registrations.organizer.alsoUpcoming')}

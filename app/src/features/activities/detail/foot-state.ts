@@ -59,9 +59,8 @@ function wordStanding(t: TFunction, activity: ShownActivity, phase: Phase): Foot
 }
 
 function actionOf({ standing, freeSpots }: ShownActivity, phase: Phase): FootAction | undefined {
+  if (standing?.canManage) return 'manage';
   const isAhead = phase === 'open' || phase === 'closed';
-  if (standing?.canManage && (isAhead || phase === 'draft' || phase === 'inProgress'))
-    return 'manage';
   if (isActive(standing?.status)) return isAhead ? 'leave' : undefined;
   if (phase !== 'open' || standing?.status === 'rejected') return undefined;
   return freeSpots > 0 ? 'register' : 'joinWaitlist';

@@ -1,0 +1,1 @@
+export { ActivityDiscussionScreen as default } from '@/features/discussions/DiscussionScreen';

@@ -1,0 +1,1 @@
+export { OrganizationDiscussionScreen as default } from '@/features/discussions/DiscussionScreen';

@@ -1,0 +1,1 @@
+export { EditOrganizationScreen as default } from '@/features/organizations/ProfileForm';

@@ -1,0 +1,104 @@
+import { activityRoutes } from '@dive/core/activities';
+import { discussionRoutes, newPost, type Post, type TargetType } from '@dive/core/discussions';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useLocalSearchParams } from 'expo-router';
+import { useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState, FormScreen, PagedList, QueryFallback, Screen, SignedInOnly } from '@/components';
+import { ReportSheet } from '@/features/moderation/ReportSheet';
+import { call, hasStatus, useAction, usePagedQuery } from '@/lib/api';
+import { useWriteForm } from '@/lib/use-write-form';
+import { confirm } from '@/stores/confirmation';
+import { useUserId } from '@/stores/session';
+import { Composer } from './Composer';
+import { PostCard, type PostAction } from './PostCard';
+
+const PAGE_SIZE = 40;
+const ROUTES = {
+  activity: { list: discussionRoutes.listInActivity, post: discussionRoutes.postInActivity },
+  org: { list: discussionRoutes.listInOrganization, post: discussionRoutes.postInOrganization },
+};
+
+function Discussion({ targetType }: { targetType: TargetType }): ReactNode {
+  const { t } = useTranslation();
+  const params = { id: useLocalSearchParams<{ id: string }>().id };
+  const routes = ROUTES[targetType];
+  const refreshes = [routes.list, activityRoutes.organizer];
+  const paged = usePagedQuery(routes.list, { params, query: { limit: PAGE_SIZE } }, { staleTime: 0 });
+  const list = useRef<FlashListRef<Post>>(null);
+  const [parent, setParent] = useState<Post | null>(null);
+  const [report, setReport] = useState({ targetId: '', open: false });
+
+  const form = useWriteForm({
+    schema: newPost,
+    defaultValues: { body: '' },
+    write: ({ body }, signal) =>
+      call(routes.post, { params, body: { body, parentId: parent?.id } }, { signal }),
+    refreshes,
+    onDone({ parentId }): void {
+      form.reset();
+      setParent(null);
+      if (!parentId) list.current?.scrollToOffset({ offset: 0 });
+    },
+  });
+  const remove = useAction({
+    write: (id: string) => call(discussionRoutes.remove, { params: { id } }),
+    refreshes,
+  });
+
+  async function act(action: PostAction, post: Post): Promise<void> {
+    if (action === 'report') return setReport({ targetId: post.id, open: true });
+    if (action === 'reply') {
+      setParent(post);
+      return form.setFocus('body');
+    }
+    const question = {
+      title: t('discussions.askDelete'),
+      message: t('discussions.askDeleteMessage'),
+      confirmLabel: t('common.delete'),
+    };
+    if (await confirm(question)) remove.run(post.id);
+  }
+
+  const title = t('discussions.title');
+  const { query } = paged;
+  if (!useUserId() || hasStatus(query.error, 403) || hasStatus(query.error, 404)) {
+    return (
+      <Screen title={title}>
+        <SignedInOnly icon="message-square" title={title} message={t('discussions.signIn')}>
+          <QueryFallback query={query} />
+        </SignedInOnly>
+      </Screen>
+    );
+  }
+  return (
+    <FormScreen
+      scroll={false}
+      title={title}
+      // The form is used again after each post, so an earlier save says nothing of what it holds.
+      form={{ ...form, isSaved: () => false }}
+      footer={<Composer form={form} parent={parent} onStopReplying={() => setParent(null)} />}
+    >
+      <PagedList
+        ref={list}
+        paged={paged}
+        render={(post) => <PostCard post={post} onAction={act} />}
+        empty={
+          <EmptyState
+            icon="message-square"
+            title={t('discussions.empty')}
+            message={t(`discussions.audience.${targetType}`)}
+          />
+        }
+      />
+      <ReportSheet
+        {...report}
+        targetType="post"
+        onClose={() => setReport({ ...report, open: false })}
+      />
+    </FormScreen>
+  );
+}
+
+export const ActivityDiscussionScreen = (): ReactNode => <Discussion targetType="activity" />;
+export const OrganizationDiscussionScreen = (): ReactNode => <Discussion targetType="org" />;

@@ -1,0 +1,49 @@
+import type { Activity, RegistrationStatus } from '@dive/core/activities';
+import type { Page } from '@dive/core/contract';
+import { registrationRoutes, type Participant } from '@dive/core/registrations';
+import type { InfiniteData } from '@tanstack/react-query';
+import type { TFunction } from 'i18next';
+import { joinFacts } from '@/features/registrations/wording';
+import { queryClient, routeKey, usePagedQuery, type Paged } from '@/lib/api';
+
+const PAGE_SIZE = 50;
+
+export interface TabProps {
+  activity: Activity;
+}
+
+/** With no status, everyone who holds a seat or waits for one. Never kept on the device. */
+export function useParticipants(id: string, status?: RegistrationStatus): Paged<Participant> {
+  return usePagedQuery(
+    registrationRoutes.list,
+    { params: { id }, query: { status, active: !status, limit: PAGE_SIZE } },
+    { staleTime: 0 },
+  );
+}
+
+/** Shows a change ahead of the list's reload, which takes a request for each page. */
+export function showParticipant(changed: Participant): void {
+  queryClient.setQueriesData<InfiniteData<Page<Participant>>>(
+    { queryKey: routeKey(registrationRoutes.list) },
+    (list) =>
+      list && {
+        ...list,
+        pages: list.pages.map((page) => ({
+          ...page,
+          items: page.items.map((one) => (one.id === changed.id ? changed : one)),
+        })),
+      },
+  );
+}
+
+/** "PADI Rescue Diver · 42 logged dives", or as much of it as the organizer may see. */
+export function wordExperience(t: TFunction, { card, loggedDives }: Participant): string {
+  return joinFacts(
+    card && `${card.agency} ${card.level}`,
+    loggedDives !== null && t('registrations.dives', { count: loggedDives }),
+  );
+}
+
+export function wordBuddy(t: TFunction, { buddy }: Participant): string {
+  return buddy ? t('manage.pairedWith', { name: buddy.displayName }) : t('manage.unpaired');
+}

@@ -1,0 +1,70 @@
+import {
+  newInvitation,
+  organizationRoutes as routes,
+  REPRESENTATIVE_ROLES,
+} from '@dive/core/organizations';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Card, ChoiceField, IconButton, SubmitButton, TextField } from '@/components';
+import { DiverRow } from '@/features/friends/DiverRow';
+import { ShowMore } from '@/features/friends/ShowMore';
+import { call, useAction, usePagedQuery } from '@/lib/api';
+import { useWriteForm } from '@/lib/use-write-form';
+import type { OrganizationProps } from './queries';
+
+export function Invitations({ organization: { id } }: OrganizationProps): ReactNode {
+  const { t } = useTranslation();
+  const open = usePagedQuery(routes.invitations, { params: { id }, query: {} }, { staleTime: 0 });
+  const refreshes = [routes.invitations];
+  const form = useWriteForm({
+    schema: newInvitation,
+    defaultValues: { username: '', role: 'editor' },
+    write: (body, signal) => call(routes.invite, { params: { id }, body }, { signal }),
+    refreshes,
+    onDone: (): void => form.reset(),
+  });
+  const role = useWatch({ control: form.control, name: 'role' }) ?? 'editor';
+  const withdraw = useAction({
+    write: (userId: string) => call(routes.removeInvitation, { params: { id, userId } }),
+    refreshes,
+  });
+  return (
+    <Card title={t('organizations.admin.invite')}>
+      <TextField
+        control={form.control}
+        name="username"
+        label={t('organizations.admin.username')}
+        autoCapitalize="none"
+        autoCorrect={false}
+        onSubmitEditing={form.submit}
+      />
+      <ChoiceField
+        control={form.control}
+        name="role"
+        label={t('organizations.admin.role')}
+        hint={t(`organizations.rights.${role}`)}
+        options={REPRESENTATIVE_ROLES.map((value) => ({
+          value,
+          label: t(`organizations.roles.${value}`),
+        }))}
+      />
+      <SubmitButton form={form} label={t('organizations.admin.send')} />
+      {open.items.map((diver) => (
+        <DiverRow
+          key={diver.id}
+          diver={diver}
+          caption={t('organizations.admin.awaiting', { role: t(`organizations.roles.${diver.role}`) })}
+          trailing={
+            <IconButton
+              icon="x"
+              label={t('organizations.admin.withdraw', { name: diver.displayName })}
+              onPress={() => withdraw.run(diver.id)}
+            />
+          }
+        />
+      ))}
+      <ShowMore query={open.query} />
+    </Card>
+  );
+}
