@@ -144,6 +144,5 @@ test('opening a card paints from the list before the server answers', async ({
   await shown(page, title).click();
   await expect(shown(page, '20 logged dives')).toBeVisible();
   await button(page, 'Manage').click();
-  await button(page, 'Edit').click();
-  await expect(page).toHaveURL(new RegExp(`/activity/${id}/`));
+  await expect(page).toHaveURL(new RegExp(`/activity/${id}/manage`));
 });

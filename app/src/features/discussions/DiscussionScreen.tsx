@@ -4,7 +4,14 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useLocalSearchParams } from 'expo-router';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, FormScreen, PagedList, QueryFallback, Screen, SignedInOnly } from '@/components';
+import {
+  EmptyState,
+  FormScreen,
+  PagedList,
+  QueryFallback,
+  Screen,
+  SignedInOnly,
+} from '@/components';
 import { ReportSheet } from '@/features/moderation/ReportSheet';
 import { call, hasStatus, useAction, usePagedQuery } from '@/lib/api';
 import { useWriteForm } from '@/lib/use-write-form';
@@ -24,7 +31,11 @@ function Discussion({ targetType }: { targetType: TargetType }): ReactNode {
   const params = { id: useLocalSearchParams<{ id: string }>().id };
   const routes = ROUTES[targetType];
   const refreshes = [routes.list, activityRoutes.organizer];
-  const paged = usePagedQuery(routes.list, { params, query: { limit: PAGE_SIZE } }, { staleTime: 0 });
+  const paged = usePagedQuery(
+    routes.list,
+    { params, query: { limit: PAGE_SIZE } },
+    { staleTime: 0 },
+  );
   const list = useRef<FlashListRef<Post>>(null);
   const [parent, setParent] = useState<Post | null>(null);
   const [report, setReport] = useState({ targetId: '', open: false });

@@ -7,7 +7,11 @@ const folder = (): Directory => new Directory(Paths.document, 'materials');
 
 /** The ids of the files that are kept for offline use. A personal document is never among them. */
 export async function keptIds(): Promise<string[] | undefined> {
-  return folder().exists ? folder().list().map(({ name }) => name) : [];
+  return folder().exists
+    ? folder()
+        .list()
+        .map(({ name }) => name)
+    : [];
 }
 
 export async function keepFile(id: string, { bytes }: Download): Promise<void> {

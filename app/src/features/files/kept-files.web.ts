@@ -6,7 +6,8 @@ const FOLDER = '/materials/';
 const PDF_READER = ['/readers/pdf/pdf.mjs', '/readers/pdf/worker.mjs'];
 
 // Browsers offer this storage over HTTPS and on localhost only.
-const open = async (name = 'materials'): Promise<Cache | undefined> => globalThis.caches?.open(name);
+const open = async (name = 'materials'): Promise<Cache | undefined> =>
+  globalThis.caches?.open(name);
 
 /** Undefined where nothing can be kept. */
 export async function keptIds(): Promise<string[] | undefined> {

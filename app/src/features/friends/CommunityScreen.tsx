@@ -18,7 +18,12 @@ import { FRIEND_READS } from './queries';
 /** Each is a chip, and `?section=` in the address. `reads` are reloaded by a pull. */
 const SECTIONS = [
   { name: 'friends', label: 'friends.groups.friends', Body: FriendsSection, reads: FRIEND_READS },
-  { name: 'organizations', label: 'organizations.title', Body: OrganizationsSection, reads: [organizationRoutes.mine, organizationRoutes.search] },
+  {
+    name: 'organizations',
+    label: 'organizations.title',
+    Body: OrganizationsSection,
+    reads: [organizationRoutes.mine, organizationRoutes.search],
+  },
 ] as const;
 
 // A tab stays mounted, and the end of a friendship comes with no notice.

@@ -24,7 +24,12 @@ export function ListTab({ activity: { id } }: TabProps): ReactNode {
       paged={paged}
       header={
         paged.items.length > 0 && (
-          <Button icon="share" label={t('manage.list.export')} busy={exporting} onPress={exportList} />
+          <Button
+            icon="share"
+            label={t('manage.list.export')}
+            busy={exporting}
+            onPress={exportList}
+          />
         )
       }
       render={(participant, index) => (

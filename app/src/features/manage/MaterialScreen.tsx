@@ -50,7 +50,8 @@ export function MaterialScreen(): ReactNode {
   const download = query.data;
 
   function content(): ReactNode {
-    if (!material) return list.data && !list.isFetching ? <NotFound /> : <QueryFallback query={list} />;
+    if (!material)
+      return list.data && !list.isFetching ? <NotFound /> : <QueryFallback query={list} />;
     if (!download) return <QueryFallback query={query} />;
     if (download.mime === PDF) return <PdfView pdf={download} />;
     return <Picture picture={download} title={material.title} />;

@@ -54,7 +54,9 @@ export function Invitations({ organization: { id } }: OrganizationProps): ReactN
         <DiverRow
           key={diver.id}
           diver={diver}
-          caption={t('organizations.admin.awaiting', { role: t(`organizations.roles.${diver.role}`) })}
+          caption={t('organizations.admin.awaiting', {
+            role: t(`organizations.roles.${diver.role}`),
+          })}
           trailing={
             <IconButton
               icon="x"

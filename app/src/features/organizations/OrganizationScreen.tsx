@@ -108,7 +108,11 @@ export function OrganizationScreen(): ReactNode {
       {team.items.length > 0 && (
         <Card title={t('organizations.representatives')}>
           {team.items.map((diver) => (
-            <DiverRow key={diver.id} diver={diver} caption={t(`organizations.roles.${diver.role}`)} />
+            <DiverRow
+              key={diver.id}
+              diver={diver}
+              caption={t(`organizations.roles.${diver.role}`)}
+            />
           ))}
           <ShowMore query={team.query} />
         </Card>

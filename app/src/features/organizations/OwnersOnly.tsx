@@ -20,7 +20,10 @@ export function OwnersOnly({ title, children }: OwnersOnlyProps): ReactNode {
     <Screen title={title}>
       <SignedInOnly {...locked}>
         {organization ? (
-          <EmptyState {...locked} action={{ label: t('common.notFound.action'), onPress: goBack }} />
+          <EmptyState
+            {...locked}
+            action={{ label: t('common.notFound.action'), onPress: goBack }}
+          />
         ) : (
           <QueryFallback query={query} />
         )}

@@ -53,7 +53,12 @@ export function ProfileForm({ saved }: { saved?: Organization }): ReactNode {
           hint={t('organizations.form.public')}
         />
         <PlaceField optional control={control} name="place" label={t('organizations.form.place')} />
-        <UploadField photoOnly control={control} name="logoFileId" label={t('organizations.form.logo')} />
+        <UploadField
+          photoOnly
+          control={control}
+          name="logoFileId"
+          label={t('organizations.form.logo')}
+        />
       </Card>
     </FormScreen>
   );

@@ -1,4 +1,9 @@
-import { organizationRoutes as routes, ROLES, type Member, type Role } from '@dive/core/organizations';
+import {
+  organizationRoutes as routes,
+  ROLES,
+  type Member,
+  type Role,
+} from '@dive/core/organizations';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -12,7 +17,11 @@ import { ORGANIZATION_READS, type OrganizationProps } from './queries';
 /** The representatives, each with a choice of role. Choosing Member removes them from the team. */
 export function Team({ organization: { id } }: OrganizationProps): ReactNode {
   const { t } = useTranslation();
-  const team = usePagedQuery(routes.representatives, { params: { id }, query: {} }, { staleTime: 0 });
+  const team = usePagedQuery(
+    routes.representatives,
+    { params: { id }, query: {} },
+    { staleTime: 0 },
+  );
   const setRole = useAction({
     write: ({ userId, role }: { userId: string; role: Role }) =>
       call(routes.setRole, { params: { id, userId }, body: { role } }),
@@ -35,7 +44,11 @@ export function Team({ organization: { id } }: OrganizationProps): ReactNode {
       {team.items.map((diver) => (
         <View key={diver.id} className="gap-1">
           <DiverRow diver={diver} />
-          <View role="radiogroup" aria-label={diver.displayName} className="flex-row flex-wrap gap-x-2">
+          <View
+            role="radiogroup"
+            aria-label={diver.displayName}
+            className="flex-row flex-wrap gap-x-2"
+          >
             {ROLES.map((role) => (
               <Chip
                 key={role}

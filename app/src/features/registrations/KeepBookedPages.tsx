@@ -53,7 +53,9 @@ export function KeepBookedPages(): ReactNode {
       .flatMap(pageQueries);
     pinQueries([...WAY_THERE, ...queries.map(({ queryKey }) => queryKey)]);
     const confirmedIds = upcoming.items.slice(0, KEPT_PER_LIST).map(({ id }) => id);
-    void Promise.all(queries.map((query) => queryClient.prefetchQuery(query))).then(() => keepMaterials(confirmedIds));
+    void Promise.all(queries.map((query) => queryClient.prefetchQuery(query))).then(() =>
+      keepMaterials(confirmedIds),
+    );
   }, [isKnown, isSettled, upcoming.items, waiting.items]);
 
   useEffect(() => forgetMaterialsAtSignOut(), []);

@@ -45,10 +45,12 @@ export function OrganizerCard({ activity }: SectionProps): ReactNode {
         leading={<Avatar name={name} imageUrl={imageUrl} size={48} />}
         title={name}
         caption={joinFacts(t('registrations.organizer.role'), past)}
-        onPress={() => router.push(username ? `/diver/${username}` : organizationPath(organizer.id))}
+        onPress={() =>
+          router.push(username ? `/diver/${username}` : organizationPath(organizer.id))
+        }
       />
-        <View className="flex-row flex-wrap gap-2">
-      {contact && !standing?.canManage && (
+      <View className="flex-row flex-wrap gap-2">
+        {contact && !standing?.canManage && (
           <Button
             compact
             variant="outline"
@@ -58,9 +60,9 @@ export function OrganizerCard({ activity }: SectionProps): ReactNode {
             spokenLabel={t('registrations.organizer.messageSpoken')}
             onPress={afterSignIn(() => router.push(`/chat/${contact}`))}
           />
-      )}
-      {discussion}
-        </View>
+        )}
+        {discussion}
+      </View>
       {record && record.upcoming.length > 0 && (
         <Text variant="label" role="heading" aria-level={3} className="pt-1">
           {t('registrations.organizer.alsoUpcoming')}

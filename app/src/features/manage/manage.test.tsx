@@ -1,0 +1,96 @@
+import { act } from '@testing-library/react-native';
+import { shareAsync } from 'expo-sharing';
+import { signOut } from '@/features/accounts/session';
+import { PNG } from '../../../../api/test/files';
+import {
+  closeApp,
+  newDiver,
+  openApp,
+  press,
+  screen,
+  setOnline,
+  type,
+  unique,
+  waitFor,
+} from '../../../test/app';
+import { disk } from '../../../test/mocks/file-system';
+import { willPick } from '../../../test/mocks/pickers';
+
+const keptMaterials = () => [...disk.keys()].filter((uri) => uri.includes('/materials/'));
+
+test('an organizer removes a diver, undoes that, and shares the list', async () => {
+  const [sam, mia] = await Promise.all([newDiver(), newDiver('Mia')]);
+  const { id } = await sam.publish();
+  await mia.post(`/activities/${id}/registrations`, { note: 'Size M' });
+  await sam.patch(`/activities/${id}`, { minDives: 20 });
+
+  await openApp(`/activity/${id}/manage`, sam);
+  expect(await screen.findByText('Does not meet: 20 logged dives')).toBeOnTheScreen();
+  expect(screen.getByText('Unpaired')).toBeOnTheScreen();
+  await press('Remove: Mia');
+  await press('Remove');
+  await screen.findByText('Nobody here');
+  await press('Rejected', 'radio');
+  await press('Undo: Mia');
+  await screen.findByRole('radio', { name: 'Awaiting approval · 1' });
+
+  await press('List', 'tab');
+  await press('Export as CSV');
+  await waitFor(() => expect(shareAsync).toHaveBeenCalled());
+  const [uri] = jest.mocked(shareAsync).mock.lastCall;
+  expect(Buffer.from(disk.get(uri)).toString()).toMatch(/Mia,\w+,Awaiting approval,.*Size M/);
+});
+
+test('a material is kept on the phone, opens offline, and goes at sign-out', async () => {
+  const [sam, mia] = await Promise.all([newDiver(), newDiver()]);
+  const { id } = await sam.publish();
+  await mia.post(`/activities/${id}/registrations`, {});
+
+  await openApp(`/activity/${id}/manage`, sam);
+  await press('Materials', 'tab');
+  await press('Add material');
+  await type('Title', 'Site map');
+  willPick('map.png', PNG);
+  await press('Choose photo: File');
+  await screen.findByText('Attached');
+  await press('Save');
+  await screen.findByRole('button', { name: 'Remove: Site map' });
+
+  closeApp();
+  await openApp(`/activity/${id}`, mia);
+  await waitFor(() => expect(keptMaterials()).toHaveLength(1));
+
+  // With the server's copy gone, only the kept one can open.
+  const [material] = (await sam.get(`/activities/${id}/materials`)).items;
+  await screen.findByText('Site map');
+  await sam.delete(`/materials/${material.id}`);
+  await setOnline(false);
+  await press(/^Site map/);
+  expect(await screen.findByLabelText('Site map')).toBeOnTheScreen();
+
+  await act(signOut);
+  await waitFor(() => expect(keptMaterials()).toEqual([]));
+});
+
+test('a diver joins a club and posts; the last owner is told why they cannot leave', async () => {
+  const [robin, mia] = await Promise.all([newDiver('Robin'), newDiver('Mia')]);
+  const { id } = await robin.post('/organizations', { name: unique('Club ') });
+  await robin.post(`/organizations/${id}/posts`, { body: 'Welcome.' });
+
+  await openApp(`/organization/${id}`, mia);
+  await press('Join');
+  await press(/^Discussion/);
+  await press('Reply: Robin');
+  await type('Your reply', 'Thank you.');
+  await press('Post');
+  await screen.findByRole('button', { name: 'Delete: Mia' });
+  expect(screen.queryByRole('button', { name: 'Delete: Robin' })).toBeNull();
+  expect((await robin.get('/notifications')).items).toMatchObject([{ kind: 'discussion_reply' }]);
+
+  closeApp();
+  await openApp(`/organization/${id}`, robin);
+  await press('Leave');
+  await screen.findByText(/^Leave Club/);
+  await press('Leave');
+  expect(await screen.findByText(/would have no owner/)).toBeOnTheScreen();
+});
