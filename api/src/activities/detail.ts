@@ -1,5 +1,7 @@
 import { activityPath, type Activity } from '@dive/core/activities';
 import { and, eq, ne, or, sql } from 'drizzle-orm';
+import { asker } from '../friends/conditions';
+import { friendsGoingTo } from '../partners/going';
 import type { Context } from '../platform/context';
 import { found, preparedOnce } from '../platform/database';
 import { viewerFacts, viewerFields } from '../registrations/viewer';
@@ -33,8 +35,9 @@ const diverQuery = preparedOnce((db) => {
   const viewerId = sql.placeholder('viewerId');
   const canManage = managesActivity(viewerId);
   const facts = viewerFacts(viewerId, sql`array[${activities}.id]`);
+  const going = friendsGoingTo(asker, sql`array[${sql.placeholder('id')}::uuid]`);
   return db
-    .select({ ...detailColumns, canManage, facts })
+    .select({ ...detailColumns, canManage, facts, going })
     .from(activities)
     .where(and(isAskedFor, or(isPublic, canManage)))
     .prepare('activity_for_diver');
@@ -51,6 +54,7 @@ export async function readActivity(
     const row = found(await guestQuery(db).execute({ id }));
     return toCard({ ...row, publicUrl, canManage: false }, now());
   }
-  const { facts, ...row } = found(await diverQuery(db).execute({ id, viewerId }));
-  return toCard({ ...row, publicUrl, ...viewerFields(row, facts, row.canManage) }, now());
+  const { facts, going, ...row } = found(await diverQuery(db).execute({ id, viewerId }));
+  const personal = { ...viewerFields(row, facts, row.canManage), friendsGoing: going[id] };
+  return toCard({ ...row, publicUrl, ...personal }, now());
 }

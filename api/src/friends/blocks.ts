@@ -5,6 +5,8 @@ import { and, desc, eq, sql } from 'drizzle-orm';
 import * as z from 'zod';
 import { personColumns } from '../accounts/columns';
 import { users } from '../accounts/tables';
+import { partBlocked } from '../partners/parting';
+import type { Context } from '../platform/context';
 import { found, readCursor, toPage, type Db } from '../platform/database';
 import { isPair, lockPair } from './conditions';
 import { sever } from './friendship';
@@ -16,12 +18,13 @@ const SOCIAL_KINDS = (Object.keys(PREF_OF_KIND) as NotificationKind[]).filter(
   (kind) => PREF_OF_KIND[kind] === 'friendRequests',
 );
 
-export async function blockDiver(db: Db, viewerId: string, username: string): Promise<Block> {
+export async function blockDiver({ db, now }: Context, viewerId: string, username: string): Promise<Block> {
   const diver = await requireOther(db, username, viewerId);
   return db.transaction(async (tx) => {
     await lockPair(tx, viewerId, diver.id);
     const [tie] = await tx.select().from(friendships).where(isPair(viewerId, diver.id));
     if (tie) await sever(tx, tie);
+    await partBlocked(tx, viewerId, diver.id, now());
     await retract(tx, [viewerId, diver.id], SOCIAL_KINDS);
     const rows = await tx
       .insert(blocks)

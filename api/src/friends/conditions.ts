@@ -1,10 +1,14 @@
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { users } from '../accounts/tables';
+import { unseen } from '../discover/statements';
 import type { Db } from '../platform/database';
 import { blocks, friendships } from './tables';
 
 /** A user's id: a value, a column or a placeholder. Null is a guest, who has no friends or blocks. */
 export type UserRef = string | null | SQLWrapper;
+
+/** The viewer in a prepared query, which is given `viewerId`. */
+export const asker = unseen('viewerId', 'uuid');
 
 // Nested, so that Drizzle keeps a column's table name even in a select from one table.
 const idOf = (user: UserRef): SQL => sql`${user}::uuid`;
@@ -35,11 +39,16 @@ export function blockedBetween(a: UserRef, b: UserRef): SQL<boolean> {
       or (bar.blocker_id = ${idOf(b)} and bar.blocked_id = ${idOf(a)}))`;
 }
 
+/** A subquery of those who are suspended, or whom a block parts from the viewer. */
+export function hiddenFrom(viewer: UserRef): SQL {
+  return sql`(select bar.blocked_id from ${blocks} bar where bar.blocker_id = ${idOf(viewer)}
+    union all select bar.blocker_id from ${blocks} bar where bar.blocked_id = ${idOf(viewer)}
+    union all select gone.id from ${users} gone where gone.suspended_at is not null)`;
+}
+
 /** For a query on `users`: the account is not suspended, and no block parts it from the viewer. */
 export function visibleTo(viewer: UserRef): SQL<boolean> {
-  return sql`(${users}.suspended_at is null and ${users}.id not in (
-    select bar.blocked_id from ${blocks} bar where bar.blocker_id = ${idOf(viewer)}
-    union all select bar.blocker_id from ${blocks} bar where bar.blocked_id = ${idOf(viewer)}))`;
+  return sql`(${users}.id not in ${hiddenFrom(viewer)})`;
 }
 
 /** Makes all else between these two wait until `tx` commits, so that nothing slips past a block. */

@@ -3,8 +3,10 @@ import type { Rank } from '@dive/core/profile';
 import { sql, type SQL } from 'drizzle-orm';
 import { personColumns } from '../accounts/columns';
 import { users } from '../accounts/tables';
+import { activities } from '../activities/tables';
+import { buddyPairs } from '../partners/tables';
 import { certifications } from '../profile/tables';
-import { friendIdsOf, isPair } from './conditions';
+import { friendIdsOf, isPair, type UserRef } from './conditions';
 import { friendships } from './tables';
 
 const diverId = sql`${users}.id`;
@@ -36,20 +38,27 @@ export function isActive(userId: SQL): SQL<boolean> {
 }
 
 /** A subquery of the viewer's friends whose accounts are not suspended. */
-export function activeFriendIdsOf(viewerId: string | null): SQL {
+export function activeFriendIdsOf(viewerId: UserRef): SQL {
   return sql`(select friend.id from ${friendIdsOf(viewerId)} friend where ${isActive(sql`friend.id`)})`;
 }
 
 /** For a query on `users`. As a filter, the viewer's friends are hashed once for all rows. */
-export function mutualCount(viewerId: string | null): SQL<number> {
+export function mutualCount(viewerId: UserRef): SQL<number> {
   if (!viewerId) return sql`0`;
   return sql`case when ${diverId} = ${viewerId} then 0 else
     (select count(*) filter (where theirs.id in ${activeFriendIdsOf(viewerId)})::int
       from ${friendIdsOf(diverId)} theirs) end`;
 }
 
+/** For a query on `users`: finished dives on which the two were a buddy pair. */
+function divesTogether(viewerId: UserRef): SQL<number> {
+  return sql`(select count(*)::int from ${buddyPairs} pair join ${activities} dive on dive.id = pair.activity_id
+    where pair.user_id = ${viewerId} and pair.buddy_id = ${diverId}
+      and dive.type = 'dive' and dive.status = 'finished')`;
+}
+
 /** What a row of `friendships` named `tie` means to the viewer. A decline is never told. */
-export function tieStanding(viewerId: string | null): SQL<Standing> {
+export function tieStanding(viewerId: UserRef): SQL<Standing> {
   return sql`case
     when tie.status <> 'accepted' then case
       when tie.requester_id = ${viewerId} and not tie.withdrawn then 'sent'
@@ -62,7 +71,7 @@ export function tieStanding(viewerId: string | null): SQL<Standing> {
 }
 
 /** Select these from `users`, with `visibleTo`, for a `Diver`. */
-export function diverColumns(viewerId: string | null): typeof personColumns & {
+export function diverColumns(viewerId: UserRef): typeof personColumns & {
   [Key in Exclude<keyof Diver, keyof typeof personColumns>]: SQL<Diver[Key]>;
 } {
   const ofPair = sql`from ${friendships} tie where ${isPair(viewerId, diverId, sql`tie`)}`;
@@ -71,6 +80,7 @@ export function diverColumns(viewerId: string | null): typeof personColumns & {
     ...personColumns,
     rank: publicRank,
     mutualCount: mutualCount(viewerId),
+    divesTogether: divesTogether(viewerId),
     standing: viewerId
       ? sql`case when ${diverId} = ${viewerId} then 'self'
           else coalesce((select ${standing} ${ofPair}), 'none') end`

@@ -5,6 +5,7 @@ import { eq } from 'drizzle-orm';
 import { userSearchText } from '../accounts/search-text';
 import { users } from '../accounts/tables';
 import { releaseFile, requireOwnFile } from '../files';
+import { placeHome } from '../partners/home';
 import type { Context } from '../platform/context';
 import { found } from '../platform/database';
 import { requirePast } from './past-days';
@@ -28,7 +29,9 @@ export async function changeProfile(
       findableNearHome: changed.findableNearHome && changed.homeLat !== null,
     };
     const update = tx.update(users).set({ ...change, ...derived });
-    return { before, after: found(await update.where(me).returning()) };
+    const after = found(await update.where(me).returning());
+    if (before.findableNearHome || after.findableNearHome) await placeHome(tx, after);
+    return { before, after };
   });
   if (before.avatarUrl !== after.avatarUrl) await releaseFile(context, fileIdIn(before.avatarUrl));
   return after;

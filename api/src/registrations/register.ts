@@ -11,7 +11,7 @@ import { highestCard } from './qualifications';
 import { freeSeats, lockDiver, tellOrganizers, withSeats } from './seats';
 import { registrations } from './tables';
 
-function requireOpen(activity: ActivityRow, now: string): void {
+export function requireOpen(activity: ActivityRow, now: string): void {
   const phase = phaseOf(activity, now);
   if (phase === 'draft') throw new Refusal(404, 'not_found');
   if (phase === 'cancelled') throw new Refusal(409, 'activity_cancelled');

@@ -5,6 +5,7 @@ import { users } from '../accounts/tables';
 import { organizerIds } from '../activities/access';
 import { activities, type ActivityRow } from '../activities/tables';
 import { notify } from '../notifications/notify';
+import { partFromLeavers } from '../partners/parting';
 import { found, type Db } from '../platform/database';
 import { attachedDocuments, highestCard, loggedDives } from './qualifications';
 import { registrations, type RegistrationRow } from './tables';
@@ -90,6 +91,7 @@ export async function withSeats<Result>(
     .for('no key update');
   const result = await change(found(locked));
   const activity = await recount(tx, activityId);
+  await partFromLeavers(tx, activity, now());
   const takesDivers = activity.status === 'published' && now() < activity.startAt;
   if (takesDivers && activity.waitlistCount > 0 && freeSeats(activity) > 0) {
     await promote(tx, activity);

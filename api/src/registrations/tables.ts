@@ -1,5 +1,6 @@
 import { REGISTRATION_STATUSES, type Plan } from '@dive/core/activities';
 import { DOCUMENT_KINDS } from '@dive/core/profile';
+import { sql } from 'drizzle-orm';
 import {
   bigserial,
   boolean,
@@ -38,6 +39,9 @@ export const registrations = pgTable(
     index().on(table.userId),
     index().on(table.activityId, table.ticket),
     index().on(table.activityId, table.status, table.ticket),
+    index('registrations_shown')
+      .on(table.activityId, table.userId)
+      .where(sql`${table.status} = 'confirmed' and ${table.showGoing}`),
   ],
 );
 

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { person } from '../accounts';
 import { id, instant, instantOut, latitude, longitude, problem, text } from '../contract';
 import { DOCUMENT_KINDS, RANKS } from '../profile';
 import { DAY_MS, timeZone } from '../time';
@@ -85,6 +86,10 @@ export const organizer = z
   .meta({ id: 'Organizer' });
 export type Organizer = z.output<typeof organizer>;
 
+/** The viewer's friends who have a place and chose to show it, with up to three of them. */
+const friendsGoing = z.object({ count: z.number(), first: z.array(person) });
+export type FriendsGoing = z.output<typeof friendsGoing>;
+
 /** What a list shows of an activity. */
 export const activityCard = z
   .object({
@@ -114,6 +119,8 @@ export const activityCard = z
     organizer: organizer.nullable(),
     /** Left out for a guest. */
     standing: standing.optional(),
+    /** Left out when there are none. */
+    friendsGoing: friendsGoing.optional(),
   })
   .meta({ id: 'ActivityCard' });
 export type ActivityCard = z.output<typeof activityCard>;

@@ -9,6 +9,7 @@ export const diver = person
   .extend({
     rank: z.literal(RANKS).nullable().describe('The highest rank among public cards'),
     mutualCount: z.number(),
+    divesTogether: z.number().describe('Finished dives as the viewer’s buddy'),
     standing: z.enum(STANDINGS),
     friendshipId: z.string().nullable(),
   })

@@ -1,0 +1,13 @@
+import { discoverRoutes } from '@dive/core/discover';
+import { MAX_TRIPS, partnerRoutes, tripRoutes, type Trip } from '@dive/core/partners';
+import type { ItemsQuery } from '@/features/profile/queries';
+import { useRouteQuery } from '@/lib/api';
+
+/** What Find a partner shows. */
+export const PARTNER_READS = [tripRoutes.list, partnerRoutes.search, discoverRoutes.list];
+
+export const ALL_TRIPS = { query: { limit: MAX_TRIPS } };
+
+export function useTrips(): ItemsQuery<Trip> {
+  return useRouteQuery(tripRoutes.list, ALL_TRIPS, { offline: true });
+}

@@ -1,0 +1,55 @@
+import type { Person } from '@dive/core/accounts';
+import { invitationRoutes } from '@dive/core/partners';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Pill } from '@/components';
+import { call, useAction, useRouteQuery } from '@/lib/api';
+
+export interface Invitee {
+  activityId: string;
+  friend: Person;
+}
+
+interface Invitations {
+  invite(invitee: Invitee): void;
+  /** "Invite", or "Invited" once it is sent. `name` tells a screen reader which row it is in. */
+  control(invitee: Invitee, name: string): ReactNode;
+}
+
+const keyOf = ({ activityId, friend }: Invitee): string => `${activityId} ${friend.id}`;
+
+/** My invitations to one activity, or to one friend. */
+export function useInvitations(of: { activityId: string } | { inviteeId: string }): Invitations {
+  const { t } = useTranslation();
+  const { data } = useRouteQuery(invitationRoutes.sent, { query: { ...of, limit: 100 } });
+  const [justSent, setJustSent] = useState<string[]>([]);
+  const { run } = useAction({
+    write: ({ activityId: id, friend: { username } }: Invitee) =>
+      call(invitationRoutes.send, { params: { id }, body: { username } }),
+    refreshes: [invitationRoutes.sent],
+    optimistic(invitee) {
+      setJustSent((keys) => [...keys, keyOf(invitee)]);
+      return () => setJustSent((keys) => keys.filter((key) => key !== keyOf(invitee)));
+    },
+  });
+  const isInvited = (invitee: Invitee): boolean =>
+    justSent.includes(keyOf(invitee)) ||
+    !!data?.items.some(
+      (sent) => sent.activityId === invitee.activityId && sent.inviteeId === invitee.friend.id,
+    );
+
+  return {
+    invite: run,
+    control: (invitee, name) =>
+      isInvited(invitee) ? (
+        <Pill tone="good" icon="check" label={t('partners.invite.sent')} />
+      ) : (
+        <Button
+          compact
+          label={t('partners.invite.send')}
+          spokenLabel={t('partners.invite.spoken', { name })}
+          onPress={() => run(invitee)}
+        />
+      ),
+  };
+}

@@ -1,0 +1,3 @@
+export * from './ranking';
+export * from './routes';
+export * from './schemas';
