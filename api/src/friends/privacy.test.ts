@@ -27,12 +27,15 @@ const MARKS = {
   fileBytes: '%PDF-1.4 MARKED-BYTES',
   note: 'Marked registration note',
   draft: 'Marked draft',
+  tripPlace: 'Marked Atoll',
+  tripEnd: '2093-03-17',
 };
 
 let owner: Diver;
 let traces: string[];
 let ids: string[];
 let cardId: string;
+const tripIds: string[] = [];
 const viewers: Record<string, Pick<Diver, 'get'>> = { guest: server.guest };
 
 async function made(reply: ReturnType<Diver['post']>) {
@@ -88,13 +91,25 @@ beforeAll(async () => {
   const own = await publish(server, owner);
   const draft = await publish(server, owner, { status: 'draft', title: MARKS.draft });
 
+  // Everyone can find the owner at home and on one trip. The marked trip overlaps nobody's.
+  const away = { placeName: MARKS.tripPlace, lat: -17.7, lon: 177.1, startOn: '2093-03-10' };
+  const trip = await add('trips', { ...away, endOn: MARKS.tripEnd });
+  tripIds.push(trip.id);
+  for (const diver of [stranger, friend, blocked, owner]) {
+    const home = diver === owner ? {} : { homeLat: DAHAB.lat, homeLon: DAHAB.lon };
+    await made(diver.patch('/me', { ...home, findableNearHome: true }));
+    const days = { startOn: '2093-03-01', endOn: '2093-03-09' };
+    const shared = { ...away, placeName: 'Nadi', ...days };
+    tripIds.push((await made(diver.post('/me/trips', shared))).id);
+  }
+
   const tie = await befriend(owner, friend);
   await befriend(friend, stranger);
   await befriend(friend, blocked);
   await befriend(owner, blocked);
   await made(owner.post('/blocks', { username: blocked.username }));
 
-  ids = [owner, file, boat, seat, own, draft, tie, ...items].map(({ id }) => id);
+  ids = [owner, file, boat, seat, own, draft, trip, tie, ...items].map(({ id }) => id);
   // A short value is looked for as a whole JSON value, so that it cannot turn up inside an id.
   const { language, loggedDives: _, ...long } = MARKS;
   traces = [...Object.values(long).map(String), `"${language}"`, `:${loggedDives}`, file.id];
@@ -117,6 +132,8 @@ async function everyAddress() {
       const choices = parameters.flatMap(({ name, schema }) =>
         (schema.enum ?? []).map((value) => `?${name}=${value}`),
       );
+      if (parameters.some(({ name }) => name === 'tripId'))
+        choices.push(...tripIds.map((id) => `?tripId=${id}`));
       const queries =
         parameters.length > 0 ? ['', '?q=owner', '?q=marked', `?${place}`, ...choices] : [''];
       return fill(path).flatMap((address) => queries.map((query) => address + query));
@@ -147,6 +164,13 @@ test.each(['guest', 'stranger', 'friend', 'blocked diver'])(
     expect(Object.fromEntries(await tracesSeenBy(viewers[who]))).toEqual({});
   },
 );
+
+test('partner search finds the owner at home with no town named, but not for a blocked diver', async () => {
+  const ownerSeenBy = async (who: string) =>
+    (await viewers[who].get('/partners')).body.items.find(({ id }) => id === owner.id);
+  expect((await ownerSeenBy('stranger')).reasons).toEqual([{ kind: 'lives', placeName: null }]);
+  expect(await ownerSeenBy('blocked diver')).toBeUndefined();
+});
 
 test('a profile shows the facts of public items, and a level from public cards only', async () => {
   expect((await viewers.friend.get('/users/owner')).body).toMatchObject({

@@ -139,7 +139,7 @@ export async function proposePair(
     if (!other) throw new Refusal(409, 'not_a_buddy_candidate');
     if (other.proposal === 'received') await pairUp(tx, seat, buddyId);
     if (other.proposal === null) {
-      await tx.insert(pairProposals).values({ ...seat, buddyId });
+      await tx.insert(pairProposals).values({ activityId, userId, buddyId });
       await notify(tx, [buddyId], { kind: 'pair_proposed', actorId: userId, activityId });
     }
     return readPairing(tx, seat);

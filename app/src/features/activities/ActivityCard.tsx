@@ -6,6 +6,7 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Avatar, Card, PillRow, Text } from '@/components';
+import { Faces } from '@/features/partners/Faces';
 import { StandingPills } from '@/features/registrations/StandingPills';
 import { formatDay, formatDayRange, today } from '@/lib/dates';
 import { AvailabilityPills } from './AvailabilityPills';
@@ -48,7 +49,7 @@ export const ActivityCard = memo(function ActivityCard({
   highlighted,
 }: ActivityCardProps): ReactNode {
   const { t } = useTranslation();
-  const { id, type, title, placeName, priceText, organizer } = activity;
+  const { id, type, title, placeName, priceText, organizer, friendsGoing } = activity;
   const start = toWallClock(activity.startAt, activity.timeZone);
   const end = { ...toWallClock(activity.endAt, activity.timeZone), day: lastDayOf(activity) };
 
@@ -78,9 +79,17 @@ export const ActivityCard = memo(function ActivityCard({
         <Text variant="caption" numberOfLines={1} className="flex-1">
           {organizer?.name}
         </Text>
+        {friendsGoing && activity.status !== 'cancelled' ? (
+          <>
+            <Faces divers={friendsGoing.first} size={22} />
+            <Text variant="caption" className="max-w-[45%]">
+              {t(`partners.${activity.status === 'finished' ? 'went' : 'going'}.count`, { count: friendsGoing.count })}
+            </Text>
+          </>
+        ) : (
         <Text variant="pill" tone="title" numberOfLines={1} className="max-w-[50%]">
           {priceText}
-        </Text>
+        </Text>)}
       </View>
     </Card>
   );

@@ -7,6 +7,7 @@ import type { IconName } from '@/components';
 export const FLAGS = {
   spots: { icon: 'users', personal: false },
   qualify: { icon: 'award', personal: true },
+  friendsGoing: { icon: 'user-check', personal: true },
 } as const satisfies Record<string, { icon: IconName; personal: boolean }>;
 
 export type Flag = keyof typeof FLAGS;

@@ -9,6 +9,8 @@ import { queryClient, refresh, routeKey } from '@/lib/api';
 import { afterSignIn } from '@/stores/session';
 import { Bell } from '../notifications/Bell';
 import { OrganizationsSection } from '../organizations/OrganizationsSection';
+import { PartnersSection } from '../partners/find/PartnersSection';
+import { PARTNER_READS } from '../partners/queries';
 import { FriendsSection } from './community/FriendsSection';
 import { MyLinkSheet } from './community/MyLinkSheet';
 import { SearchResults } from './community/SearchResults';
@@ -18,6 +20,7 @@ import { FRIEND_READS } from './queries';
 /** Each is a chip, and `?section=` in the address. `reads` are reloaded by a pull. */
 const SECTIONS = [
   { name: 'friends', label: 'friends.groups.friends', Body: FriendsSection, reads: FRIEND_READS },
+  { name: 'partners', label: 'partners.section', Body: PartnersSection, reads: PARTNER_READS },
   {
     name: 'organizations',
     label: 'organizations.title',

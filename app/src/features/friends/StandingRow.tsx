@@ -66,11 +66,12 @@ function MessageButton({ diver }: { diver: Diver }): ReactNode {
   return <IconButton icon="message-circle" label={label} onPress={openChat(diver)} />;
 }
 
-/** "Rescue · 2 mutual friends". */
-function diverFacts({ rank, mutualCount }: Diver, t: TFunction): string[] {
+/** "Rescue · 2 mutual friends", or "Advanced · 6 dives together". */
+function diverFacts({ rank, mutualCount, divesTogether }: Diver, t: TFunction): string[] {
+  const mutual = mutualCount > 0 ? [t('friends.mutualCount', { count: mutualCount })] : [];
   return [
     ...(rank ? [t(`profile.ranks.${rank}`)] : []),
-    ...(mutualCount > 0 ? [t('friends.mutualCount', { count: mutualCount })] : []),
+    ...(divesTogether > 0 ? [t('partners.together', { count: divesTogether })] : mutual),
   ];
 }
 
@@ -81,6 +82,9 @@ interface StandingRowProps {
   mixed?: boolean;
   /** Offers Message alone, for a friend whose proposal is answered elsewhere on the screen. */
   chatOnly?: boolean;
+  /** For a row that is not about our friendship: its own line of status, and its own buttons. */
+  note?: string;
+  children?: ReactNode;
 }
 
 /** With less room than this for the avatar and name, the buttons take a line of their own. */
@@ -92,6 +96,8 @@ export function StandingRow({
   caption,
   mixed,
   chatOnly,
+  note,
+  children,
 }: StandingRowProps): ReactNode {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
@@ -99,17 +105,17 @@ export function StandingRow({
   const { standing } = diver;
   const facts = [...(mixed ? [`@${diver.username}`] : []), ...diverFacts(diver, t)];
   const isProposal = standing === 'partner_sent' || standing === 'partner_received';
+  const tellsStanding = standing !== 'none' && (mixed || isProposal);
+  const status = note ?? (tellsStanding && t(`friends.standing.${standing}`));
   return (
     <View className="flex-row flex-wrap items-center justify-end gap-2">
       <View className="flex-1" style={{ minWidth: MIN_NAME_WIDTH * Math.min(fontScale, 1.5) }}>
         <DiverRow diver={diver} caption={caption ?? facts.join(' · ')} trailing={<></>}>
-          {standing !== 'none' && (mixed || isProposal) && (
-            <Text variant="pill">{t(`friends.standing.${standing}`)}</Text>
-          )}
+          {status ? <Text variant="pill">{status}</Text> : null}
         </DiverRow>
       </View>
       <View className="flex-row items-center gap-2">
-        {chatOnly ? <MessageButton diver={diver} /> : <NextStep diver={diver} />}
+        {children ?? (chatOnly ? <MessageButton diver={diver} /> : <NextStep diver={diver} />)}
       </View>
     </View>
   );

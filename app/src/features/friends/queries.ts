@@ -1,4 +1,5 @@
 import { diverRoutes, friendRoutes, type FriendCounts } from '@dive/core/friends';
+import { invitationRoutes, partnerRoutes } from '@dive/core/partners';
 import { useRouteQuery } from '@/lib/api';
 
 /** Every reply that can change when a friendship does. */
@@ -7,6 +8,8 @@ export const FRIEND_READS = [
   friendRoutes.counts,
   friendRoutes.suggestions,
   friendRoutes.going,
+  partnerRoutes.search,
+  invitationRoutes.received,
   ...Object.values(diverRoutes),
 ];
 

@@ -34,6 +34,7 @@ export function addressOf({ kind, actor, activity, organization, details }: Noti
   if (kind === 'message' && actor) return `/chat/${actor.username}`;
   if (kind === 'service_due')
     return details.equipmentId ? `/equipment/${details.equipmentId}` : '/profile';
+  if (kind === 'trip_overlap') return '/community?section=partners';
   const page = kind === 'discussion_reply' ? '/discussion' : '';
   if (activity) return `/activity/${activity.id}${page}`;
   if (organization) return `/organization/${organization.id}${page}`;

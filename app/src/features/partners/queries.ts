@@ -1,10 +1,9 @@
-import { discoverRoutes } from '@dive/core/discover';
 import { MAX_TRIPS, partnerRoutes, tripRoutes, type Trip } from '@dive/core/partners';
 import type { ItemsQuery } from '@/features/profile/queries';
 import { useRouteQuery } from '@/lib/api';
 
 /** What Find a partner shows. */
-export const PARTNER_READS = [tripRoutes.list, partnerRoutes.search, discoverRoutes.list];
+export const PARTNER_READS = [tripRoutes.list, partnerRoutes.search];
 
 export const ALL_TRIPS = { query: { limit: MAX_TRIPS } };
 

@@ -1,5 +1,6 @@
 import { activityRoutes, type Activity, type ActivityCard } from '@dive/core/activities';
 import { discoverRoutes } from '@dive/core/discover';
+import { invitationRoutes } from '@dive/core/partners';
 import { registrationRoutes, type MyList, type Participant } from '@dive/core/registrations';
 import { queryClient, routeKey, usePagedQuery, type Paged } from '@/lib/api';
 
@@ -9,8 +10,12 @@ export const SEAT_ROUTES = [
   registrationRoutes.mine,
   registrationRoutes.list,
   discoverRoutes.list,
+<<<<<<< HEAD
   discoverRoutes.count,
   discoverRoutes.map,
+=======
+  invitationRoutes.received,
+>>>>>>> ccf8675 (Add the partner screens, their tests, sample trips and the manual page)
 ];
 
 export function useMyActivities(list: MyList): Paged<ActivityCard> {

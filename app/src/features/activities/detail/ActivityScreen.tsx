@@ -3,6 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice, QueryFallback, Screen } from '@/components';
 import { MaterialsCard } from '@/features/manage/MaterialsCard';
+import { BuddyCard } from '@/features/partners/together/BuddyCard';
+import { InvitedNotice } from '@/features/partners/together/Invitations';
 import { About } from './About';
 import { ChangesCard } from './ChangesCard';
 import { Checklist } from './Checklist';
@@ -35,7 +37,9 @@ export function ActivityScreen(): ReactNode {
     >
       <Heading activity={activity} />
       <ChangesCard activity={activity} />
+      <InvitedNotice activity={activity} />
       <WhenCard activity={activity} />
+      <BuddyCard activity={activity} />
       <Checklist activity={activity} />
       <MeetingPoint activity={activity} />
       {!query.data && query.isPaused && (

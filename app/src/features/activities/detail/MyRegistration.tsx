@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, Row } from '@/components';
+import { ShowGoingRow } from '@/features/partners/together/ShowGoingRow';
 import { formatFromNow } from '@/lib/dates';
 import { useNow, type SectionProps } from './use-activity';
 
@@ -22,6 +23,7 @@ export function MyRegistration({ activity }: SectionProps): ReactNode {
       {registration.note ? (
         <Row icon="edit-3" title={t('registrations.mine.yourNote')} caption={registration.note} />
       ) : null}
+      <ShowGoingRow registration={registration} />
       <Button
         compact
         variant="outline"

@@ -2,6 +2,7 @@ import { isActive, phaseOf } from '@dive/core/activities';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Row } from '@/components';
+import { FriendsLine } from '@/features/partners/together/FriendsLine';
 import { joinFacts } from '@/features/registrations/wording';
 import { formatFromNow, formatInstant } from '@/lib/dates';
 import { wordDates, wordDatesCaption } from './dates';
@@ -45,6 +46,7 @@ export function WhenCard({ activity }: SectionProps): ReactNode {
       />
       {!isActive(activity.standing?.status) && <Deadline activity={activity} />}
       {activity.status !== 'cancelled' && <Spots activity={activity} />}
+      <FriendsLine activity={activity} />
     </Card>
   );
 }

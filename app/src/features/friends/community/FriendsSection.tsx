@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, QueryFallback, SignedInOnly } from '@/components';
+import { Invitations } from '@/features/partners/together/Invitations';
 import { usePagedQuery } from '@/lib/api';
 import { ActivitySection } from '../ActivitySection';
 import { useGroup } from '../expected';
@@ -36,6 +37,7 @@ function MyCircle({ onShowLink }: SectionProps): ReactNode {
       >
         <ShowMore query={received.query} />
       </DiverGroup>
+      <Invitations />
       {partners.divers.length + friends.divers.length === 0 && (
         <EmptyState
           icon="users"

@@ -1,8 +1,9 @@
-import type { Diver, Standing } from '@dive/core/friends';
-import type { ReactNode } from 'react';
+import { isFriend, type Diver, type Standing } from '@dive/core/friends';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '@/components';
+import { Button, Sheet } from '@/components';
+import { InviteToDive } from '@/features/partners/together/InviteToDive';
 import { openChat } from '../open-chat';
 import { useFriendAction, type FriendMove } from '../use-friend-action';
 
@@ -19,7 +20,7 @@ const OFFERS: Partial<Record<Standing, Offer[]>> = {
     { move: 'decline', label: 'decline', variant: 'outline' },
     { move: 'accept', label: 'accept' },
   ],
-  friend: [{ move: 'proposePartner', label: 'propose' }],
+  friend: [{ move: 'proposePartner', label: 'propose', variant: 'outline' }],
   partner_sent: [{ move: 'dropPartner', label: 'withdrawProposal', variant: 'outline' }],
   partner_received: [
     { move: 'dropPartner', label: 'decline', variant: 'outline' },
@@ -27,19 +28,24 @@ const OFFERS: Partial<Record<Standing, Offer[]>> = {
   ],
 };
 
+const HALF = 'grow basis-[40%]';
+
 /** Message, and what comes next between us. */
 export function DiverActions({ diver }: { diver: Diver }): ReactNode {
   const { t } = useTranslation();
   const act = useFriendAction(diver);
   const offers = OFFERS[diver.standing] ?? [];
+  const [invites, setInvites] = useState(false);
+  const mayInvite = isFriend(diver.standing);
   return (
     <View className="flex-row flex-wrap gap-2">
       <Button
-        variant={offers.length > 0 ? 'outline' : 'primary'}
+        variant="outline"
         label={t('friends.message')}
         onPress={openChat(diver)}
-        className={offers.length > 1 ? 'w-full' : 'min-w-[40%] grow'}
+        className={offers.length > 1 && !mayInvite ? 'w-full' : HALF}
       />
+      {mayInvite && <Button label={t('partners.invite.toDive')} onPress={() => setInvites(true)} className={HALF} />}
       {offers.map(({ move, label, variant }, place) => (
         // Keyed by place, so that keyboard focus stays on the button as it changes.
         <Button
@@ -47,9 +53,10 @@ export function DiverActions({ diver }: { diver: Diver }): ReactNode {
           variant={variant}
           label={t(`friends.${label}`)}
           onPress={() => act(move)}
-          className="min-w-[40%] grow"
+          className={HALF}
         />
       ))}
+      <Sheet open={invites} onClose={() => setInvites(false)} title={t('partners.invite.title', { name: diver.displayName })}><InviteToDive friend={diver} /></Sheet>
     </View>
   );
 }

@@ -13,13 +13,15 @@ function wordLastDive(day: string): string {
 
 export function DiverStats({ profile }: { profile: PublicProfile }): ReactNode {
   const { t } = useTranslation();
-  const { loggedDives, lastDiveOn, mutualCount } = profile;
+  const { loggedDives, lastDiveOn, mutualCount, divesTogether } = profile;
   const stats = [
     { label: t('friends.profile.loggedDives'), value: loggedDives },
     { label: t('friends.profile.lastDive'), value: lastDiveOn && wordLastDive(lastDiveOn) },
-    { label: t('friends.profile.mutual'), value: mutualCount || null },
+    divesTogether > 0
+ ? { label: t('partners.togetherLabel'), value: divesTogether }
+ : { label: t('friends.profile.mutual'), value: mutualCount || null },
   ].filter(({ value }) => value !== null);
-  if (loggedDives === null && lastDiveOn === null) return null;
+  if (loggedDives === null && lastDiveOn === null && !divesTogether) return null;
   return (
     <Card>
       <View className="flex-row">

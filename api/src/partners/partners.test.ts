@@ -1,0 +1,352 @@
+import { RANKS } from '@dive/core/profile';
+import { eq } from 'drizzle-orm';
+import fc from 'fast-check';
+import { afterEach, describe, expect, test } from 'vitest';
+import { DAHAB, publish } from '../../test/activities';
+import { befriend } from '../../test/friends';
+import { divers, giveCard, register, setStatus } from '../../test/registrations';
+import { useServer, type Diver } from '../../test/server';
+import { users } from '../accounts/tables';
+import { finishEndedActivities } from '../activities/editing';
+import { releaseSeatsOf } from '../registrations/seats';
+import { buddyPairs, stays } from './tables';
+import { forgetPastTrips } from './trips';
+
+const server = useServer();
+afterEach(() => server.setClock());
+
+const itemsOf = async (diver: Diver, path: string) => (await diver.get(path)).body.items;
+const idsOf = (items: { id: string }[]) => items.map(({ id }) => id);
+const noticesOf = async (diver: Diver, kind: string) =>
+  (await itemsOf(diver, '/notifications')).filter((notice) => notice.kind === kind);
+const block = (diver: Diver, other: Diver) => diver.post('/blocks', { username: other.username });
+const codeOf = async (reply: ReturnType<Diver['get']>) => (await reply).body.error?.code;
+
+describe('find a partner', () => {
+  // Each test has a year of its own, and so meets nobody from another.
+  let year = 2100;
+  afterEach(() => void year++);
+  const tripOf = (from: number, to: number, place: object = DAHAB) => ({
+    ...place,
+    startOn: `${year}-03-${from}`,
+    endOn: `${year}-03-${to}`,
+  });
+  async function travel(diver: Diver, ...trip: Parameters<typeof tripOf>) {
+    const reply = await diver.post('/me/trips', tripOf(...trip));
+    expect(reply, JSON.stringify(reply.body)).toMatchObject({ status: 201 });
+    return reply.body;
+  }
+  const matchesOf = (diver: Diver, trip: { id: string }) =>
+    itemsOf(diver, `/partners?tripId=${trip.id}`);
+  const NUWEIBA = { placeName: 'Nuweiba, Egypt', lat: 29.03, lon: 34.66 };
+  const CAIRO = { placeName: 'Cairo, Egypt', lat: 30.06, lon: 31.25 };
+
+  test('overlapping trips nearby match, best first, page by page', async () => {
+    const [me, whole, lastDay, nextTown, later, far, blocked, gone] = await divers(server, 8);
+    const trip = await travel(me, 13, 20);
+    await travel(lastDay, 20, 25);
+    await travel(whole, 10, 28);
+    await travel(nextTown, 13, 20, NUWEIBA);
+    await travel(later, 21, 25);
+    await travel(far, 13, 20, CAIRO);
+    await Promise.all([travel(blocked, 13, 20), travel(gone, 13, 20), block(blocked, me)]);
+    const suspension = { suspendedAt: server.inDays(0) };
+    await server.db.update(users).set(suspension).where(eq(users.id, gone.id));
+
+    expect(await matchesOf(me, trip)).toMatchObject([
+      { id: whole.id, reasons: [{ kind: 'days', count: 8 }] },
+      { id: nextTown.id, reasons: [{ count: 8 }, { kind: 'stays', placeName: 'Nuweiba, Egypt' }] },
+      { id: lastDay.id, reasons: [{ kind: 'days', count: 1 }] },
+    ]);
+    const path = `/partners?tripId=${trip.id}&limit=2`;
+    const { total, nextCursor } = (await me.get(path)).body;
+    expect(total).toBe(3);
+    expect(idsOf(await itemsOf(me, `${path}&cursor=${nextCursor}`))).toEqual([lastDay.id]);
+    expect((await far.get(path)).status).toBe(404);
+  });
+
+  test('trips match across the date line', async () => {
+    const [me, other] = await divers(server, 2);
+    const trip = await travel(me, 13, 20, { placeName: 'Taveuni', lat: -16.8, lon: 179.95 });
+    await travel(other, 13, 20, { placeName: 'Qamea', lat: -16.8, lon: -179.95 });
+    expect(idsOf(await matchesOf(me, trip))).toEqual([other.id]);
+  });
+
+  test('a new overlap is told once, and taken back with the trip', async () => {
+    const [me, lee] = await divers(server, 2);
+    await travel(me, 13, 20);
+    const path = `/me/trips/${(await travel(lee, 22, 25)).id}`;
+    expect(await noticesOf(me, 'trip_overlap')).toEqual([]);
+    await lee.put(path, tripOf(18, 25));
+    await lee.put(path, tripOf(17, 25));
+    expect(await noticesOf(me, 'trip_overlap')).toMatchObject([
+      { actor: { id: lee.id }, details: { placeName: DAHAB.placeName } },
+    ]);
+    expect((await me.put(path, tripOf(13, 14))).status).toBe(404);
+    expect((await me.delete(path)).status).toBe(404);
+    await lee.delete(path);
+    expect(await noticesOf(me, 'trip_overlap')).toEqual([]);
+  });
+
+  test('a trip lasts through its last day at the place, then goes', async () => {
+    const [me, lee] = await divers(server, 2);
+    const [mine, his] = [await travel(me, 13, 20), await travel(lee, 10, 15)];
+    server.setClock(`${year}-03-15T21:00:00Z`);
+    expect(await matchesOf(me, mine)).toMatchObject([{ reasons: [{ count: 1 }] }]);
+    server.setClock(`${year}-03-15T22:01:00Z`);
+    expect(await matchesOf(me, mine)).toEqual([]);
+    expect(await itemsOf(lee, '/me/trips')).toEqual([]);
+    expect((await lee.get(`/partners?tripId=${his.id}`)).status).toBe(404);
+    server.setClock(`${year}-03-18T00:00:00Z`);
+    await forgetPastTrips(server.context);
+    expect(await server.db.$count(stays, eq(stays.id, his.id))).toBe(0);
+    expect(idsOf(await itemsOf(me, '/me/trips'))).toEqual([mine.id]);
+  });
+
+  test('bad dates and a twenty-first trip are refused with the cause', async () => {
+    const me = await server.diver();
+    const problemOf = async (values: object) =>
+      (await me.post('/me/trips', { ...tripOf(13, 20), ...values })).body.error?.fields?.endOn;
+    expect(await problemOf({ endOn: `${year}-03-12` })).toMatch(/before the first/);
+    expect(await problemOf({ endOn: `${year + 2}-03-12` })).toMatch(/366 days/);
+    expect(await problemOf({ startOn: '2020-01-01', endOn: '2020-01-05' })).toMatch(/passed/);
+    const nowhere = tripOf(13, 20, { placeName: 'Null Island', lat: 1e-320, lon: 0 });
+    const replies = await Promise.all(Array.from({ length: 21 }, () => me.post('/me/trips', nowhere)));
+    expect(replies.flatMap(({ body }) => body.error?.code ?? [])).toEqual(['too_many_trips']);
+  });
+
+  const GOZO = { placeName: 'Victoria, Malta', lat: 36.04, lon: 14.24 };
+  const gozoHome = { homeName: GOZO.placeName, homeLat: GOZO.lat, homeLon: GOZO.lon };
+
+  test('a home is found only once chosen, and named only once public', async () => {
+    const [me, noor] = await divers(server, 2);
+    const trip = await travel(me, 13, 20, GOZO);
+    await noor.patch('/me', gozoHome);
+    expect(await matchesOf(me, trip)).toEqual([]);
+    expect(await codeOf(noor.get('/partners'))).toBe('not_findable');
+
+    await noor.patch('/me', { findableNearHome: true });
+    expect((await matchesOf(me, trip))[0].reasons).toEqual([{ kind: 'lives', placeName: null }]);
+    await noor.patch('/me', { homePublic: true });
+    expect((await matchesOf(me, trip))[0].reasons[0].placeName).toBe(GOZO.placeName);
+    server.setClock(`${year}-03-01T12:00:00Z`);
+    expect((await itemsOf(noor, '/partners'))[0].reasons).toEqual([
+      { kind: 'visits', startOn: trip.startOn, endOn: trip.endOn },
+    ]);
+
+    await noor.patch('/me', { findableNearHome: false });
+    expect(await matchesOf(me, trip)).toEqual([]);
+  });
+
+  test('no private value, mine or theirs, changes the order or the reasons', async () => {
+    const all = await divers(server, 4);
+    const [me, ...others] = all;
+    const TOWN = { placeName: 'Kralendijk', lat: 12.15, lon: -68.27 };
+    const trip = await travel(me, 13, 20, TOWN);
+    await travel(others[0], 13, 15, TOWN);
+    const home = { homeLat: TOWN.lat, homeLon: TOWN.lon, findableNearHome: true };
+    for (const diver of others) await diver.patch('/me', home);
+    const before = await matchesOf(me, trip);
+    const centres = () => server.db.selectDistinct({ lat: stays.lat }).from(stays).orderBy(stays.lat);
+    const centresBefore = await centres();
+    expect(before).toHaveLength(3);
+
+    const secrets = fc.record({
+      rank: fc.constantFrom(...RANKS),
+      homeName: fc.constantFrom('Here', 'There'),
+      homeLat: fc.integer({ min: -40, max: 40 }).map((step) => TOWN.lat + step / 10_000),
+      homeLon: fc.constant(TOWN.lon),
+      loggedDives: fc.nat(60),
+      lastDiveOn: fc.constantFrom('2020-05-01', '2024-01-31'),
+      languages: fc.subarray(['en', 'es']),
+      interests: fc.subarray(['reef', 'wreck']),
+    });
+    const property = fc.asyncProperty(fc.array(secrets, { minLength: 4, maxLength: 4 }), async (drawn) => {
+      for (const [place, { rank, ...details }] of drawn.entries()) {
+        await giveCard(server, all[place], rank);
+        expect((await all[place].patch('/me', details)).status).toBe(200);
+      }
+      expect(await matchesOf(me, trip)).toEqual(before);
+      expect(await centres()).toEqual(centresBefore);
+    });
+    await fc.assert(property, { seed: 5, numRuns: 12 });
+
+    for (const diver of [me, others[2]])
+      await diver.patch('/me', { languages: ['fr'], languagesPublic: true });
+    const [best] = await matchesOf(me, trip);
+    expect(best).toMatchObject({ id: others[2].id, reasons: [{}, { value: 'fr' }] });
+  });
+});
+
+/** A dive with that many confirmed divers. */
+async function boat(size: number, body: object = {}) {
+  const [organizer, ...crew] = await divers(server, size + 1);
+  const dive = await publish(server, organizer, { capacity: 12 });
+  const seats = await Promise.all(crew.map((diver) => register(diver, dive, body)));
+  const at = `/activities/${dive.id}`;
+  const need = (diver: Diver) => diver.patch(`${at}/buddy`, { needsBuddy: true });
+  const propose = (diver: Diver, { username }: Diver) => diver.post(`${at}/pairs`, { username });
+  return {
+    organizer,
+    crew,
+    dive,
+    seats,
+    at,
+    need,
+    propose,
+    drop: (diver: Diver, other: Diver) => diver.delete(`${at}/pairs/${other.username}`),
+    candidates: (diver: Diver) => itemsOf(diver, `${at}/buddy-candidates`),
+    buddyOf: async (diver: Diver) => (await diver.get(`${at}/buddy`)).body.buddy?.id ?? null,
+    async pair(a: Diver, b: Diver) {
+      await need(b);
+      await propose(a, b);
+      expect((await propose(b, a)).body.buddy.id).toBe(a.id);
+    },
+  };
+}
+
+describe('invitations', () => {
+  test('a friend is invited once, holds no seat, and sees their own checklist', async () => {
+    const [me, mia, stranger] = await divers(server, 3);
+    await befriend(me, mia);
+    const dive = await publish(server, stranger, { minDives: 20 });
+    const invite = ({ username }: Diver) => me.post(`/activities/${dive.id}/invitations`, { username });
+    expect(await codeOf(invite(stranger))).toBe('invite_friends_only');
+    await Promise.all([invite(mia), invite(mia)]);
+    expect(await noticesOf(mia, 'activity_invitation')).toHaveLength(1);
+    const received = await itemsOf(mia, '/invitations');
+    expect(received).toMatchObject([
+      { inviter: { id: me.id }, activity: { freeSpots: 8, standing: { unmet: ['dives'] } } },
+    ]);
+
+    expect((await me.delete(`/invitations/${received[0].id}`)).status).toBe(404);
+    await mia.delete(`/invitations/${received[0].id}`);
+    await invite(mia);
+    expect(await itemsOf(mia, '/invitations')).toEqual([]);
+    expect(await itemsOf(me, `/invitations/sent?inviteeId=${mia.id}`)).toHaveLength(1);
+  });
+
+  test('one ends with registering, a cancellation or a block', async () => {
+    const [me, mia] = await divers(server, 2);
+    await befriend(me, mia);
+    const dives = await Promise.all([1, 2, 3].map(() => publish(server, me)));
+    const invite = ({ id }) => me.post(`/activities/${id}/invitations`, { username: mia.username });
+    await Promise.all(dives.map(invite));
+    await register(mia, dives[0]);
+    await me.patch(`/activities/${dives[1].id}`, { status: 'cancelled' });
+    expect(await codeOf(invite(dives[1]))).toBe('activity_cancelled');
+    expect(await itemsOf(mia, '/invitations')).toMatchObject([{ activity: { id: dives[2].id } }]);
+    await block(mia, me);
+    expect(await codeOf(invite(dives[2]))).toBe('invite_friends_only');
+    expect(await itemsOf(mia, '/invitations')).toEqual([]);
+    expect(await noticesOf(mia, 'activity_invitation')).toEqual([]);
+  });
+});
+
+describe('buddy pairs', () => {
+  test('candidates are those who need a buddy, and friends who show that they go', async () => {
+    const { crew, seats, organizer, at, need, propose, candidates } = await boat(6);
+    const [me, seeker, shown, hidden, quiet, blocked] = crew;
+    await Promise.all([befriend(me, shown), befriend(me, hidden), need(seeker), need(blocked)]);
+    await shown.patch(`/registrations/${seats[2].id}`, { showGoing: true });
+    await block(me, blocked);
+    expect(idsOf(await candidates(me))).toEqual([seeker.id, shown.id]);
+    for (const other of [hidden, quiet, blocked, organizer])
+      expect(await codeOf(propose(me, other))).toBe('not_a_buddy_candidate');
+    expect(await codeOf(organizer.get(`${at}/buddy-candidates`))).toBe('pair_needs_seat');
+    expect(await codeOf(propose(organizer, seeker))).toBe('pair_needs_seat');
+  });
+
+  test('propose, decline, accept and end', async () => {
+    const { crew, need, propose, drop, candidates, buddyOf } = await boat(3);
+    const [me, lee, rival] = crew;
+    await need(lee);
+    await Promise.all([propose(me, lee), propose(me, lee)]);
+    expect(await noticesOf(lee, 'pair_proposed')).toHaveLength(1);
+    expect(await candidates(lee)).toMatchObject([{ id: me.id, proposal: 'received' }]);
+    await drop(lee, me);
+    expect(await candidates(me)).toMatchObject([{ id: lee.id, proposal: null }]);
+
+    await Promise.all([propose(me, lee), propose(rival, lee)]);
+    expect((await propose(lee, me)).body).toMatchObject({ needsBuddy: false, buddy: { id: me.id } });
+    expect(await noticesOf(me, 'pair_accepted')).toHaveLength(1);
+    expect(await noticesOf(lee, 'pair_proposed')).toEqual([]);
+    expect(await candidates(rival)).toEqual([]);
+    expect(await codeOf(propose(lee, rival))).toBe('already_paired');
+
+    await drop(me, lee);
+    expect([await buddyOf(me), await buddyOf(lee)]).toEqual([null, null]);
+    expect(await noticesOf(lee, 'pair_ended')).toHaveLength(1);
+  });
+
+  test('when all propose to all at once, each has one buddy, who has them', async () => {
+    const { crew, need, propose, buddyOf } = await boat(6);
+    await Promise.all(crew.map(need));
+    const replies = await Promise.all(
+      crew.flatMap((a) => crew.filter((b) => b !== a).map((b) => propose(a, b))),
+    );
+    expect(replies.filter(({ status }) => status !== 201 && status !== 409)).toEqual([]);
+    for (const diver of crew) {
+      const buddyId = await buddyOf(diver);
+      expect(await buddyOf(crew.find(({ id }) => id === buddyId))).toBe(diver.id);
+    }
+  });
+
+  type Boat = Awaited<ReturnType<typeof boat>>;
+  const WAYS_OUT: Record<string, (boat: Boat) => Promise<unknown>> = {
+    cancels: ({ crew, seats }) => setStatus(crew[1], seats[1], 'cancelled'),
+    'is removed': ({ organizer, seats }) => setStatus(organizer, seats[1], 'rejected'),
+    'gives up every seat': ({ crew }) => server.db.transaction((tx) => releaseSeatsOf(tx, crew[1].id)),
+    blocks: ({ crew }) => block(crew[1], crew[0]),
+  };
+
+  test.each(Object.keys(WAYS_OUT))('a pair ends, with notice, when the buddy %s', async (way) => {
+    const trip = await boat(2);
+    await trip.pair(trip.crew[0], trip.crew[1]);
+    await WAYS_OUT[way](trip);
+    expect(await trip.buddyOf(trip.crew[0])).toBeNull();
+    expect(await noticesOf(trip.crew[0], 'pair_ended')).toMatchObject([{ actor: null }]);
+  });
+
+  test.each(Object.keys(WAYS_OUT))('no pair is left by accepting while the other %s', async (way) => {
+    const trip = await boat(2);
+    const [me, lee] = trip.crew;
+    await trip.need(me);
+    await trip.propose(lee, me);
+    const [accepted] = await Promise.all([trip.propose(me, lee), WAYS_OUT[way](trip)]);
+    expect([201, 409]).toContain(accepted.status);
+    expect(await server.db.$count(buddyPairs, eq(buddyPairs.activityId, trip.dive.id))).toBe(0);
+  });
+
+  test('a finished paired dive is a dive together, and a cancelled one is not', async () => {
+    const [kept, cancelled] = [await boat(2), await boat(2)];
+    const together = async ({ crew }: Boat) =>
+      (await crew[0].get(`/users/${crew[1].username}`)).body.divesTogether;
+    for (const { pair, crew } of [kept, cancelled]) await pair(crew[0], crew[1]);
+    await cancelled.organizer.patch(cancelled.at, { status: 'cancelled' });
+    expect(await together(kept)).toBe(0);
+    server.setClock(server.inDays(11));
+    await finishEndedActivities(server.context);
+    expect([await together(kept), await together(cancelled)]).toEqual([1, 0]);
+    expect(await codeOf(kept.drop(kept.crew[0], kept.crew[1]))).toBe('activity_closed');
+  });
+});
+
+test('friends going are confirmed friends who chose to show it, on cards and the detail', async () => {
+  const { crew, seats, dive, at } = await boat(7, { showGoing: true });
+  const me = await server.diver();
+  await Promise.all(crew.slice(0, 6).map((friend) => befriend(me, friend)));
+  await crew[4].patch(`/registrations/${seats[4].id}`, { showGoing: false });
+  await setStatus(crew[5], seats[5], 'cancelled');
+
+  const shown = idsOf(crew.slice(0, 4)).sort();
+  const { friendsGoing } = (await me.get(at)).body;
+  expect(friendsGoing.count).toBe(4);
+  expect(idsOf(friendsGoing.first).sort()).toEqual(shown.slice(0, 3));
+  expect(idsOf(await itemsOf(me, `${at}/friends`)).sort()).toEqual(shown);
+  expect(await itemsOf(me, '/activities?friendsGoing=true')).toMatchObject([
+    { id: dive.id, friendsGoing },
+  ]);
+  for (const outsider of [server.guest, crew[6]])
+    expect((await outsider.get(at)).body).not.toHaveProperty('friendsGoing');
+});
