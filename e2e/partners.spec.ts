@@ -9,7 +9,7 @@ async function postTrip(page: Page, from: number, to: number) {
   await page.getByRole('radio', { name: 'Find a partner' }).click();
   await button(page, 'Add a trip').click();
   await button(page, 'Destination').click();
-  await page.getByRole('dialog').getByRole('searchbox').fill('kralendijk');
+  await page.getByLabel('Town, island or region').fill('kralendijk');
   await page.getByRole('dialog').getByRole('button', { name: /^Kralendijk/ }).first().click();
   await page.getByLabel('First day').fill(day(from));
   await page.getByLabel('Last day').fill(day(to));

@@ -34,13 +34,8 @@ export async function listTrips(
 async function overlappingDivers(tx: Db, trip: StayRow, now: string): Promise<string[]> {
   const days = daysAhead(trip, now);
   if (!days) return [];
-  const rows = await run(
-    tx,
-    null,
-    () => tx.select({ id: sql<string>`user_id` }).from(sql`${tripsNearby} nearby`),
-    nearbyValues(trip, days),
-  );
-  return rows.map(({ id }) => id);
+  const ids = sql<string[]>`to_json(array(select user_id from ${tripsNearby} nearby))`;
+  return run(tx, null, () => ids, nearbyValues(trip, days));
 }
 
 /** The notices that this trip gave. */

@@ -16,7 +16,7 @@ test('a trip is posted, finds a diver with the reasons, and is deleted', async (
   await press('Post trip');
   expect(await screen.findByText('Choose where you are going.')).toBeOnTheScreen();
   await press('Destination');
-  await type(/^Search/, 'kralendijk');
+  await type('Town, island or region', 'kralendijk');
   await press(/^Kralendijk/);
   await pick('First day', day(8));
   await pick('Last day', day(15));
