@@ -21,7 +21,7 @@ async function postTrip(page: Page, from: number, to: number) {
 async function register(page: Page) {
   await button(page, 'Register').click();
   await page.getByRole('switch', { name: 'Friends see that I am going' }).click();
-  await button(page, /^(Send|Confirm|Register)/).click();
+  await button(page, 'Send registration').click();
   await expect(page.getByRole('switch', { name: 'I need a buddy' })).toBeVisible();
 }
 

@@ -10,12 +10,9 @@ export const SEAT_ROUTES = [
   registrationRoutes.mine,
   registrationRoutes.list,
   discoverRoutes.list,
-<<<<<<< HEAD
   discoverRoutes.count,
   discoverRoutes.map,
-=======
   invitationRoutes.received,
->>>>>>> ccf8675 (Add the partner screens, their tests, sample trips and the manual page)
 ];
 
 export function useMyActivities(list: MyList): Paged<ActivityCard> {
