@@ -45,7 +45,7 @@ export const users = pgTable(
   },
   (table) => [
     index('users_search')
-      .using('gin', table.searchText.op('gin_trgm_ops'))
+      .using('gin', sql`(' ' || ${table.searchText}) gin_trgm_ops`)
       .with({ fastupdate: 'off' }),
     // Thousands of friends are sorted and searched by name without visiting the table.
     index('users_names').on(table.id, table.searchText),

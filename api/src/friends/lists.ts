@@ -8,27 +8,29 @@ import {
   type Friendship,
   type Standing,
 } from '@dive/core/friends';
-import { and, eq, inArray, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import { personColumns } from '../accounts/columns';
 import { users } from '../accounts/tables';
-import { found, type Db } from '../platform/database';
-import { friendIdsOf, isPair } from './conditions';
+import { unseen } from '../discover/statements';
+import { found, preparedOnce, type Db } from '../platform/database';
+import { asker, friendIdsOf, isPair, type UserRef } from './conditions';
 import { isAmong, requireVisible } from './lookup';
-import { nameHoldsByKey, nameWords } from './name-match';
-import { afterName, BY_NAME, nameKey, toNamePage } from './paging';
+import { nameHolds, nameValues, nameWords } from './name-match';
+import { afterName, BY_NAME, nameKey, readNameCursor, toNamePage } from './paging';
 import { diverColumns, isActive, tieStanding } from './public-columns';
 import { friendships } from './tables';
 
 type Tie = Omit<Friendship, 'diver'>;
 
-/** A subquery of `id` and `standing`: everyone who shares a row with the viewer. */
-function tiesOf(viewerId: string): SQL {
-  return sql`(select ${tieStanding(viewerId)} as standing,
-      case when tie.requester_id = ${viewerId} then tie.addressee_id else tie.requester_id end as id
-    from ${friendships} tie where tie.requester_id = ${viewerId} or tie.addressee_id = ${viewerId})`;
-}
+/** A subquery of `id` and `standing`: everyone who shares a row with the viewer, and is not suspended. */
+const ties = sql`(select * from (
+    select ${tieStanding(asker)} as standing, tie.addressee_id as id
+      from ${friendships} tie where tie.requester_id = ${asker}
+    union all select ${tieStanding(asker)}, tie.requester_id
+      from ${friendships} tie where tie.addressee_id = ${asker}) sides
+  where ${isActive(sql`sides.id`)})`;
 
-function tieColumn(viewerId: string): SQL<Tie> {
+function tieColumn(viewerId: UserRef): SQL<Tie> {
   return sql`(select json_build_object('id', tie.id, 'requesterId', tie.requester_id,
       'addresseeId', tie.addressee_id, 'buddy', tie.buddy, 'createdAt', tie.created_at,
       'status', case when tie.status = 'declined' and tie.requester_id = ${viewerId}
@@ -52,41 +54,47 @@ export async function readFriendship(
   return toFriendship(found(rows));
 }
 
+const listQuery = preparedOnce((db) => {
+  const inGroup = sql`select id from ${ties} ties where standing = any(${unseen('standings', 'text[]')})`;
+  const after = afterName([unseen('lastName', 'text'), unseen('lastId', 'uuid')]);
+  const page = sql`select id from ${users} where ${isAmong(inGroup)} and ${nameHolds} and ${after}
+    order by ${sql.join(BY_NAME, sql`, `)} limit ${unseen('rows', 'int')}`;
+  return db
+    .select({ ...diverColumns(asker), tie: tieColumn(asker), nameKey })
+    .from(users)
+    .where(isAmong(page))
+    .orderBy(...BY_NAME)
+    .prepare('friendships');
+});
+
 export async function listFriendships(
   db: Db,
   viewerId: string,
   { group, q, cursor, limit }: PageQuery & { group?: FriendGroup; q: string },
 ): Promise<Page<Friendship>> {
-  const inGroup = group
-    ? inArray(sql`standing`, [...GROUP_STANDINGS[group]])
-    : sql`standing <> 'none'`;
-  const page = db
-    .select({ id: users.id })
-    .from(users)
-    .where(
-      and(
-        isAmong(sql`select id from ${tiesOf(viewerId)} ties where ${inGroup}`),
-        isActive(sql`${users.id}`),
-        nameHoldsByKey(nameWords(q)),
-        afterName(cursor),
-      ),
-    )
-    .orderBy(...BY_NAME)
-    .limit(limit + 1);
-  const rows = await db
-    .select({ ...diverColumns(viewerId), tie: tieColumn(viewerId), nameKey })
-    .from(users)
-    .where(isAmong(page.getSQL()))
-    .orderBy(...BY_NAME);
+  const [lastName, lastId] = readNameCursor(cursor);
+  const rows = await listQuery(db).execute({
+    ...nameValues(nameWords(q)),
+    viewerId,
+    standings: group ? GROUP_STANDINGS[group] : Object.values(GROUP_STANDINGS).flat(),
+    lastName,
+    lastId,
+    rows: limit + 1,
+  });
   const { items, nextCursor } = toNamePage(rows, limit);
   return { items: items.map(toFriendship), nextCursor };
 }
 
+const countsQuery = preparedOnce((db) =>
+  db
+    .select({ standing: sql<Standing>`standing`, size: sql<number>`count(*)::int` })
+    .from(sql`${ties} ties`)
+    .groupBy(sql`standing`)
+    .prepare('friendship_counts'),
+);
+
 export async function countFriendships(db: Db, viewerId: string): Promise<FriendCounts> {
-  const { rows } = await db.execute<{ standing: Standing; size: number }>(
-    sql`select standing, count(*)::int as size from ${tiesOf(viewerId)} ties
-      where ${isActive(sql`ties.id`)} group by standing`,
-  );
+  const rows = await countsQuery(db).execute({ viewerId });
   const sizeOf = (group: FriendGroup): number =>
     rows
       .filter(({ standing }) => GROUP_STANDINGS[group].includes(standing))
@@ -113,7 +121,7 @@ export async function listMutualFriends(
       and(
         isAmong(sql`${friendIdsOf(viewerId)} intersect ${friendIdsOf(other.id)}`),
         isNull(users.suspendedAt),
-        afterName(cursor),
+        afterName(readNameCursor(cursor)),
       ),
     )
     .orderBy(...BY_NAME)

@@ -1,5 +1,5 @@
-import { and, like, or, sql, type SQL } from 'drizzle-orm';
-import { users } from '../accounts/tables';
+import { sql, type SQL } from 'drizzle-orm';
+import { unseen, type Values } from '../discover/statements';
 import { searchText } from '../platform/search-text';
 
 const MAX_WORDS = 6;
@@ -10,24 +10,25 @@ export function nameWords(typed: string): string[] {
   return searchText(typed).split(' ').filter(Boolean).slice(0, MAX_WORDS);
 }
 
-function startsAWord(word: string): SQL | undefined {
-  return or(like(users.searchText, `${word}%`), like(users.searchText, `% ${word}%`));
+const startOfWord = (word: string): string => `% ${word}%`;
+
+/** For the placeholders of the conditions below, which suit any query with a `search_text`. */
+export function nameValues(words: string[]): Values {
+  const held = words
+    .toSorted((a, b) => b.length - a.length)
+    .map((word) => (word.length < MIN_INNER_LENGTH ? startOfWord(word) : `%${word}%`));
+  const [longest = '%', second = '%'] = held;
+  return { held, longest, second, starts: words.map(startOfWord) };
 }
 
-/** For a query on `users`: every word is in the name or the username, in any order. */
-export function nameHolds(words: string[]): SQL {
-  const tests = words.map((word) =>
-    word.length < MIN_INNER_LENGTH ? startsAWord(word) : like(users.searchText, `%${word}%`),
-  );
-  return and(...tests) ?? sql`true`;
-}
+const spaced = sql`(' ' || search_text)`;
 
-/** As `nameHolds`, for divers who are looked up by key: `is true` keeps the planner off the name index. */
-export function nameHoldsByKey(words: string[]): SQL {
-  return sql`(${nameHolds(words)}) is true`;
-}
+/** Every word is in the name or the username, in any order. */
+export const nameHolds: SQL = sql`${spaced} like all(${unseen('held', 'text[]')})`;
+
+/** As `nameHolds`, through the index of names, which takes single patterns only. */
+export const nameIsIndexed: SQL = sql`${spaced} like ${unseen('longest', 'text')}
+  and ${spaced} like ${unseen('second', 'text')} and ${nameHolds}`;
 
 /** The closer match: "ann" in Anna, not in Joanna. */
-export function nameStartsWith(words: string[]): SQL {
-  return and(...words.map(startsAWord)) ?? sql`true`;
-}
+export const nameStartsWith: SQL = sql`${spaced} like all(${unseen('starts', 'text[]')})`;

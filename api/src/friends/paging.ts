@@ -11,9 +11,14 @@ const NAME_KEY_LENGTH = 60;
 export const nameKey = sql<string>`left(${users}.search_text, ${sql.raw(String(NAME_KEY_LENGTH))}) collate "C"`;
 export const BY_NAME = [nameKey, users.id];
 
-export function afterName(cursor: string | undefined): SQL | undefined {
-  const key = readCursor(cursor, z.tuple([z.string().regex(/^[a-z0-9 ]*$/), id]));
-  return key && sql`(${nameKey}, ${users.id}) > (${key[0]}, ${key[1]}::uuid)`;
+const BEFORE_ALL: [string, string] = ['', '00000000-0000-0000-0000-000000000000'];
+
+export function readNameCursor(cursor: string | undefined): [name: string, id: string] {
+  return readCursor(cursor, z.tuple([z.string().regex(/^[a-z0-9 ]*$/), id])) ?? BEFORE_ALL;
+}
+
+export function afterName([name, userId]: [string | SQL, string | SQL]): SQL {
+  return sql`(${nameKey}, ${users.id}) > (${name}, ${userId}::uuid)`;
 }
 
 export function toNamePage<Row extends { id: string; nameKey: string }>(

@@ -1,26 +1,66 @@
 import { username } from '@dive/core/accounts';
 import type { Page, PageQuery } from '@dive/core/contract';
 import type { Diver } from '@dive/core/friends';
-import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import { users } from '../accounts/tables';
-import { toPage, type Db } from '../platform/database';
-import { friendIdsOf, visibleTo } from './conditions';
+import { unseen } from '../discover/statements';
+import { preparedOnce, toPage, type Db } from '../platform/database';
+import { asker, friendIdsOf, visibleTo } from './conditions';
 import { isAmong } from './lookup';
-import { nameHolds, nameHoldsByKey, nameStartsWith, nameWords } from './name-match';
+import { nameHolds, nameIsIndexed, nameStartsWith, nameValues, nameWords } from './name-match';
 import { BY_NAME, readOffset } from './paging';
-import { diverColumns, mutualCount } from './public-columns';
+import { activeFriendIdsOf, diverColumns, mutualCount } from './public-columns';
 
 /** Up to this many matches are all ranked. Past it, the viewer's circle is searched as well. */
-const MAX_STRANGERS = 100;
-const MAX_CIRCLE = 2500;
+const MAX_STRANGERS = sql.raw('100');
+const MAX_CIRCLE = sql.raw('2500');
+/** A first letter matches so many that a few rows hold enough, sooner than the index gives them. */
+const SAMPLE = sql.raw('1500');
 
-/** Friends first, then their friends. */
-function circleOf(viewerId: string | null): SQL {
-  return sql`${friendIdsOf(viewerId)} union all
-    select theirs.id from ${friendIdsOf(viewerId)} mine,
-      lateral (select id from ${friendIdsOf(sql`mine.id`)} ids limit ${MAX_CIRCLE}) theirs
-    limit ${MAX_CIRCLE}`;
-}
+const [skipped, wanted] = [unseen('offset', 'int'), unseen('rows', 'int')];
+
+const matches = sql`sampled as (
+    select id from (select id, search_text from ${users} limit ${SAMPLE}) first_rows
+    where ${nameHolds} limit ${MAX_STRANGERS}
+  ), indexed as materialized (select id from ${users} where ${nameIsIndexed}
+  ), anyone as (
+    select id from sampled where (select count(*) from sampled) = ${MAX_STRANGERS}
+    union all select id from indexed limit ${MAX_STRANGERS}
+  ), friends as materialized ${activeFriendIdsOf(asker)},
+  circle as (
+    select id from friends union all
+    select theirs.id from friends, lateral (select id from ${friendIdsOf(sql`friends.id`)} ids limit ${MAX_CIRCLE}) theirs
+    limit ${MAX_CIRCLE}
+  ), handle as (select id from ${users} where username = ${unseen('handle', 'text')}
+  ), matches as (
+    select id from anyone union select id from handle
+    union select id from ${users} where ${isAmong(sql`select id from circle`)} and ${nameHolds}
+      and (select count(*) from anyone) = ${MAX_STRANGERS})`;
+
+const isHandle = sql`(${users.id} = (select id from handle)) is true`;
+// Mutual friends are not counted while friends alone fill the page.
+const closeness = sql`case when ${users.id} in (select id from friends) then null
+  when (select count(*) filter (where id in (select id from friends)) from matches) >= ${skipped} + ${wanted} then 0
+  else ${mutualCount(asker, sql`(select id from friends)`)} end`;
+
+// With its @, a username means that diver and no other.
+const rankedIds = sql`with ${matches} select id from ${users}
+  where ${isAmong(sql`select id from matches`)} and ${visibleTo(asker)}
+  order by (${unseen('hasAt', 'bool')} and ${isHandle}) desc, ${closeness} desc nulls first,
+    ${isHandle} desc, ${nameStartsWith} desc, ${sql.join(BY_NAME, sql`, `)}
+  limit ${wanted} offset ${skipped}`;
+
+const searchQuery = preparedOnce((db) =>
+  db
+    .select(diverColumns(asker))
+    .from(users)
+    .innerJoin(
+      sql`unnest(array(${rankedIds})) with ordinality page (id, place)`,
+      sql`page.id = ${users.id}`,
+    )
+    .orderBy(sql`page.place`)
+    .prepare('diver_search'),
+);
 
 export async function searchDivers(
   db: Db,
@@ -30,29 +70,13 @@ export async function searchDivers(
   const offset = readOffset(cursor);
   const words = nameWords(q);
   if (words.length === 0) return { items: [], nextCursor: null };
-
-  const isHandle = eq(users.username, username.safeParse(q).data ?? '');
-  const candidates = sql`with anyone as (select id from ${users} where ${nameHolds(words)} limit ${MAX_STRANGERS})
-    select id from anyone
-    union all select id from ${users} where ${isHandle}
-    union all select id from ${users} where ${isAmong(circleOf(viewerId))} and ${nameHoldsByKey(words)}
-      and (select count(*) from anyone) = ${MAX_STRANGERS}`;
-  const friendsThenTheirs = sql`case when ${users.id} in ${friendIdsOf(viewerId)} then null
-    else ${mutualCount(viewerId)} end desc nulls first`;
-
-  const rows = await db
-    .select(diverColumns(viewerId))
-    .from(users)
-    .where(and(isAmong(candidates), visibleTo(viewerId)))
-    .orderBy(
-      // With its @, a username means that diver and no other.
-      desc(sql`(${q.startsWith('@')} and ${isHandle})`),
-      friendsThenTheirs,
-      desc(isHandle),
-      desc(nameStartsWith(words)),
-      ...BY_NAME,
-    )
-    .limit(limit + 1)
-    .offset(offset);
+  const rows = await searchQuery(db).execute({
+    ...nameValues(words),
+    viewerId,
+    handle: username.safeParse(q).data ?? '',
+    hasAt: q.startsWith('@'),
+    offset,
+    rows: limit + 1,
+  });
   return toPage(rows, limit, () => offset + limit);
 }

@@ -6,7 +6,7 @@ import { personColumns } from '../accounts/columns';
 import { users } from '../accounts/tables';
 import type { UserRef } from '../friends/conditions';
 import { isAmong } from '../friends/lookup';
-import { afterName, BY_NAME, nameKey, toNamePage } from '../friends/paging';
+import { afterName, BY_NAME, nameKey, readNameCursor, toNamePage } from '../friends/paging';
 import { activeFriendIdsOf } from '../friends/public-columns';
 import type { Db } from '../platform/database';
 import { registrations } from '../registrations/tables';
@@ -42,7 +42,7 @@ export async function listFriendsGoing(
   const rows = await db
     .select({ ...personColumns, nameKey })
     .from(users)
-    .where(and(isAmong(sql`select seat.user_id from ${seats}`), afterName(cursor)))
+    .where(and(isAmong(sql`select seat.user_id from ${seats}`), afterName(readNameCursor(cursor))))
     .orderBy(...BY_NAME)
     .limit(limit + 1);
   return toNamePage(rows, limit);
