@@ -54,11 +54,21 @@ export async function readFriendship(
   return toFriendship(found(rows));
 }
 
+const LARGE_GROUP = sql.raw('500');
+
 const listQuery = preparedOnce((db) => {
   const inGroup = sql`select id from ${ties} ties where standing = any(${unseen('standings', 'text[]')})`;
   const after = afterName([unseen('lastName', 'text'), unseen('lastId', 'uuid')]);
-  const page = sql`select id from ${users} where ${isAmong(inGroup)} and ${nameHolds} and ${after}
-    order by ${sql.join(BY_NAME, sql`, `)} limit ${unseen('rows', 'int')}`;
+  const [byName, rows] = [sql.join(BY_NAME, sql`, `), unseen('rows', 'int')];
+  // Passing a name in order costs a tenth of looking one up, so a large group tries that first.
+  const page = sql`with members as materialized (${inGroup}), passed as (
+      select id from (select id, search_text from ${users} where ${after} order by ${byName}
+        limit (select case when count(*) > ${LARGE_GROUP} then 2 * count(*) else 0 end from members)) in_order
+      where (id in (select id from members)) is true and ${nameHolds} limit ${rows})
+    select id from passed where (select count(*) from passed) = ${rows}
+    union all (select id from ${users} where ${isAmong(sql`select id from members`)} and ${nameHolds} and ${after}
+      order by ${byName} limit ${rows})
+    limit ${rows}`;
   return db
     .select({ ...diverColumns(asker), tie: tieColumn(asker), nameKey })
     .from(users)

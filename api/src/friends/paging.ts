@@ -5,6 +5,7 @@ import { users } from '../accounts/tables';
 import { readCursor, toPage } from '../platform/database';
 
 // Transliteration makes a name longer than a cursor may be, so names sort by their start.
+// The index `users_by_name` has the same length.
 const NAME_KEY_LENGTH = 60;
 
 /** For a query on `users`: select it as `nameKey`, and order by `BY_NAME`. */

@@ -12,13 +12,29 @@ import { BY_NAME, readOffset } from './paging';
 import { activeFriendIdsOf, diverColumns, mutualCount } from './public-columns';
 
 /** Up to this many matches are all ranked. Past it, the viewer's circle is searched as well. */
-const MAX_STRANGERS = sql.raw('100');
-const MAX_CIRCLE = sql.raw('2500');
+const MAX_STRANGERS = sql.raw('50');
+const MAX_FRIENDS = sql.raw('2500');
+const MAX_KNOWN = sql.raw('50');
+/** Friends of friends fill a smaller circle up to this size. */
+const FULL_CIRCLE = sql.raw('1000');
 /** A first letter matches so many that a few rows hold enough, sooner than the index gives them. */
-const SAMPLE = sql.raw('1500');
+const SAMPLE = sql.raw('600');
 
 const [skipped, wanted] = [unseen('offset', 'int'), unseen('rows', 'int')];
+const friendIds = sql`(select id from friends)`;
 
+const circle = sql`(select id from friends limit ${MAX_FRIENDS}) union all (
+  select theirs.id from friends, lateral (select id from ${friendIdsOf(sql`friends.id`)} ids limit ${FULL_CIRCLE}) theirs
+  limit greatest(0, ${FULL_CIRCLE} - (select count(*) from friends)))`;
+
+// Either every match is tested for the circle, or the circle for the name, whichever is fewer.
+const isRare = sql`(select (select count(*) from sampled) * reltuples / ${SAMPLE} < (select count(*) from circle)
+  from pg_class where oid = 'users'::regclass)`;
+const circleMatches = sql`select id from indexed where ${isRare} and (id in (select id from circle)) is true
+  union all (select circle.id from circle where not ${isRare}
+    and (select ${nameHolds} from ${users} where ${users.id} = circle.id) limit ${MAX_KNOWN})`;
+
+// Each part is read only as far as it is needed.
 const matches = sql`sampled as (
     select id from (select id, search_text from ${users} limit ${SAMPLE}) first_rows
     where ${nameHolds} limit ${MAX_STRANGERS}
@@ -26,22 +42,17 @@ const matches = sql`sampled as (
   ), anyone as (
     select id from sampled where (select count(*) from sampled) = ${MAX_STRANGERS}
     union all select id from indexed limit ${MAX_STRANGERS}
-  ), friends as materialized ${activeFriendIdsOf(asker)},
-  circle as (
-    select id from friends union all
-    select theirs.id from friends, lateral (select id from ${friendIdsOf(sql`friends.id`)} ids limit ${MAX_CIRCLE}) theirs
-    limit ${MAX_CIRCLE}
+  ), circle as materialized (${circle}
   ), handle as (select id from ${users} where username = ${unseen('handle', 'text')}
   ), matches as (
     select id from anyone union select id from handle
-    union select id from ${users} where ${isAmong(sql`select id from circle`)} and ${nameHolds}
-      and (select count(*) from anyone) = ${MAX_STRANGERS})`;
+    union select id from (${circleMatches}) known where (select count(*) from anyone) = ${MAX_STRANGERS})`;
 
 const isHandle = sql`(${users.id} = (select id from handle)) is true`;
 // Mutual friends are not counted while friends alone fill the page.
 const closeness = sql`case when ${users.id} in (select id from friends) then null
   when (select count(*) filter (where id in (select id from friends)) from matches) >= ${skipped} + ${wanted} then 0
-  else ${mutualCount(asker, sql`(select id from friends)`)} end`;
+  else ${mutualCount(asker, friendIds)} end`;
 
 // With its @, a username means that diver and no other.
 const rankedIds = sql`with ${matches} select id from ${users}
@@ -52,7 +63,8 @@ const rankedIds = sql`with ${matches} select id from ${users}
 
 const searchQuery = preparedOnce((db) =>
   db
-    .select(diverColumns(asker))
+    .with(db.$with('friends', {}).as(activeFriendIdsOf(asker)))
+    .select({ ...diverColumns(asker), mutualCount: mutualCount(asker, friendIds) })
     .from(users)
     .innerJoin(
       sql`unnest(array(${rankedIds})) with ordinality page (id, place)`,
