@@ -10,7 +10,11 @@ async function postTrip(page: Page, from: number, to: number) {
   await button(page, 'Add a trip').click();
   await button(page, 'Destination').click();
   await page.getByLabel('Town, island or region').fill('kralendijk');
-  await page.getByRole('dialog').getByRole('button', { name: /^Kralendijk/ }).first().click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Kralendijk/ })
+    .first()
+    .click();
   await page.getByLabel('First day').fill(day(from));
   await page.getByLabel('Last day').fill(day(to));
   await expectAccessible(page);

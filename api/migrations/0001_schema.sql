@@ -294,6 +294,39 @@ CREATE TABLE "buddy_pairs" (
 	CONSTRAINT "buddy_pairs_two_divers" CHECK ("buddy_pairs"."user_id" <> "buddy_pairs"."buddy_id")
 );
 --> statement-breakpoint
+CREATE TABLE "invitations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"activity_id" uuid NOT NULL,
+	"inviter_id" uuid NOT NULL,
+	"invitee_id" uuid NOT NULL,
+	"dismissed" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "invitations_once" UNIQUE("activity_id","inviter_id","invitee_id")
+);
+--> statement-breakpoint
+CREATE TABLE "pair_proposals" (
+	"activity_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"buddy_id" uuid NOT NULL,
+	CONSTRAINT "pair_proposals_activity_id_user_id_buddy_id_pk" PRIMARY KEY("activity_id","user_id","buddy_id")
+);
+--> statement-breakpoint
+CREATE TABLE "stays" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"place_name" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lon" double precision NOT NULL,
+	"time_zone" text NOT NULL,
+	"start_on" date,
+	"end_on" date,
+	"x" integer GENERATED ALWAYS AS (round(6371.0088 * cos(radians(lat)) * cos(radians(lon)))::int) STORED NOT NULL,
+	"y" integer GENERATED ALWAYS AS (round(6371.0088 * cos(radians(lat)) * sin(radians(lon)))::int) STORED NOT NULL,
+	"z" integer GENERATED ALWAYS AS (round(6371.0088 * sin(radians(lat)))::int) STORED NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT clock_timestamp() NOT NULL,
+	CONSTRAINT "stays_both_days" CHECK (("stays"."start_on" is null) = ("stays"."end_on" is null)),
+	CONSTRAINT "stays_end_after_start" CHECK ("stays"."end_on" >= "stays"."start_on")
+);
+--> statement-breakpoint
 CREATE TABLE "certifications" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -425,6 +458,13 @@ ALTER TABLE "organizations" ADD CONSTRAINT "organizations_created_by_users_id_fk
 ALTER TABLE "buddy_pairs" ADD CONSTRAINT "buddy_pairs_activity_id_activities_id_fk" FOREIGN KEY ("activity_id") REFERENCES "public"."activities"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "buddy_pairs" ADD CONSTRAINT "buddy_pairs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "buddy_pairs" ADD CONSTRAINT "buddy_pairs_buddy_id_users_id_fk" FOREIGN KEY ("buddy_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invitations" ADD CONSTRAINT "invitations_activity_id_activities_id_fk" FOREIGN KEY ("activity_id") REFERENCES "public"."activities"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invitations" ADD CONSTRAINT "invitations_inviter_id_users_id_fk" FOREIGN KEY ("inviter_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invitations" ADD CONSTRAINT "invitations_invitee_id_users_id_fk" FOREIGN KEY ("invitee_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pair_proposals" ADD CONSTRAINT "pair_proposals_activity_id_activities_id_fk" FOREIGN KEY ("activity_id") REFERENCES "public"."activities"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pair_proposals" ADD CONSTRAINT "pair_proposals_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pair_proposals" ADD CONSTRAINT "pair_proposals_buddy_id_users_id_fk" FOREIGN KEY ("buddy_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stays" ADD CONSTRAINT "stays_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "certifications" ADD CONSTRAINT "certifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "certifications" ADD CONSTRAINT "certifications_card_file_id_files_id_fk" FOREIGN KEY ("card_file_id") REFERENCES "public"."files"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "documents" ADD CONSTRAINT "documents_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -441,8 +481,9 @@ ALTER TABLE "site_photos" ADD CONSTRAINT "site_photos_user_id_users_id_fk" FOREI
 ALTER TABLE "site_photos" ADD CONSTRAINT "site_photos_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sites" ADD CONSTRAINT "sites_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "users_search" ON "users" USING gin ("search_text" gin_trgm_ops) WITH (fastupdate=off);--> statement-breakpoint
+CREATE INDEX "users_search" ON "users" USING gin ((' ' || "search_text") gin_trgm_ops) WITH (fastupdate=off);--> statement-breakpoint
 CREATE INDEX "users_names" ON "users" USING btree ("id","search_text");--> statement-breakpoint
+CREATE INDEX "users_by_name" ON "users" USING btree ((left("search_text", 60) collate "C"),"id","search_text");--> statement-breakpoint
 CREATE INDEX "users_suspended" ON "users" USING btree ("id") WHERE "users"."suspended_at" is not null;--> statement-breakpoint
 CREATE INDEX "activities_publisher_user_id_start_at_index" ON "activities" USING btree ("publisher_user_id","start_at");--> statement-breakpoint
 CREATE INDEX "activities_org_id_start_at_index" ON "activities" USING btree ("org_id","start_at");--> statement-breakpoint
@@ -462,8 +503,8 @@ CREATE INDEX "discussion_posts_user_id_index" ON "discussion_posts" USING btree 
 CREATE INDEX "files_owner_id_index" ON "files" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_index" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "friendships_one_per_pair" ON "friendships" USING btree (least("requester_id", "addressee_id"),greatest("requester_id", "addressee_id"));--> statement-breakpoint
-CREATE INDEX "friendships_requester_id_status_addressee_id_index" ON "friendships" USING btree ("requester_id","status","addressee_id");--> statement-breakpoint
-CREATE INDEX "friendships_addressee_id_status_requester_id_index" ON "friendships" USING btree ("addressee_id","status","requester_id");--> statement-breakpoint
+CREATE INDEX "friendships_sent" ON "friendships" USING btree ("requester_id","status","addressee_id","buddy","buddy_proposed_by","withdrawn");--> statement-breakpoint
+CREATE INDEX "friendships_received" ON "friendships" USING btree ("addressee_id","status","requester_id","buddy","buddy_proposed_by","withdrawn");--> statement-breakpoint
 CREATE INDEX "materials_activity_id_index" ON "materials" USING btree ("activity_id");--> statement-breakpoint
 CREATE INDEX "materials_file_id_index" ON "materials" USING btree ("file_id");--> statement-breakpoint
 CREATE INDEX "conversations_user_id_last_at_peer_id_index" ON "conversations" USING btree ("user_id","last_at","peer_id");--> statement-breakpoint
@@ -491,6 +532,14 @@ CREATE INDEX "organizations_search" ON "organizations" USING gin ("search_text" 
 CREATE INDEX "organizations_logo_url_index" ON "organizations" USING btree ("logo_url");--> statement-breakpoint
 CREATE INDEX "buddy_pairs_user_id_buddy_id_index" ON "buddy_pairs" USING btree ("user_id","buddy_id");--> statement-breakpoint
 CREATE INDEX "buddy_pairs_buddy_id_index" ON "buddy_pairs" USING btree ("buddy_id");--> statement-breakpoint
+CREATE INDEX "invitations_inviter_id_index" ON "invitations" USING btree ("inviter_id");--> statement-breakpoint
+CREATE INDEX "invitations_invitee_id_index" ON "invitations" USING btree ("invitee_id");--> statement-breakpoint
+CREATE INDEX "pair_proposals_user_id_index" ON "pair_proposals" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "pair_proposals_buddy_id_index" ON "pair_proposals" USING btree ("buddy_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "stays_one_home" ON "stays" USING btree ("user_id") WHERE "stays"."end_on" is null;--> statement-breakpoint
+CREATE INDEX "stays_user_id_index" ON "stays" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "stays_homes" ON "stays" USING btree ("z","x","y","user_id","id") WHERE "stays"."end_on" is null;--> statement-breakpoint
+CREATE INDEX "stays_trips" ON "stays" USING btree ("z","x","y","end_on","start_on","user_id","id") WHERE "stays"."end_on" is not null;--> statement-breakpoint
 CREATE INDEX "certifications_user_id_index" ON "certifications" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "certifications_card_file_id_index" ON "certifications" USING btree ("card_file_id");--> statement-breakpoint
 CREATE INDEX "documents_owner_id_index" ON "documents" USING btree ("owner_id");--> statement-breakpoint
@@ -501,6 +550,7 @@ CREATE INDEX "registration_documents_file_id_index" ON "registration_documents" 
 CREATE INDEX "registrations_user_id_index" ON "registrations" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "registrations_activity_id_ticket_index" ON "registrations" USING btree ("activity_id","ticket");--> statement-breakpoint
 CREATE INDEX "registrations_activity_id_status_ticket_index" ON "registrations" USING btree ("activity_id","status","ticket");--> statement-breakpoint
+CREATE INDEX "registrations_shown" ON "registrations" USING btree ("activity_id","user_id") WHERE "registrations"."status" = 'confirmed' and "registrations"."show_going";--> statement-breakpoint
 CREATE INDEX "site_conditions_site_id_observed_on_created_at_index" ON "site_conditions" USING btree ("site_id","observed_on","created_at");--> statement-breakpoint
 CREATE INDEX "site_conditions_user_id_index" ON "site_conditions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "site_photos_site_id_created_at_index" ON "site_photos" USING btree ("site_id","created_at");--> statement-breakpoint

@@ -49,7 +49,11 @@ export const users = pgTable(
       .with({ fastupdate: 'off' }),
     // Thousands of friends are sorted and searched by name without visiting the table.
     index('users_names').on(table.id, table.searchText),
-    index('users_by_name').on(sql`(left(${table.searchText}, 60) collate "C")`, table.id, table.searchText),
+    index('users_by_name').on(
+      sql`(left(${table.searchText}, 60) collate "C")`,
+      table.id,
+      table.searchText,
+    ),
     index('users_suspended')
       .on(table.id)
       .where(sql`${table.suspendedAt} is not null`),

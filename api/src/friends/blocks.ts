@@ -18,7 +18,11 @@ const SOCIAL_KINDS = (Object.keys(PREF_OF_KIND) as NotificationKind[]).filter(
   (kind) => PREF_OF_KIND[kind] === 'friendRequests',
 );
 
-export async function blockDiver({ db, now }: Context, viewerId: string, username: string): Promise<Block> {
+export async function blockDiver(
+  { db, now }: Context,
+  viewerId: string,
+  username: string,
+): Promise<Block> {
   const diver = await requireOther(db, username, viewerId);
   return db.transaction(async (tx) => {
     await lockPair(tx, viewerId, diver.id);

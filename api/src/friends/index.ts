@@ -54,7 +54,9 @@ export function friendsFeature(context: Context): Feature {
       ),
 
       endpoint(blockRoutes.list, ({ viewer, query }) => listBlocks(db, viewer.id, query)),
-      endpoint(blockRoutes.create, ({ viewer, body }) => blockDiver(context, viewer.id, body.username)),
+      endpoint(blockRoutes.create, ({ viewer, body }) =>
+        blockDiver(context, viewer.id, body.username),
+      ),
       endpoint(blockRoutes.remove, ({ viewer, params }) => unblockDiver(db, viewer.id, params.id)),
     ],
   };

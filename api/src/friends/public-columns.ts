@@ -43,7 +43,10 @@ export function activeFriendIdsOf(viewerId: UserRef): SQL {
 }
 
 /** For a query on `users`. As a filter, the viewer's friends are hashed once for all rows. */
-export function mutualCount(viewerId: UserRef, friendIds = activeFriendIdsOf(viewerId)): SQL<number> {
+export function mutualCount(
+  viewerId: UserRef,
+  friendIds = activeFriendIdsOf(viewerId),
+): SQL<number> {
   if (!viewerId) return sql`0`;
   return sql`case when ${diverId} = ${viewerId} then 0 else
     (select count(*) filter (where theirs.id in ${friendIds})::int

@@ -38,8 +38,22 @@ export const friendships = pgTable(
       sql`${table.status} = 'accepted' or (not ${table.buddy} and ${table.buddyProposedBy} is null)`,
     ),
     // Either side's friends are read from these alone, without visiting the table.
-    index('friendships_sent').on(table.requesterId, table.status, table.addresseeId, table.buddy, table.buddyProposedBy, table.withdrawn),
-    index('friendships_received').on(table.addresseeId, table.status, table.requesterId, table.buddy, table.buddyProposedBy, table.withdrawn),
+    index('friendships_sent').on(
+      table.requesterId,
+      table.status,
+      table.addresseeId,
+      table.buddy,
+      table.buddyProposedBy,
+      table.withdrawn,
+    ),
+    index('friendships_received').on(
+      table.addresseeId,
+      table.status,
+      table.requesterId,
+      table.buddy,
+      table.buddyProposedBy,
+      table.withdrawn,
+    ),
   ],
 );
 

@@ -25,7 +25,10 @@ export async function invite(
   activityId: string,
   username: string,
 ): Promise<SentInvitation> {
-  requireOpen(found(await db.select().from(activities).where(eq(activities.id, activityId))), now());
+  requireOpen(
+    found(await db.select().from(activities).where(eq(activities.id, activityId))),
+    now(),
+  );
   const { id: inviteeId } = await requireOther(db, username, inviterId);
   return db.transaction(async (tx) => {
     await lockPair(tx, inviterId, inviteeId);

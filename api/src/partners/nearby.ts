@@ -33,7 +33,9 @@ const kmSquared = sql.join(
   sql` + `,
 );
 const inBox = sql.join(
-  AXES.map(({ own, origin }) => sql`${own} between ${origin} - ${radius} and ${origin} + ${radius}`),
+  AXES.map(
+    ({ own, origin }) => sql`${own} between ${origin} - ${radius} and ${origin} + ${radius}`,
+  ),
   sql` and `,
 );
 

@@ -111,7 +111,9 @@ describe('find a partner', () => {
     expect(await problemOf({ endOn: `${year + 2}-03-12` })).toMatch(/366 days/);
     expect(await problemOf({ startOn: '2020-01-01', endOn: '2020-01-05' })).toMatch(/passed/);
     const nowhere = tripOf(13, 20, { placeName: 'Null Island', lat: 1e-320, lon: 0 });
-    const replies = await Promise.all(Array.from({ length: 21 }, () => me.post('/me/trips', nowhere)));
+    const replies = await Promise.all(
+      Array.from({ length: 21 }, () => me.post('/me/trips', nowhere)),
+    );
     expect(replies.flatMap(({ body }) => body.error?.code ?? [])).toEqual(['too_many_trips']);
   });
 
@@ -147,7 +149,8 @@ describe('find a partner', () => {
     const home = { homeLat: TOWN.lat, homeLon: TOWN.lon, findableNearHome: true };
     for (const diver of others) await diver.patch('/me', home);
     const before = await matchesOf(me, trip);
-    const centres = () => server.db.selectDistinct({ lat: stays.lat }).from(stays).orderBy(stays.lat);
+    const centres = () =>
+      server.db.selectDistinct({ lat: stays.lat }).from(stays).orderBy(stays.lat);
     const centresBefore = await centres();
     expect(before).toHaveLength(3);
 
@@ -161,14 +164,17 @@ describe('find a partner', () => {
       languages: fc.subarray(['en', 'es']),
       interests: fc.subarray(['reef', 'wreck']),
     });
-    const property = fc.asyncProperty(fc.array(secrets, { minLength: 4, maxLength: 4 }), async (drawn) => {
-      for (const [place, { rank, ...details }] of drawn.entries()) {
-        await giveCard(server, all[place], rank);
-        expect((await all[place].patch('/me', details)).status).toBe(200);
-      }
-      expect(await matchesOf(me, trip)).toEqual(before);
-      expect(await centres()).toEqual(centresBefore);
-    });
+    const property = fc.asyncProperty(
+      fc.array(secrets, { minLength: 4, maxLength: 4 }),
+      async (drawn) => {
+        for (const [place, { rank, ...details }] of drawn.entries()) {
+          await giveCard(server, all[place], rank);
+          expect((await all[place].patch('/me', details)).status).toBe(200);
+        }
+        expect(await matchesOf(me, trip)).toEqual(before);
+        expect(await centres()).toEqual(centresBefore);
+      },
+    );
     await fc.assert(property, { seed: 5, numRuns: 12 });
 
     for (const diver of [me, others[2]])
@@ -210,7 +216,8 @@ describe('invitations', () => {
     const [me, mia, stranger] = await divers(server, 3);
     await befriend(me, mia);
     const dive = await publish(server, stranger, { minDives: 20 });
-    const invite = ({ username }: Diver) => me.post(`/activities/${dive.id}/invitations`, { username });
+    const invite = ({ username }: Diver) =>
+      me.post(`/activities/${dive.id}/invitations`, { username });
     expect(await codeOf(invite(stranger))).toBe('invite_friends_only');
     await Promise.all([invite(mia), invite(mia)]);
     expect(await noticesOf(mia, 'activity_invitation')).toHaveLength(1);
@@ -268,7 +275,10 @@ describe('buddy pairs', () => {
     expect(await candidates(me)).toMatchObject([{ id: lee.id, proposal: null }]);
 
     await Promise.all([propose(me, lee), propose(rival, lee)]);
-    expect((await propose(lee, me)).body).toMatchObject({ needsBuddy: false, buddy: { id: me.id } });
+    expect((await propose(lee, me)).body).toMatchObject({
+      needsBuddy: false,
+      buddy: { id: me.id },
+    });
     expect(await noticesOf(me, 'pair_accepted')).toHaveLength(1);
     expect(await noticesOf(lee, 'pair_proposed')).toEqual([]);
     expect(await candidates(rival)).toEqual([]);
@@ -296,7 +306,8 @@ describe('buddy pairs', () => {
   const WAYS_OUT: Record<string, (boat: Boat) => Promise<unknown>> = {
     cancels: ({ crew, seats }) => setStatus(crew[1], seats[1], 'cancelled'),
     'is removed': ({ organizer, seats }) => setStatus(organizer, seats[1], 'rejected'),
-    'gives up every seat': ({ crew }) => server.db.transaction((tx) => releaseSeatsOf(tx, crew[1].id)),
+    'gives up every seat': ({ crew }) =>
+      server.db.transaction((tx) => releaseSeatsOf(tx, crew[1].id)),
     blocks: ({ crew }) => block(crew[1], crew[0]),
   };
 
@@ -308,15 +319,18 @@ describe('buddy pairs', () => {
     expect(await noticesOf(trip.crew[0], 'pair_ended')).toMatchObject([{ actor: null }]);
   });
 
-  test.each(Object.keys(WAYS_OUT))('no pair is left by accepting while the other %s', async (way) => {
-    const trip = await boat(2);
-    const [me, lee] = trip.crew;
-    await trip.need(me);
-    await trip.propose(lee, me);
-    const [accepted] = await Promise.all([trip.propose(me, lee), WAYS_OUT[way](trip)]);
-    expect([201, 409]).toContain(accepted.status);
-    expect(await server.db.$count(buddyPairs, eq(buddyPairs.activityId, trip.dive.id))).toBe(0);
-  });
+  test.each(Object.keys(WAYS_OUT))(
+    'no pair is left by accepting while the other %s',
+    async (way) => {
+      const trip = await boat(2);
+      const [me, lee] = trip.crew;
+      await trip.need(me);
+      await trip.propose(lee, me);
+      const [accepted] = await Promise.all([trip.propose(me, lee), WAYS_OUT[way](trip)]);
+      expect([201, 409]).toContain(accepted.status);
+      expect(await server.db.$count(buddyPairs, eq(buddyPairs.activityId, trip.dive.id))).toBe(0);
+    },
+  );
 
   test('a finished paired dive is a dive together, and a cancelled one is not', async () => {
     const [kept, cancelled] = [await boat(2), await boat(2)];

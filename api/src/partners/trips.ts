@@ -15,10 +15,15 @@ import { stays, type StayRow } from './tables';
 
 type TripRow = StayRow & Trip;
 
-const tripsOf = (userId: string): SQL | undefined => and(eq(stays.userId, userId), isNotNull(stays.endOn));
+const tripsOf = (userId: string): SQL | undefined =>
+  and(eq(stays.userId, userId), isNotNull(stays.endOn));
 
 async function currentTrips(db: Db, userId: string, now: string): Promise<TripRow[]> {
-  const rows = await db.select().from(stays).where(tripsOf(userId)).orderBy(stays.startOn, stays.id);
+  const rows = await db
+    .select()
+    .from(stays)
+    .where(tripsOf(userId))
+    .orderBy(stays.startOn, stays.id);
   return rows.filter((row): row is TripRow => daysAhead(row, now) !== null);
 }
 

@@ -83,13 +83,16 @@ export const ActivityCard = memo(function ActivityCard({
           <>
             <Faces divers={friendsGoing.first} size={22} />
             <Text variant="caption" className="max-w-[45%]">
-              {t(`partners.${activity.status === 'finished' ? 'went' : 'going'}.count`, { count: friendsGoing.count })}
+              {t(`partners.${activity.status === 'finished' ? 'went' : 'going'}.count`, {
+                count: friendsGoing.count,
+              })}
             </Text>
           </>
         ) : (
-        <Text variant="pill" tone="title" numberOfLines={1} className="max-w-[50%]">
-          {priceText}
-        </Text>)}
+          <Text variant="pill" tone="title" numberOfLines={1} className="max-w-[50%]">
+            {priceText}
+          </Text>
+        )}
       </View>
     </Card>
   );

@@ -96,7 +96,12 @@ function TripForm({ item: trip }: { item?: Trip }): ReactNode {
           label={t('partners.trip.place')}
           hint={t('partners.trip.placeHint', { km: MATCH_RADIUS_KM })}
         />
-        <PickerField control={control} name="startOn" mode="date" label={t('partners.trip.first')} />
+        <PickerField
+          control={control}
+          name="startOn"
+          mode="date"
+          label={t('partners.trip.first')}
+        />
         <PickerField control={control} name="endOn" mode="date" label={t('partners.trip.last')} />
       </Card>
       <Notice icon="eye" message={t('partners.trip.whoSees')} />

@@ -1,6 +1,17 @@
 import { fireEvent } from '@testing-library/react-native';
 import { befriend } from '../../../../api/test/friends';
-import { closeApp, inDays, newDiver, openApp, pick, press, screen, type, unique, waitFor } from '../../../test/app';
+import {
+  closeApp,
+  inDays,
+  newDiver,
+  openApp,
+  pick,
+  press,
+  screen,
+  type,
+  unique,
+  waitFor,
+} from '../../../test/app';
 
 const day = (days: number) => inDays(days).slice(0, 10);
 const turnOn = async (name: string) =>

@@ -45,7 +45,13 @@ export function DiverActions({ diver }: { diver: Diver }): ReactNode {
         onPress={openChat(diver)}
         className={offers.length > 1 && !mayInvite ? 'w-full' : HALF}
       />
-      {mayInvite && <Button label={t('partners.invite.toDive')} onPress={() => setInvites(true)} className={HALF} />}
+      {mayInvite && (
+        <Button
+          label={t('partners.invite.toDive')}
+          onPress={() => setInvites(true)}
+          className={HALF}
+        />
+      )}
       {offers.map(({ move, label, variant }, place) => (
         // Keyed by place, so that keyboard focus stays on the button as it changes.
         <Button
@@ -56,7 +62,13 @@ export function DiverActions({ diver }: { diver: Diver }): ReactNode {
           className={HALF}
         />
       ))}
-      <Sheet open={invites} onClose={() => setInvites(false)} title={t('partners.invite.title', { name: diver.displayName })}><InviteToDive friend={diver} /></Sheet>
+      <Sheet
+        open={invites}
+        onClose={() => setInvites(false)}
+        title={t('partners.invite.title', { name: diver.displayName })}
+      >
+        <InviteToDive friend={diver} />
+      </Sheet>
     </View>
   );
 }

@@ -18,8 +18,8 @@ export function DiverStats({ profile }: { profile: PublicProfile }): ReactNode {
     { label: t('friends.profile.loggedDives'), value: loggedDives },
     { label: t('friends.profile.lastDive'), value: lastDiveOn && wordLastDive(lastDiveOn) },
     divesTogether > 0
- ? { label: t('partners.togetherLabel'), value: divesTogether }
- : { label: t('friends.profile.mutual'), value: mutualCount || null },
+      ? { label: t('partners.togetherLabel'), value: divesTogether }
+      : { label: t('friends.profile.mutual'), value: mutualCount || null },
   ].filter(({ value }) => value !== null);
   if (loggedDives === null && lastDiveOn === null && !divesTogether) return null;
   return (

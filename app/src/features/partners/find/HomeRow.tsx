@@ -13,7 +13,8 @@ export function HomeRow({ me }: { me: User }): ReactNode {
   // The switch moves at once, but the search must wait until the server knows.
   const [wanted, setWanted] = useState<boolean>();
   const change = useAction({
-    write: (findableNearHome: boolean) => call(profileRoutes.change, { body: { findableNearHome } }),
+    write: (findableNearHome: boolean) =>
+      call(profileRoutes.change, { body: { findableNearHome } }),
     optimistic(isOn) {
       setWanted(isOn);
       return () => setWanted(undefined);
@@ -32,7 +33,9 @@ export function HomeRow({ me }: { me: User }): ReactNode {
         icon="home"
         title={title}
         caption={t('partners.home.unset')}
-        trailing={<Button variant="link" label={label} onPress={() => router.push('/edit-profile')} />}
+        trailing={
+          <Button variant="link" label={label} onPress={() => router.push('/edit-profile')} />
+        }
       />
     );
   }
@@ -45,7 +48,9 @@ export function HomeRow({ me }: { me: User }): ReactNode {
         place,
         km: MATCH_RADIUS_KM,
       })}
-      trailing={<Switch label={title} value={wanted ?? me.findableNearHome} onChange={change.run} />}
+      trailing={
+        <Switch label={title} value={wanted ?? me.findableNearHome} onChange={change.run} />
+      }
     />
   );
 }

@@ -11,7 +11,13 @@ import { usePairAction } from './use-pair-action';
 // Another diver's "I need a buddy" comes with no notice.
 const FRESH_MS = 15_000;
 
-function Candidate({ activityId, diver }: { activityId: string; diver: BuddyCandidate }): ReactNode {
+function Candidate({
+  activityId,
+  diver,
+}: {
+  activityId: string;
+  diver: BuddyCandidate;
+}): ReactNode {
   const { t } = useTranslation();
   const { run, busy } = usePairAction(activityId, diver);
   const { proposal, needsBuddy, displayName: name } = diver;

@@ -16,7 +16,11 @@ import { Faces } from '../Faces';
 import { useInvitations } from './use-invitations';
 
 /** "Mia and Jo are going". */
-function goingSentence({ count, first: known }: FriendsGoing, isOver: boolean, t: TFunction): string {
+function goingSentence(
+  { count, first: known }: FriendsGoing,
+  isOver: boolean,
+  t: TFunction,
+): string {
   const [first, second] = known.map(({ displayName }) => displayName);
   const size = count > 2 ? 'many' : second ? 'two' : 'one';
   const replace = { first, second, more: count - 2 };

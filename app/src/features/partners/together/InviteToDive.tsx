@@ -19,7 +19,11 @@ export function InviteToDive({ friend }: { friend: Person }): ReactNode {
   const [typed, setTyped] = useState('');
   const q = useDebounced(typed.trim());
   const { control } = useInvitations({ inviteeId: friend.id });
-  const mine = [useMyActivities('upcoming'), useMyActivities('waiting'), useMyActivities('organized')];
+  const mine = [
+    useMyActivities('upcoming'),
+    useMyActivities('waiting'),
+    useMyActivities('organized'),
+  ];
   const found = usePagedQuery(discoverRoutes.list, { query: { q } }, { enabled: !!q });
 
   const lists = q ? [found] : mine;

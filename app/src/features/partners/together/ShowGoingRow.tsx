@@ -10,7 +10,7 @@ export function ShowGoingRow({ registration }: { registration: Registration }): 
   const { t } = useTranslation();
   const { id, activityId } = registration;
   const change = useVisibility<Activity>(
-routeKey(activityRoutes.get, { params: { id: activityId } }),
+    routeKey(activityRoutes.get, { params: { id: activityId } }),
     (activity, showGoing) => ({
       ...activity,
       registration: { ...registration, showGoing },
