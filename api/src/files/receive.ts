@@ -9,7 +9,14 @@ import type { Upload } from './store';
 const readForm = promisify(
   multer({
     defParamCharset: 'utf8',
-    limits: { fileSize: MAX_FILE_BYTES, files: 1, fields: 10, fieldSize: 1024 },
+    // With nesting, a field named a[999999999] stalls the whole server for half a minute.
+    limits: {
+      fileSize: MAX_FILE_BYTES,
+      files: 1,
+      fields: 10,
+      fieldSize: 1024,
+      fieldNestingDepth: 0,
+    },
   }).single('file'),
 );
 

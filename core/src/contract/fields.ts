@@ -22,9 +22,12 @@ function isPlausibleYear(value: string): boolean {
 export const id = z.guid().toLowerCase();
 export const idParams = z.object({ id });
 
-/** An ISO 8601 instant with any offset, normalised to UTC so that instants compare as text. */
-export const instant = z.iso
-  .datetime({ offset: true })
+/** An ISO 8601 instant with any offset and optional seconds, normalised to UTC so that instants compare as text. */
+export const instant = z
+  .string()
+  .meta({ format: 'date-time' })
+  .overwrite((value) => value.replace(/(T\d\d:\d\d)(?=[Z+-])/, '$1:00'))
+  .pipe(z.iso.datetime({ offset: true }))
   .refine(isPlausibleYear, problem('year_out_of_range'))
   .transform((value) => new Date(value).toISOString());
 

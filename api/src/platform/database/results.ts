@@ -7,10 +7,20 @@ export function found<Row>([row]: Row[]): Row {
   return row;
 }
 
+const FOREIGN_KEY_VIOLATION = '23503';
+
+function failureOf(error: unknown): { code?: string; message?: string; constraint?: string } {
+  return (error instanceof DrizzleQueryError && error.cause) || {};
+}
+
 /** The name of the constraint that a failed query broke, if that is why it failed. */
 export function brokenConstraint(error: unknown): string | undefined {
-  if (!(error instanceof DrizzleQueryError)) return undefined;
-  return (error.cause as { constraint?: string } | undefined)?.constraint;
+  return failureOf(error).constraint;
+}
+
+/** True when a write referred to a row that was deleted after it had been looked up. */
+export function lostItsReference(error: unknown): boolean {
+  return failureOf(error).code === FOREIGN_KEY_VIOLATION;
 }
 
 // A socket's error, or PostgreSQL's classes for a lost connection, no resources and a shutdown.
@@ -20,7 +30,6 @@ const OUTAGE_MESSAGE = /^(Connection terminated|timeout exceeded|Client has enco
 
 /** True when a query failed because the database is away or out of room, through no fault of its own. */
 export function isOutage(error: unknown): boolean {
-  if (!(error instanceof DrizzleQueryError)) return false;
-  const { code = '', message = '' } = (error.cause ?? {}) as { code?: string; message?: string };
+  const { code = '', message = '' } = failureOf(error);
   return OUTAGE_CODE.test(code) || OUTAGE_MESSAGE.test(message);
 }

@@ -1,6 +1,6 @@
 import { Refusal, type RefusalBody, type WordProblem } from '@dive/core/contract';
 import type { ErrorRequestHandler } from 'express';
-import { isOutage } from '../database';
+import { isOutage, lostItsReference } from '../database';
 import type { Log } from '../log';
 import { wordingFor } from '../wording';
 import { InvalidInput } from './validate';
@@ -12,7 +12,7 @@ function asRefusal(error: unknown): Refusal | undefined {
   if (error instanceof Refusal) return error;
   if (isOutage(error)) return new Refusal(503, 'database_unavailable');
   const status = (error as { status?: number } | null)?.status ?? 500;
-  if (status === 404) return new Refusal(404, 'not_found');
+  if (status === 404 || lostItsReference(error)) return new Refusal(404, 'not_found');
   if (status === 413)
     return new Refusal(413, 'body_too_large', { values: { limit: JSON_BODY_LIMIT } });
   return status < 500 ? new Refusal(400, 'malformed_request') : undefined;
