@@ -25,6 +25,8 @@ export async function openPostgres(url: string, log: Log): Promise<Database> {
   const pool = new pg.Pool({
     connectionString: url,
     connectionTimeoutMillis: 30_000,
+    // A new connection must prepare its statements again, which a quiet server would do all day.
+    idleTimeoutMillis: 4 * 60_000,
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
     options: '-c timezone=UTC -c jit=off',
