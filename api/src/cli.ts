@@ -1,9 +1,11 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
 import { config as loadEnvFile } from 'dotenv';
+import { addAccountCommands } from './commands/accounts';
 import { addBackupCommands } from './commands/backup';
 import { addDemoCommand } from './commands/demo';
 import { addImportSitesCommand } from './commands/import-sites';
+import { addModerationCommands } from './commands/moderation';
 import { addServeCommands } from './commands/serve';
 import { OperatorError } from './platform/config';
 
@@ -16,6 +18,8 @@ addServeCommands(program);
 addDemoCommand(program);
 addBackupCommands(program);
 addImportSitesCommand(program);
+addModerationCommands(program);
+addAccountCommands(program);
 
 try {
   await program.parseAsync();

@@ -1,9 +1,9 @@
 import { once } from 'node:events';
 import type { Server } from 'node:http';
-import { isIPv6, type AddressInfo } from 'node:net';
+import type { AddressInfo } from 'node:net';
 import { sessionReader } from './accounts/sessions';
 import { FEATURES } from './features';
-import { OperatorError, type Config } from './platform/config';
+import { listeningUrl, OperatorError, type Config } from './platform/config';
 import type { Context } from './platform/context';
 import { openDatabase } from './platform/database/open';
 import { openEvents } from './platform/events/open';
@@ -38,7 +38,7 @@ async function listen(server: Server, { HOST, PORT }: Config): Promise<string> {
         : `HOST ${HOST} and PORT ${PORT} cannot be listened on: ${error.message}`,
     );
   });
-  return `http://${isIPv6(HOST) ? `[${HOST}]` : HOST}:${(server.address() as AddressInfo).port}`;
+  return listeningUrl(HOST, (server.address() as AddressInfo).port);
 }
 
 async function drain(server: Server): Promise<void> {

@@ -5,9 +5,11 @@ module.exports = async () => {
   const root = path.join(__dirname, '../..');
   const server = fork('api/test/stand-in.ts', { cwd: root, execArgv: ['--import', 'tsx'] });
   globalThis.standIn = server;
-  process.env.EXPO_PUBLIC_SERVER_URL = await new Promise((resolve, reject) => {
+  const { url, consoleFile } = await new Promise((resolve, reject) => {
     server
       .once('message', resolve)
       .once('exit', () => reject(new Error('The stand-in did not start.')));
   });
+  process.env.EXPO_PUBLIC_SERVER_URL = url;
+  process.env.STAND_IN_CONSOLE = consoleFile;
 };

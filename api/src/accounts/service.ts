@@ -1,11 +1,11 @@
-import type { Session, SignInInput, SignUpInput, User } from '@dive/core/accounts';
+import type { Session, SignInInput, SignUpInput } from '@dive/core/accounts';
 import { Refusal } from '@dive/core/contract';
 import { eq, or } from 'drizzle-orm';
 import { brokenConstraint, found, type Db } from '../platform/database';
 import { hashPassword, passwordMatches } from './passwords';
 import { userSearchText } from './search-text';
 import { startSession } from './sessions';
-import { passwordHashes, users } from './tables';
+import { passwordHashes, users, type UserRow } from './tables';
 
 function explainClash(error: unknown): never {
   switch (brokenConstraint(error)) {
@@ -18,20 +18,21 @@ function explainClash(error: unknown): never {
   }
 }
 
+export async function createUser(
+  db: Db,
+  values: Omit<typeof users.$inferInsert, 'searchText'>,
+): Promise<UserRow> {
+  const row = { ...values, searchText: userSearchText(values) };
+  return found(await db.insert(users).values(row).returning().catch(explainClash));
+}
+
 export async function signUp(db: Db, { password, ...profile }: SignUpInput): Promise<Session> {
   const hash = await hashPassword(password);
-  return db
-    .transaction(async (tx) => {
-      const user = found(
-        await tx
-          .insert(users)
-          .values({ ...profile, searchText: userSearchText(profile) })
-          .returning(),
-      );
-      await tx.insert(passwordHashes).values({ userId: user.id, hash });
-      return startSession(tx, user);
-    })
-    .catch(explainClash);
+  return db.transaction(async (tx) => {
+    const user = await createUser(tx, profile);
+    await tx.insert(passwordHashes).values({ userId: user.id, hash });
+    return startSession(tx, user);
+  });
 }
 
 export async function signIn(db: Db, { email, password }: SignInInput): Promise<Session> {
@@ -45,6 +46,6 @@ export async function signIn(db: Db, { email, password }: SignInInput): Promise<
   return startSession(db, account.user);
 }
 
-export async function readUser(db: Db, id: string): Promise<User> {
+export async function readUser(db: Db, id: string): Promise<UserRow> {
   return found(await db.select().from(users).where(eq(users.id, id)));
 }

@@ -1,10 +1,10 @@
 import { createHash, randomBytes } from 'node:crypto';
 import type { Session } from '@dive/core/accounts';
 import { Refusal } from '@dive/core/contract';
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { and, eq, isNull, ne, sql } from 'drizzle-orm';
 import type { Db } from '../platform/database';
 import type { Authenticate } from '../platform/http/api-router';
-import { sessions, users } from './tables';
+import { sessions, users, type UserRow } from './tables';
 
 export const newToken = (): string => randomBytes(32).toString('base64url');
 
@@ -12,15 +12,21 @@ export const newToken = (): string => randomBytes(32).toString('base64url');
 export const hashToken = (token: string): string =>
   createHash('sha256').update(token).digest('base64url');
 
-export async function startSession(db: Db, user: typeof users.$inferSelect): Promise<Session> {
+export async function startSession(db: Db, user: UserRow, resetUntil?: string): Promise<Session> {
   if (user.suspendedAt) throw new Refusal(403, 'account_suspended');
   const token = newToken();
-  await db.insert(sessions).values({ userId: user.id, tokenHash: hashToken(token) });
+  await db.insert(sessions).values({ userId: user.id, tokenHash: hashToken(token), resetUntil });
   return { token, user };
 }
 
 export async function endSession(db: Db, sessionId: string): Promise<void> {
   await db.delete(sessions).where(eq(sessions.id, sessionId));
+}
+
+export async function endSessionsOf(db: Db, userId: string, keptId?: string): Promise<void> {
+  await db
+    .delete(sessions)
+    .where(and(eq(sessions.userId, userId), keptId ? ne(sessions.id, keptId) : undefined));
 }
 
 export function sessionReader(db: Db): Authenticate {

@@ -7,6 +7,7 @@ import {
   index,
   integer,
   pgTable,
+  primaryKey,
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
@@ -75,7 +76,33 @@ export const sessions = pgTable(
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
     tokenHash: text().notNull().unique('sessions_token_hash_unique'),
+    /** Until then, a session that began with a link or OAuth may replace a forgotten password. */
+    resetUntil: instant(),
     createdAt: createdAt(),
   },
   (table) => [index().on(table.userId)],
 );
+
+/** What a one-time code stands for: an address, an issuer's subject, or an operator's word. */
+export const proofs = pgTable('proofs', {
+  codeHash: text().primaryKey(),
+  email: text(),
+  issuer: text(),
+  subject: text(),
+  userId: uuid().references(() => users.id, { onDelete: 'cascade' }),
+  expiresAt: instant().notNull(),
+});
+
+export const oauthIdentities = pgTable(
+  'oauth_identities',
+  {
+    issuer: text().notNull(),
+    subject: text().notNull(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+  },
+  (table) => [primaryKey({ columns: [table.issuer, table.subject] }), index().on(table.userId)],
+);
+
+export type UserRow = typeof users.$inferSelect;

@@ -1,30 +1,16 @@
-import { existsSync } from 'node:fs';
-import { join } from 'node:path';
 import type { Command } from 'commander';
 import { backUp, restore } from '../backup/archive';
-import { OperatorError, readConfig } from '../platform/config';
-import { operatorPath, withInstance } from './instance';
-
-// With a mistyped DATA_DIR, an empty instance would be made and saved over the last good backup.
-function requireExistingInstance(): void {
-  const { DATABASE_URL, DATA_DIR } = readConfig(process.env);
-  if (!DATABASE_URL && !existsSync(join(DATA_DIR, 'database'))) {
-    throw new OperatorError(`DATA_DIR ${DATA_DIR} holds no data to back up.`);
-  }
-}
+import { operatorPath, withExistingInstance, withInstance } from './instance';
 
 export function addBackupCommands(program: Command): void {
   program
     .command('backup')
     .argument('<file>', 'the archive to write', operatorPath)
     .description('save the database and the uploads in one archive')
-    .action((file: string) => {
-      requireExistingInstance();
-      return withInstance(async ({ db, config }) => {
+    .action((file: string) => withExistingInstance(async ({ db, config }) => {
         const { rows, files } = await backUp(db, config.DATA_DIR, file);
         console.log(`Saved ${rows} rows and ${files} files in ${file}.`);
-      });
-    });
+      }));
 
   program
     .command('restore')

@@ -1,5 +1,6 @@
-import { resolve } from 'node:path';
-import { readConfig } from '../platform/config';
+import { existsSync } from 'node:fs';
+import { join, resolve } from 'node:path';
+import { OperatorError, readConfig } from '../platform/config';
 import type { Context } from '../platform/context';
 import { openDatabase, type Use } from '../platform/database/open';
 import { createLog } from '../platform/log';
@@ -15,6 +16,15 @@ export async function withInstance(
   const log = createLog(config);
   const { db, close } = await openDatabase(config, log, use);
   await work({ config, db, log, now: () => new Date().toISOString() }).finally(close);
+}
+
+/** With a mistyped DATA_DIR, a command would make an empty instance, and back up or report on that. */
+export function withExistingInstance(work: (instance: Instance) => Promise<void>): Promise<void> {
+  const { DATABASE_URL, DATA_DIR } = readConfig(process.env);
+  if (!DATABASE_URL && !existsSync(join(DATA_DIR, 'database'))) {
+    throw new OperatorError(`DATA_DIR ${DATA_DIR} holds no data.`);
+  }
+  return withInstance(work);
 }
 
 /** A path as the operator meant it. npm runs its scripts from the root, wherever it was called. */

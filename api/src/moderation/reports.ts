@@ -1,6 +1,6 @@
 import { Refusal } from '@dive/core/contract';
 import type { NewReport, Report } from '@dive/core/moderation';
-import { and, eq, isNull, ne } from 'drizzle-orm';
+import { and, eq, isNull, ne, type SQL } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import { activities } from '../activities/tables';
 import { requireReader, targetOf } from '../discussions/access';
@@ -43,4 +43,10 @@ export async function fileReport(db: Db, reporterId: string, report: NewReport):
       })
       .returning(),
   );
+}
+
+/** Closes those of the reports that are open, and tells how many that was. */
+export async function closeReports(db: Db, which: SQL, now: string): Promise<number> {
+  const isOpen = and(which, isNull(reports.resolvedAt));
+  return (await db.update(reports).set({ resolvedAt: now }).where(isOpen).returning()).length;
 }

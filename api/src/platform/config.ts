@@ -1,3 +1,4 @@
+import { isIPv6 } from 'node:net';
 import { resolve } from 'node:path';
 import * as z from 'zod';
 
@@ -6,6 +7,12 @@ export class OperatorError extends Error {}
 
 const webAddress = (example: string): z.ZodURL =>
   z.url({ protocol: /^https?$/, error: `must be an address such as ${example}` });
+
+export const isLoopback = (host: string): boolean =>
+  /^(localhost|127(\.\d+){3}|\[?::1\]?)$/i.test(host);
+
+const isPrivateLine = (url: string): boolean =>
+  !URL.canParse(url) || new URL(url).protocol === 'https:' || isLoopback(new URL(url).hostname);
 
 const settings = z
   .object({
@@ -45,7 +52,7 @@ const settings = z
       .url({ protocol: /^smtps?$/, error: 'must look like smtps://user:password@host' })
       .optional(),
     MAIL_FROM: z.string().optional(),
-    OIDC_ISSUER: webAddress('https://login.example.org').optional(),
+    OIDC_ISSUER: webAddress('https://login.example.org').refine(isPrivateLine, 'must use https, unless it is on this computer').optional(),
     OIDC_CLIENT_ID: z.string().optional(),
     OIDC_CLIENT_SECRET: z.string().optional(),
     OIDC_NAME: z.string().optional(),
@@ -69,4 +76,8 @@ export function readConfig(env: Record<string, string | undefined>): Config {
     throw new OperatorError(faults.join('\n'));
   }
   return { ...parsed.data, DATA_DIR: resolve(parsed.data.DATA_DIR) };
+}
+
+export function listeningUrl(host: string, port: number): string {
+  return `http://${isIPv6(host) ? `[${host}]` : host}:${port}`;
 }

@@ -70,3 +70,66 @@ export const signInInput = z.object({
   password: z.string().min(1).refine(fitsBcrypt, problem('password_too_long')),
 });
 export type SignInInput = z.output<typeof signInInput>;
+
+export const LINK_MINUTES = 15;
+/** The screen that an e-mail link opens, and the one that an OAuth issuer returns to. */
+export const LINK_PATH = '/sign-in';
+export const OAUTH_PATH = '/oauth';
+
+export const signInMethods = z.object({
+  emailLink: z.enum(['mail', 'console']).nullable().describe('Where a link goes, if it is offered'),
+  oauthName: z.string().nullable().describe("The issuer's name, if OAuth is offered"),
+});
+export type SignInMethods = z.output<typeof signInMethods>;
+
+export const oauthClient = z.object({ authorizationEndpoint: z.string(), clientId: z.string() });
+export type OAuthClient = z.output<typeof oauthClient>;
+
+/** What decides which account a link or an OAuth sign-in leads to. */
+const proofAnswers = z
+  .object({
+    ask: z
+      .boolean()
+      .describe(
+        'In place of starting an account with no `username`, refuse with 409 `address_unproven` or `account_needed`, and keep the code good',
+      ),
+    password: signInInput.shape.password.describe(
+      'Joins the account that gave this address and never confirmed it',
+    ),
+    username,
+    displayName,
+  })
+  .partial();
+export type ProofAnswers = z.output<typeof proofAnswers>;
+
+export const linkCode = text(2000, 1)
+  // A mail program may wrap a long link.
+  .overwrite((pasted) => pasted.replace(/\s/g, ''))
+  .overwrite((pasted) => /[?&]code=([\w-]+)/.exec(pasted)?.[1] ?? pasted)
+  .describe('The code, or the whole link');
+
+export const emailLinkInput = proofAnswers
+  .extend({ email: email.optional(), code: linkCode.optional() })
+  .refine((given) => given.email ?? given.code, problem('required', { field: 'email' }));
+export const linkSent = z.object({ expiresInMinutes: z.number() });
+
+export const oauthInput = proofAnswers.extend({
+  code: text(4000, 1),
+  codeVerifier: text(128, 43),
+  redirectUri: z.url().max(500),
+});
+export type OAuthInput = z.output<typeof oauthInput>;
+
+export const accountStatus = z.object({
+  email: z.string().nullable(),
+  emailVerified: z.boolean(),
+  hasPassword: z.boolean(),
+  needsCurrentPassword: z.boolean(),
+});
+export type AccountStatus = z.output<typeof accountStatus>;
+
+export const passwordChange = z.object({
+  currentPassword: z.string().refine(fitsBcrypt, problem('password_too_long')).default(''),
+  password,
+});
+export type PasswordChange = z.output<typeof passwordChange>;

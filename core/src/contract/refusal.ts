@@ -2,7 +2,7 @@ import * as z from 'zod';
 import type { ProblemCode } from '../locales';
 
 export type ProblemValues = Record<string, string | number>;
-type RefusalStatus = 400 | 401 | 403 | 404 | 409 | 413 | 415 | 422 | 429 | 503 | 507;
+type RefusalStatus = 400 | 401 | 403 | 404 | 409 | 413 | 415 | 422 | 424 | 429 | 503 | 507;
 
 /** A request that is turned down. The server words `code` in the caller's language. */
 export class Refusal extends Error {

@@ -12,6 +12,7 @@ export type NotificationPref = (typeof NOTIFICATION_PREFS)[number];
 export const PREF_OF_KIND = {
   activity_changed: 'changeToActivity',
   activity_cancelled: 'changeToActivity',
+  activity_removed: 'changeToActivity',
   material_added: 'changeToActivity',
   registration_received: 'registrationUpdates',
   registration_withdrawn: 'registrationUpdates',
@@ -43,4 +44,6 @@ export interface NotificationDetails {
   equipmentId?: string;
   equipmentName?: string;
   dueOn?: string;
+  /** The day of an activity that no longer exists. */
+  startOn?: string;
 }

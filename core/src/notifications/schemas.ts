@@ -10,6 +10,7 @@ const details = z.object({
   equipmentId: z.string().optional(),
   equipmentName: z.string().optional(),
   dueOn: z.string().optional(),
+  startOn: z.string().optional(),
 }) satisfies z.ZodType<NotificationDetails>;
 
 /** What happened, as facts. Each client words it in its own language. */

@@ -15,11 +15,12 @@ export const PREF_ICONS: Record<NotificationPref, IconName> = {
 export const iconOf = ({ kind }: Notification): IconName => PREF_ICONS[PREF_OF_KIND[kind]];
 
 export function sentenceOf({ kind, actor, activity, organization, details }: Notification): string {
+  const day = details.dueOn ?? details.startOn;
   const replace = {
     name: actor?.displayName ?? i18n.t('notifications.someone'),
     subject: activity?.title ?? organization?.name ?? details.equipmentName ?? '',
     place: details.placeName,
-    date: details.dueOn && formatDay(details.dueOn),
+    date: day && formatDay(day),
   };
   const [changed, alsoChanged] = details.changed ?? [];
   if (kind === 'activity_changed' && changed)
@@ -32,6 +33,7 @@ export function sentenceOf({ kind, actor, activity, organization, details }: Not
 /** The address of the screen that a notification is about. */
 export function addressOf({ kind, actor, activity, organization, details }: Notification): string {
   if (kind === 'message' && actor) return `/chat/${actor.username}`;
+  if (kind === 'activity_removed') return '/my-activities';
   if (kind === 'service_due')
     return details.equipmentId ? `/equipment/${details.equipmentId}` : '/profile';
   if (kind === 'trip_overlap') return '/community?section=partners';

@@ -1,0 +1,45 @@
+import { LINK_MINUTES } from '@dive/core/accounts';
+import { MINUTE_MS } from '@dive/core/time';
+import { and, eq, gt, lte, or } from 'drizzle-orm';
+import type { Context } from '../platform/context';
+import type { Db } from '../platform/database';
+import { hashToken } from './sessions';
+import { proofs, type UserRow } from './tables';
+
+type Store = Pick<Context, 'db' | 'now'>;
+
+export type Proof = typeof proofs.$inferSelect;
+export type Proven = Partial<Omit<Proof, 'codeHash' | 'expiresAt'>>;
+
+export function linkExpiry(now: string): string {
+  return new Date(Date.parse(now) + LINK_MINUTES * MINUTE_MS).toISOString();
+}
+
+export async function storeProof({ db, now }: Store, code: string, proven: Proven): Promise<void> {
+  await db
+    .insert(proofs)
+    .values({ ...proven, codeHash: hashToken(code), expiresAt: linkExpiry(now()) })
+    .onConflictDoNothing();
+}
+
+export async function findProof({ db, now }: Store, code: string): Promise<Proof | undefined> {
+  const [proof] = await db
+    .select()
+    .from(proofs)
+    .where(and(eq(proofs.codeHash, hashToken(code)), gt(proofs.expiresAt, now())));
+  return proof;
+}
+
+/** False when another request spent it first. A rollback leaves it good. */
+export async function spendProof(tx: Db, { codeHash }: Proof): Promise<boolean> {
+  return (await tx.delete(proofs).where(eq(proofs.codeHash, codeHash)).returning()).length > 0;
+}
+
+/** Ends the links that lead to an account and have not been used. */
+export async function dropProofsOf(tx: Db, { id, email }: UserRow): Promise<void> {
+  await tx.delete(proofs).where(or(eq(proofs.userId, id), email ? eq(proofs.email, email) : undefined));
+}
+
+export async function sweepProofs({ db, now }: Store): Promise<void> {
+  await db.delete(proofs).where(lte(proofs.expiresAt, now()));
+}

@@ -1,0 +1,67 @@
+import { LINK_MINUTES, username } from '@dive/core/accounts';
+import type { Command } from 'commander';
+import { and, eq, isNull } from 'drizzle-orm';
+import { revokeAccess } from '../accounts/credentials';
+import { issueLink } from '../accounts/links';
+import { users, type UserRow } from '../accounts/tables';
+import { activities } from '../activities/tables';
+import { describeContent } from '../moderation/listing';
+import { OperatorError } from '../platform/config';
+import type { Db } from '../platform/database';
+import { withExistingInstance, type Instance } from './instance';
+
+/** By username only: an address that was never proven says nothing about whose account it is. */
+export async function userNamed(db: Db, given: string): Promise<UserRow> {
+  const name = username.safeParse(given).data ?? '';
+  const [user] = await db.select().from(users).where(eq(users.username, name));
+  if (!user) throw new OperatorError(`No account has the username ${given}.`);
+  return user;
+}
+
+async function suspend({ db, now }: Instance, { id, username }: UserRow): Promise<void> {
+  await db.transaction(async (tx) => {
+    await tx.update(users).set({ suspendedAt: now() }).where(eq(users.id, id));
+    await revokeAccess(tx, id);
+  });
+  console.log(`@${username} is suspended and signed out.`);
+  const listed = await db
+    .select({ id: activities.id })
+    .from(activities)
+    .where(
+      and(
+        eq(activities.publisherUserId, id),
+        isNull(activities.orgId),
+        eq(activities.status, 'published'),
+      ),
+    );
+  for (const activity of listed)
+    console.log(`Still published: ${await describeContent(db, 'activity', activity.id)}`);
+}
+
+async function unsuspend({ db }: Instance, { id, username }: UserRow): Promise<void> {
+  await db.update(users).set({ suspendedAt: null }).where(eq(users.id, id));
+  console.log(`@${username} can sign in again.`);
+}
+
+async function printLink(instance: Instance, user: UserRow): Promise<void> {
+  if (user.suspendedAt) throw new OperatorError(`@${user.username} is suspended.`);
+  console.log(await issueLink(instance, { userId: user.id }));
+  console.log(`This link signs anyone in as @${user.username}, once, for ${LINK_MINUTES} minutes.`);
+}
+
+export function addAccountCommands(program: Command): void {
+  const commands = [
+    ['suspend', 'sign an account out, keep it out, and hide it from other divers', suspend],
+    ['unsuspend', 'lift a suspension', unsuspend],
+    ['sign-in-link', 'print a link for someone who is locked out', printLink],
+  ] as const;
+  for (const [name, description, work] of commands) {
+    program
+      .command(name)
+      .argument('<username>')
+      .description(description)
+      .action((given: string) =>
+        withExistingInstance(async (instance) => work(instance, await userNamed(instance.db, given))),
+      );
+  }
+}

@@ -1,0 +1,119 @@
+// The built commands, beside a running server.
+import { writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { createClient } from '../../test/client';
+import { fileForm, PNG } from '../../test/files';
+import { runCommand, serveProcess } from '../../test/process';
+import { PASSWORD, signUpDiver, type RemoteDiver } from '../../test/remote';
+import { emptyInstance } from '../../test/server';
+
+let instance: Awaited<ReturnType<typeof emptyInstance>>;
+let server: Awaited<ReturnType<typeof serveProcess>>;
+let author: RemoteDiver;
+let reader: RemoteDiver;
+const guest = createClient(() => server.url);
+const SLOW = { timeout: 120_000 };
+
+beforeAll(async () => {
+  instance = await emptyInstance();
+  server = await serveProcess(instance.env);
+  [author, reader] = [await signUpDiver(server.url, 'Rude Name'), await signUpDiver(server.url)];
+}, SLOW.timeout);
+afterAll(async () => {
+  await server?.stop();
+  await instance.remove();
+});
+
+const attempt = (...args: string[]) =>
+  runCommand(args, { ...instance.env, PORT: new URL(server.url).port }).ended;
+
+async function run(...args: string[]) {
+  const { status, output } = await attempt(...args);
+  expect(status, output).toBe(0);
+  return output;
+}
+
+const upload = async () =>
+  (await createClient(() => server.url, author.token).post('/files', fileForm(PNG))).body.id;
+
+test('a reported activity is shown, then hidden everywhere, and its divers are told', SLOW, async () => {
+  const { id, startAt } = await author.publish({ title: 'Zorblat \u001b[2J dive' });
+  await reader.post(`/activities/${id}/registrations`, {});
+  await reader.post('/reports', { targetType: 'activity', targetId: id, reason: 'unsafe' });
+  await reader.post('/reports', { targetType: 'user', targetId: author.id, reason: 'spam' });
+  const listed = await run('reports');
+  expect(listed).toContain(`unsafe\n  activity ${id} by @${author.username}: "Zorblat [2J dive:"`);
+
+  const world = 'bounds=-180,-85,180,85';
+  const views = () =>
+    Promise.all(
+      ['/activities', '/activities/count', `/activities/map?${world}&zoom=1`, '/search?q=zorblat']
+        .concat('/me/activities?list=upcoming')
+        .map(async (path) => JSON.stringify(await reader.get(path))),
+    );
+  const address = `${server.url}/activity/${id}`;
+  expect(await attempt('hide', 'activity', address)).toMatchObject({ status: 1, output: expect.stringContaining('--yes') });
+  const before = await views();
+  await run('hide', 'activity', address, '--yes');
+  for (const [index, view] of (await views()).entries()) {
+    expect(view).not.toBe(before[index]);
+    expect(view).not.toMatch(new RegExp(`Zorblat|${id}|"count":1`));
+  }
+  for (const path of ['', '/calendar.ics', '/posts'])
+    expect((await createClient(() => server.url, author.token).get(`/activities/${id}${path}`)).status).toBe(404);
+  expect(await (await fetch(address)).text()).not.toContain('Zorblat');
+  expect((await reader.get('/notifications')).items).toMatchObject([
+    { kind: 'activity_removed', details: { startOn: expect.stringContaining(startAt.slice(0, 4)) } },
+  ]);
+
+  const open = await run('reports');
+  expect(open).not.toContain(id);
+  await run('close-report', /^report (\S+)/.exec(open)[1]);
+  expect(await run('reports')).toContain('No report is open');
+});
+
+test("a profile's text and picture, a post and a site's content are hidden", SLOW, async () => {
+  const [avatar, picture] = [await upload(), await upload()];
+  await author.patch('/me', { bio: 'Rude bio', avatarFileId: avatar });
+  const thread = `/activities/${(await reader.publish()).id}/posts`;
+  const post = await author.post(thread, { body: 'Rude post' });
+  const sheet = join(instance.env.DATA_DIR, 'sites.csv');
+  writeFileSync(sheet, 'name,lat,lon\nBlue Hole,28.57,34.54\n');
+  await run('import-sites', sheet);
+  const [site] = (await reader.get('/sites?q=blue')).items;
+  const photo = await author.post(`/sites/${site.id}/photos`, { fileId: picture, caption: 'Rude' });
+  const entry = await author.post(`/sites/${site.id}/conditions`, { note: 'Rude note' });
+  expect(await run('site-content', site.id)).toMatch(new RegExp(`^photo ${photo.id}.*\ncondition ${entry.id}`));
+
+  const targets = { profile: `@${author.username}`, post: post.id, photo: photo.id, condition: entry.id };
+  await Promise.all(Object.entries(targets).map((target) => run('hide', ...target, '--yes')));
+  for (const path of [`/users/${author.username}`, thread, `/sites/${site.id}/photos`, `/sites/${site.id}/conditions`])
+    expect(JSON.stringify(await reader.get(path))).not.toContain('Rude');
+  for (const file of [avatar, picture]) expect((await guest.get(`/files/${file}`)).status).toBe(404);
+});
+
+test('a suspension keeps an account out, and a link lets a locked-out diver in', SLOW, async () => {
+  const { username, id, get } = await signUpDiver(server.url);
+  await run('suspend', username);
+  await expect(reader.get(`/users/${username}`)).rejects.toThrow('not_found');
+  const signIn = await guest.post('/auth/password', { email: username, password: PASSWORD });
+  expect(signIn.body.error.code).toBe('account_suspended');
+  await run('unsuspend', username);
+  await expect(get('/me')).rejects.toThrow('sign_in_required');
+
+  const [link] = (await run('sign-in-link', username)).split('\n');
+  expect(link).toContain(`${server.url}/sign-in?code=`);
+  const { token, user } = (await guest.post('/auth/email-link', { code: link })).body;
+  expect(user.id).toBe(id);
+  const reset = await createClient(() => server.url, token).put('/me/password', { password: 'battery staple' });
+  expect(reset.status).toBe(204);
+  expect(await attempt('suspend', 'nobody')).toEqual({ status: 1, output: 'No account has the username nobody.\n' });
+});
+
+test('in local use a link is printed on the console, and OAuth is not offered', async () => {
+  expect((await guest.get('/auth/methods')).body).toEqual({ emailLink: 'console', oauthName: null });
+  expect((await guest.get('/auth/oauth')).status).toBe(403);
+  await guest.post('/auth/email-link', { email: 'local@example.com' });
+  await expect.poll(server.output).toContain(`${server.url}/sign-in?code=`);
+});

@@ -1,0 +1,134 @@
+import { ACTIVE_STATUSES } from '@dive/core/activities';
+import { fileIdIn } from '@dive/core/files';
+import { and, eq, inArray, ne, sql } from 'drizzle-orm';
+import { userSearchText } from '../accounts/search-text';
+import { readUser } from '../accounts/service';
+import { users } from '../accounts/tables';
+import { organizerIds } from '../activities/access';
+import { activities } from '../activities/tables';
+import { forgetWords } from '../discover/forget-words';
+import { erasePost } from '../discussions/erase';
+import { posts } from '../discussions/tables';
+import { releaseFile } from '../files/removal';
+import { notify } from '../notifications/notify';
+import type { Context } from '../platform/context';
+import { found, type Db } from '../platform/database';
+import { certifications, equipment } from '../profile/tables';
+import { registrations } from '../registrations/tables';
+import { siteConditions, sitePhotos } from '../sites/tables';
+import { closeReports } from './reports';
+import { reports } from './tables';
+
+export interface Excerpt {
+  authorId: string | null;
+  text: string;
+}
+
+interface ContentKind {
+  /** What hiding does, in the operator's words. */
+  effect: string;
+  read(db: Db, id: string): Promise<Excerpt[]>;
+  /** Gives the file that the content held, if any. */
+  hide(tx: Db, id: string): Promise<string | null | void>;
+}
+
+async function hideProfile(tx: Db, id: string): Promise<string | null> {
+  const { username, avatarUrl } = await readUser(tx, id);
+  const names = { username, displayName: username };
+  await tx
+    .update(users)
+    .set({ ...names, searchText: userSearchText(names), bio: '', avatarUrl: null, homePublic: false })
+    .where(eq(users.id, id));
+  for (const items of [certifications, equipment])
+    await tx.update(items).set({ public: false }).where(eq(items.userId, id));
+  return fileIdIn(avatarUrl);
+}
+
+/** The row goes, so that no list, count or preview has a flag to overlook. */
+async function hideActivity(tx: Db, id: string): Promise<void> {
+  const activity = found(
+    await tx.select().from(activities).where(eq(activities.id, id)).for('update'),
+  );
+  const divers = await tx
+    .select({ id: registrations.userId })
+    .from(registrations)
+    .where(and(eq(registrations.activityId, id), inArray(registrations.status, ACTIVE_STATUSES)));
+  const told = new Set([...divers.map((diver) => diver.id), ...(await organizerIds(tx, activity))]);
+  await tx.delete(activities).where(eq(activities.id, id));
+  await forgetWords(tx, activity.searchText);
+  await notify(tx, [...told], { kind: 'activity_removed', details: { startOn: activity.startOn } });
+}
+
+export const CONTENT = {
+  profile: {
+    effect:
+      'erases its bio and picture, sets its name to the username, and makes its home, cards and equipment private',
+    read: (db, id) =>
+      db
+        .select({ authorId: users.id, text: sql<string>`${users.displayName} || ': ' || ${users.bio}` })
+        .from(users)
+        .where(eq(users.id, id)),
+    hide: hideProfile,
+  },
+  activity: {
+    effect: 'deletes it with its registrations and discussion, and tells its divers and organizers',
+    read: (db, id) =>
+      db
+        .select({
+          authorId: activities.publisherUserId,
+          text: sql<string>`${activities.title} || ': ' || ${activities.description}`,
+        })
+        .from(activities)
+        .where(and(eq(activities.id, id), ne(activities.status, 'draft'))),
+    hide: hideActivity,
+  },
+  post: {
+    effect: 'erases its text, and keeps the replies',
+    read: (db, id) =>
+      db
+        .select({ authorId: posts.userId, text: posts.body })
+        .from(posts)
+        .where(and(eq(posts.id, id), eq(posts.deleted, false))),
+    hide: erasePost,
+  },
+  photo: {
+    effect: "deletes it from the site's page",
+    read: (db, id) =>
+      db
+        .select({
+          authorId: sitePhotos.userId,
+          text: sql<string>`concat_ws(' ', '/api/files/' || ${sitePhotos.fileId}, ${sitePhotos.caption})`,
+        })
+        .from(sitePhotos)
+        .where(eq(sitePhotos.id, id)),
+    hide: async (tx, id) =>
+      found(await tx.delete(sitePhotos).where(eq(sitePhotos.id, id)).returning()).fileId,
+  },
+  condition: {
+    effect: "deletes it from the site's log",
+    read: (db, id) =>
+      db
+        .select({
+          authorId: siteConditions.userId,
+          text: sql<string>`${siteConditions.observedOn} || ' ' || ${siteConditions.note}`,
+        })
+        .from(siteConditions)
+        .where(eq(siteConditions.id, id)),
+    hide: async (tx, id) => void (await tx.delete(siteConditions).where(eq(siteConditions.id, id))),
+  },
+} satisfies Record<string, ContentKind>;
+
+export type ContentType = keyof typeof CONTENT;
+
+/** Also closes the reports on it. */
+export async function hideContent(
+  store: Pick<Context, 'config' | 'db' | 'now'>,
+  type: ContentType,
+  id: string,
+): Promise<void> {
+  const fileId = await store.db.transaction(async (tx) => {
+    await closeReports(tx, eq(reports.targetId, id), store.now());
+    return CONTENT[type].hide(tx, id);
+  });
+  await releaseFile(store, fileId ?? null);
+}
