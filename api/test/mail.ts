@@ -32,7 +32,10 @@ export async function startMailbox() {
     /** Waits for the oldest mail to this address that has not been taken yet. */
     async take(to: string) {
       while (!waiting.some((mail) => mail.to === to)) await sleep(20);
-      const [mail] = waiting.splice(waiting.findIndex((one) => one.to === to), 1);
+      const [mail] = waiting.splice(
+        waiting.findIndex((one) => one.to === to),
+        1,
+      );
       const [link, code] = /http\S+code=(\S+)/.exec(mail.text);
       return { text: mail.text, link, code };
     },

@@ -12,9 +12,12 @@ import { FIXED_USER } from './remote';
 await buildPlaces();
 const DATA_DIR = mkdtempSync(join(tmpdir(), 'dive-stand-in-'));
 const { settings } = await startLocalIssuer();
-const server = await startServer(readConfig({ PORT: '0', LOG_LEVEL: 'error', DATA_DIR, ...settings }), {
-  inMemory: true,
-});
+const server = await startServer(
+  readConfig({ PORT: '0', LOG_LEVEL: 'error', DATA_DIR, ...settings }),
+  {
+    inMemory: true,
+  },
+);
 await signUp(server.context.db, FIXED_USER);
 
 process.on('disconnect', () => {

@@ -46,7 +46,9 @@ test("no row or file keeps the user's name, address or uploads, but for what oth
   await made(leaver.post('/me/equipment', { name: signed, kind: 'bcd' }));
   await made(leaver.post('/me/documents', { kind: 'medical', fileId: paper }));
   await storeProof(server.context, 'unused', { email: names.email });
-  await server.db.insert(oauthIdentities).values({ issuer: 'x', subject: 'zaq', userId: leaver.id });
+  await server.db
+    .insert(oauthIdentities)
+    .values({ issuer: 'x', subject: 'zaq', userId: leaver.id });
 
   const texts = { title: signed, description: signed, meetingNote: signed, priceText: signed };
   const own = await publish(server, leaver, { ...texts, placeName: 'Łukasz Żaq’s jetty' });

@@ -29,7 +29,10 @@ function eraserOf({ email, displayName, username }: UserRow): Erase {
 }
 
 async function eraseInActivities(tx: Db, userId: string, erase: Erase): Promise<void> {
-  const published = await tx.select().from(activities).where(eq(activities.publisherUserId, userId));
+  const published = await tx
+    .select()
+    .from(activities)
+    .where(eq(activities.publisherUserId, userId));
   for (const before of published) {
     const texts = {
       title: erase(before.title),
@@ -69,7 +72,10 @@ export async function eraseNames(tx: Db, user: UserRow): Promise<void> {
       if (text === null || erase(text) === text) continue;
       const erased = sql`${erase(text)}::text`;
       const value = key ? sql`${column} || jsonb_build_object(${key}::text, ${erased})` : erased;
-      await tx.update<PgTable>(table).set({ [field]: value }).where(sql`id = ${id}`);
+      await tx
+        .update<PgTable>(table)
+        .set({ [field]: value })
+        .where(sql`id = ${id}`);
     }
   }
 

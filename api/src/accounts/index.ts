@@ -64,12 +64,15 @@ export function accountsFeature(context: Context): Feature {
       endpoint(accountRoutes.signIn, ({ body, request }) =>
         limitingMisses(request, body.email, () => signIn(db, body)),
       ),
-      endpoint(accountRoutes.emailLink, async ({ body: { email, code, ...answers }, request, viewer }) => {
-        if (code)
-          return limitingMisses(request, code, () => redeem(context, code, answers, viewer?.id));
-        if (email) await sendLink(request, email, 'sign_in');
-        return { expiresInMinutes: LINK_MINUTES };
-      }),
+      endpoint(
+        accountRoutes.emailLink,
+        async ({ body: { email, code, ...answers }, request, viewer }) => {
+          if (code)
+            return limitingMisses(request, code, () => redeem(context, code, answers, viewer?.id));
+          if (email) await sendLink(request, email, 'sign_in');
+          return { expiresInMinutes: LINK_MINUTES };
+        },
+      ),
       endpoint(accountRoutes.oauthClient, issuer.describe),
       endpoint(accountRoutes.oauth, ({ body, request, viewer }) =>
         limitingMisses(request, body.codeVerifier, async () =>
@@ -85,6 +88,8 @@ export function accountsFeature(context: Context): Feature {
       ),
       endpoint(accountRoutes.remove, ({ viewer }) => deleteAccount(context, viewer.id)),
     ],
-    jobs: [{ name: 'sweep links', everyMs: LINK_MINUTES * MINUTE_MS, run: () => sweepProofs(context) }],
+    jobs: [
+      { name: 'sweep links', everyMs: LINK_MINUTES * MINUTE_MS, run: () => sweepProofs(context) },
+    ],
   };
 }

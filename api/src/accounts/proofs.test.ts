@@ -170,7 +170,9 @@ describe('OAuth', () => {
     const { email, id } = await server.diver({ emailVerifiedAt: server.inDays(0) });
     const { user } = (await (await authorize({ sub: '2', email, email_verified: false }))()).body;
     expect(user.email).toBeNull();
-    expect((await (await authorize({ sub: '3', email, email_verified: true }))()).body.user.id).toBe(id);
+    expect(
+      (await (await authorize({ sub: '3', email, email_verified: true }))()).body.user.id,
+    ).toBe(id);
   });
 
   test('asks before it takes an unproven address', async () => {

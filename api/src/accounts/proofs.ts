@@ -37,7 +37,9 @@ export async function spendProof(tx: Db, { codeHash }: Proof): Promise<boolean> 
 
 /** Ends the links that lead to an account and have not been used. */
 export async function dropProofsOf(tx: Db, { id, email }: UserRow): Promise<void> {
-  await tx.delete(proofs).where(or(eq(proofs.userId, id), email ? eq(proofs.email, email) : undefined));
+  await tx
+    .delete(proofs)
+    .where(or(eq(proofs.userId, id), email ? eq(proofs.email, email) : undefined));
 }
 
 export async function sweepProofs({ db, now }: Store): Promise<void> {

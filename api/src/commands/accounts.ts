@@ -61,7 +61,9 @@ export function addAccountCommands(program: Command): void {
       .argument('<username>')
       .description(description)
       .action((given: string) =>
-        withExistingInstance(async (instance) => work(instance, await userNamed(instance.db, given))),
+        withExistingInstance(async (instance) =>
+          work(instance, await userNamed(instance.db, given)),
+        ),
       );
   }
 }

@@ -7,10 +7,12 @@ export function addBackupCommands(program: Command): void {
     .command('backup')
     .argument('<file>', 'the archive to write', operatorPath)
     .description('save the database and the uploads in one archive')
-    .action((file: string) => withExistingInstance(async ({ db, config }) => {
+    .action((file: string) =>
+      withExistingInstance(async ({ db, config }) => {
         const { rows, files } = await backUp(db, config.DATA_DIR, file);
         console.log(`Saved ${rows} rows and ${files} files in ${file}.`);
-      }));
+      }),
+    );
 
   program
     .command('restore')

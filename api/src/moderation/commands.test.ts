@@ -37,41 +37,55 @@ async function run(...args: string[]) {
 const upload = async () =>
   (await createClient(() => server.url, author.token).post('/files', fileForm(PNG))).body.id;
 
-test('a reported activity is shown, then hidden everywhere, and its divers are told', SLOW, async () => {
-  const { id, startAt } = await author.publish({ title: 'Zorblat \u001b[2J dive' });
-  await reader.post(`/activities/${id}/registrations`, {});
-  await reader.post('/reports', { targetType: 'activity', targetId: id, reason: 'unsafe' });
-  await reader.post('/reports', { targetType: 'user', targetId: author.id, reason: 'spam' });
-  const listed = await run('reports');
-  expect(listed).toContain(`unsafe\n  activity ${id} by @${author.username}: "Zorblat [2J dive:"`);
-
-  const world = 'bounds=-180,-85,180,85';
-  const views = () =>
-    Promise.all(
-      ['/activities', '/activities/count', `/activities/map?${world}&zoom=1`, '/search?q=zorblat']
-        .concat('/me/activities?list=upcoming')
-        .map(async (path) => JSON.stringify(await reader.get(path))),
+test(
+  'a reported activity is shown, then hidden everywhere, and its divers are told',
+  SLOW,
+  async () => {
+    const { id, startAt } = await author.publish({ title: 'Zorblat \u001b[2J dive' });
+    await reader.post(`/activities/${id}/registrations`, {});
+    await reader.post('/reports', { targetType: 'activity', targetId: id, reason: 'unsafe' });
+    await reader.post('/reports', { targetType: 'user', targetId: author.id, reason: 'spam' });
+    const listed = await run('reports');
+    expect(listed).toContain(
+      `unsafe\n  activity ${id} by @${author.username}: "Zorblat [2J dive:"`,
     );
-  const address = `${server.url}/activity/${id}`;
-  expect(await attempt('hide', 'activity', address)).toMatchObject({ status: 1, output: expect.stringContaining('--yes') });
-  const before = await views();
-  await run('hide', 'activity', address, '--yes');
-  for (const [index, view] of (await views()).entries()) {
-    expect(view).not.toBe(before[index]);
-    expect(view).not.toMatch(new RegExp(`Zorblat|${id}|"count":1`));
-  }
-  for (const path of ['', '/calendar.ics', '/posts'])
-    expect((await createClient(() => server.url, author.token).get(`/activities/${id}${path}`)).status).toBe(404);
-  expect(await (await fetch(address)).text()).not.toContain('Zorblat');
-  expect((await reader.get('/notifications')).items).toMatchObject([
-    { kind: 'activity_removed', details: { startOn: expect.stringContaining(startAt.slice(0, 4)) } },
-  ]);
 
-  const open = await run('reports');
-  expect(open).not.toContain(id);
-  await run('close-report', /^report (\S+)/.exec(open)[1]);
-  expect(await run('reports')).toContain('No report is open');
-});
+    const world = 'bounds=-180,-85,180,85';
+    const views = () =>
+      Promise.all(
+        ['/activities', '/activities/count', `/activities/map?${world}&zoom=1`, '/search?q=zorblat']
+          .concat('/me/activities?list=upcoming')
+          .map(async (path) => JSON.stringify(await reader.get(path))),
+      );
+    const address = `${server.url}/activity/${id}`;
+    expect(await attempt('hide', 'activity', address)).toMatchObject({
+      status: 1,
+      output: expect.stringContaining('--yes'),
+    });
+    const before = await views();
+    await run('hide', 'activity', address, '--yes');
+    for (const [index, view] of (await views()).entries()) {
+      expect(view).not.toBe(before[index]);
+      expect(view).not.toMatch(new RegExp(`Zorblat|${id}|"count":1`));
+    }
+    for (const path of ['', '/calendar.ics', '/posts'])
+      expect(
+        (await createClient(() => server.url, author.token).get(`/activities/${id}${path}`)).status,
+      ).toBe(404);
+    expect(await (await fetch(address)).text()).not.toContain('Zorblat');
+    expect((await reader.get('/notifications')).items).toMatchObject([
+      {
+        kind: 'activity_removed',
+        details: { startOn: expect.stringContaining(startAt.slice(0, 4)) },
+      },
+    ]);
+
+    const open = await run('reports');
+    expect(open).not.toContain(id);
+    await run('close-report', /^report (\S+)/.exec(open)[1]);
+    expect(await run('reports')).toContain('No report is open');
+  },
+);
 
 test("a profile's text and picture, a post and a site's content are hidden", SLOW, async () => {
   const [avatar, picture] = [await upload(), await upload()];
@@ -84,13 +98,26 @@ test("a profile's text and picture, a post and a site's content are hidden", SLO
   const [site] = (await reader.get('/sites?q=blue')).items;
   const photo = await author.post(`/sites/${site.id}/photos`, { fileId: picture, caption: 'Rude' });
   const entry = await author.post(`/sites/${site.id}/conditions`, { note: 'Rude note' });
-  expect(await run('site-content', site.id)).toMatch(new RegExp(`^photo ${photo.id}.*\ncondition ${entry.id}`));
+  expect(await run('site-content', site.id)).toMatch(
+    new RegExp(`^photo ${photo.id}.*\ncondition ${entry.id}`),
+  );
 
-  const targets = { profile: `@${author.username}`, post: post.id, photo: photo.id, condition: entry.id };
+  const targets = {
+    profile: `@${author.username}`,
+    post: post.id,
+    photo: photo.id,
+    condition: entry.id,
+  };
   await Promise.all(Object.entries(targets).map((target) => run('hide', ...target, '--yes')));
-  for (const path of [`/users/${author.username}`, thread, `/sites/${site.id}/photos`, `/sites/${site.id}/conditions`])
+  for (const path of [
+    `/users/${author.username}`,
+    thread,
+    `/sites/${site.id}/photos`,
+    `/sites/${site.id}/conditions`,
+  ])
     expect(JSON.stringify(await reader.get(path))).not.toContain('Rude');
-  for (const file of [avatar, picture]) expect((await guest.get(`/files/${file}`)).status).toBe(404);
+  for (const file of [avatar, picture])
+    expect((await guest.get(`/files/${file}`)).status).toBe(404);
 });
 
 test('a suspension keeps an account out, and a link lets a locked-out diver in', SLOW, async () => {
@@ -106,13 +133,21 @@ test('a suspension keeps an account out, and a link lets a locked-out diver in',
   expect(link).toContain(`${server.url}/sign-in?code=`);
   const { token, user } = (await guest.post('/auth/email-link', { code: link })).body;
   expect(user.id).toBe(id);
-  const reset = await createClient(() => server.url, token).put('/me/password', { password: 'battery staple' });
+  const reset = await createClient(() => server.url, token).put('/me/password', {
+    password: 'battery staple',
+  });
   expect(reset.status).toBe(204);
-  expect(await attempt('suspend', 'nobody')).toEqual({ status: 1, output: 'No account has the username nobody.\n' });
+  expect(await attempt('suspend', 'nobody')).toEqual({
+    status: 1,
+    output: 'No account has the username nobody.\n',
+  });
 });
 
 test('in local use a link is printed on the console, and OAuth is not offered', async () => {
-  expect((await guest.get('/auth/methods')).body).toEqual({ emailLink: 'console', oauthName: null });
+  expect((await guest.get('/auth/methods')).body).toEqual({
+    emailLink: 'console',
+    oauthName: null,
+  });
   expect((await guest.get('/auth/oauth')).status).toBe(403);
   await guest.post('/auth/email-link', { email: 'local@example.com' });
   await expect.poll(server.output).toContain(`${server.url}/sign-in?code=`);

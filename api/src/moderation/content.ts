@@ -37,7 +37,13 @@ async function hideProfile(tx: Db, id: string): Promise<string | null> {
   const names = { username, displayName: username };
   await tx
     .update(users)
-    .set({ ...names, searchText: userSearchText(names), bio: '', avatarUrl: null, homePublic: false })
+    .set({
+      ...names,
+      searchText: userSearchText(names),
+      bio: '',
+      avatarUrl: null,
+      homePublic: false,
+    })
     .where(eq(users.id, id));
   for (const items of [certifications, equipment])
     await tx.update(items).set({ public: false }).where(eq(items.userId, id));
@@ -65,7 +71,10 @@ export const CONTENT = {
       'erases its bio and picture, sets its name to the username, and makes its home, cards and equipment private',
     read: (db, id) =>
       db
-        .select({ authorId: users.id, text: sql<string>`${users.displayName} || ': ' || ${users.bio}` })
+        .select({
+          authorId: users.id,
+          text: sql<string>`${users.displayName} || ': ' || ${users.bio}`,
+        })
         .from(users)
         .where(eq(users.id, id)),
     hide: hideProfile,

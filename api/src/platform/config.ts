@@ -52,7 +52,9 @@ const settings = z
       .url({ protocol: /^smtps?$/, error: 'must look like smtps://user:password@host' })
       .optional(),
     MAIL_FROM: z.string().optional(),
-    OIDC_ISSUER: webAddress('https://login.example.org').refine(isPrivateLine, 'must use https, unless it is on this computer').optional(),
+    OIDC_ISSUER: webAddress('https://login.example.org')
+      .refine(isPrivateLine, 'must use https, unless it is on this computer')
+      .optional(),
     OIDC_CLIENT_ID: z.string().optional(),
     OIDC_CLIENT_SECRET: z.string().optional(),
     OIDC_NAME: z.string().optional(),

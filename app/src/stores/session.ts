@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import { secrets } from './secret';
 
-const SECRET_NAME = 'dive.session';
+export const SECRET_NAME = 'dive.session';
 
 export interface Credentials {
   token: string;
@@ -12,6 +12,8 @@ interface SessionState {
   credentials: Credentials | null;
   /** The server refused the token. Screens keep what they show until the diver has answered. */
   expired: boolean;
+  /** The diver is ending this session, so a refusal of its token is no news. */
+  ending: boolean;
   /** Set while the sign-in sheet is open. */
   prompt: { signedIn: Promise<boolean>; settle(signedIn: boolean): void } | null;
 }
@@ -19,6 +21,7 @@ interface SessionState {
 export const useSession = create<SessionState>(() => ({
   credentials: null,
   expired: false,
+  ending: false,
   prompt: null,
 }));
 
@@ -27,9 +30,13 @@ export function useUserId(): string | undefined {
   return useSession((session) => session.credentials?.userId);
 }
 
-export async function restoreSession(): Promise<void> {
+export async function storedCredentials(): Promise<Credentials | null> {
   const [userId, token] = (await secrets.getItem(SECRET_NAME))?.split(' ') ?? [];
-  useSession.setState({ credentials: userId && token ? { userId, token } : null });
+  return userId && token ? { userId, token } : null;
+}
+
+export async function restoreSession(): Promise<void> {
+  useSession.setState({ credentials: await storedCredentials() });
 }
 
 export async function keepCredentials(credentials: Credentials | null): Promise<void> {

@@ -1,6 +1,18 @@
 import * as z from 'zod';
 import { route } from '../contract';
-import { accountStatus, emailLinkInput, linkSent, oauthClient, oauthInput, passwordChange, session, signInInput, signInMethods, signUpInput, user } from './schemas';
+import {
+  accountStatus,
+  emailLinkInput,
+  linkSent,
+  oauthClient,
+  oauthInput,
+  passwordChange,
+  session,
+  signInInput,
+  signInMethods,
+  signUpInput,
+  user,
+} from './schemas';
 
 export const accountRoutes = {
   signUp: route({

@@ -6,14 +6,17 @@ import { call } from '@/lib/api';
 import { useWriteForm } from '@/lib/use-write-form';
 import { adoptSession } from './session';
 import { SlowSubmit } from './SlowSubmit';
+import { useKeepTyped, useTyped } from './typed';
 
 export function PasswordForm(): ReactNode {
   const { t } = useTranslation();
+  const { email, password } = useTyped.getState();
   const form = useWriteForm({
     schema: signInInput,
-    defaultValues: { email: '', password: '' },
+    defaultValues: { email, password },
     write: (body, signal) => call(accountRoutes.signIn, { body }, { signal }).then(adoptSession),
   });
+  useKeepTyped(form);
   return (
     <>
       <TextField

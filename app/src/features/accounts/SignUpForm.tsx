@@ -4,32 +4,24 @@ import { useTranslation } from 'react-i18next';
 import { TextField } from '@/components';
 import { call } from '@/lib/api';
 import { useWriteForm } from '@/lib/use-write-form';
+import { NameFields, VERBATIM } from './fields';
 import { adoptSession } from './session';
 import { SlowSubmit } from './SlowSubmit';
+import { useKeepTyped, useTyped } from './typed';
 
 export function SignUpForm(): ReactNode {
   const { t } = useTranslation();
+  const { displayName, username, email, password } = useTyped.getState();
   const form = useWriteForm({
     schema: signUpInput,
-    defaultValues: { displayName: '', username: '', email: '', password: '' },
+    defaultValues: { displayName, username, email, password },
     write: (body, signal) => call(accountRoutes.signUp, { body }, { signal }).then(adoptSession),
   });
-  const verbatim = { control: form.control, autoCapitalize: 'none', autoCorrect: false } as const;
+  useKeepTyped(form);
+  const verbatim = { ...VERBATIM, control: form.control };
   return (
     <>
-      <TextField
-        control={form.control}
-        name="displayName"
-        label={t('accounts.displayName')}
-        autoComplete="name"
-      />
-      <TextField
-        {...verbatim}
-        name="username"
-        label={t('accounts.username')}
-        hint={t('accounts.usernameHint')}
-        autoComplete="username"
-      />
+      <NameFields control={form.control} />
       <TextField
         {...verbatim}
         name="email"

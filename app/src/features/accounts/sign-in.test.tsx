@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import {
   FIXED_USER,
   newDiver,
@@ -10,6 +11,29 @@ import {
   unique,
 } from '../../../test/app';
 import { keychain } from '../../../test/mocks/secure-store';
+
+jest.mock('expo-crypto', () => {
+  const { createHash, randomFillSync } = jest.requireActual('node:crypto');
+  return {
+    CryptoDigestAlgorithm: {},
+    CryptoEncoding: {},
+    getRandomValues: randomFillSync,
+    digestStringAsync: async (_, text) => createHash('sha256').update(text).digest('base64'),
+  };
+});
+// In place of the system's browser: asks the local issuer, and returns where it redirects to.
+jest.mock('expo-web-browser', () => ({
+  async openAuthSessionAsync(url: string) {
+    const options = { maxRedirects: 0, validateStatus: null, proxy: false };
+    const { headers } = await jest.requireActual('axios').get(url, options);
+    return { type: 'success', url: headers.location };
+  },
+}));
+
+const lastLink = () =>
+  readFileSync(process.env.STAND_IN_CONSOLE, 'utf8')
+    .match(/http\S+/g)
+    .at(-1);
 
 test('a guest signs up in the sheet, and the token goes to the keychain', async () => {
   const username = unique('mia');
@@ -48,4 +72,43 @@ test('an ended session opens the sheet', async () => {
   await diver.post('/auth/sign-out');
   await openApp('/profile', diver);
   expect(await screen.findByText(/Your session has ended/)).toBeOnTheScreen();
+});
+
+test('a pasted link keeps an unconfirmed account, given its password', async () => {
+  const diver = await newDiver();
+  await openApp('/settings/account');
+  await press('Sign in');
+  await type('E-mail or username', diver.email);
+  await press('Get a link', 'tab');
+  await press('Send me a link');
+  await screen.findByText(/printed on its console/);
+  await type('Link or code', lastLink());
+  await press('Sign in');
+  await screen.findByText(new RegExp(`@${diver.username} gave this address`));
+  await type('Password', PASSWORD);
+  await press('Keep my account');
+  expect(await screen.findByText(/^Confirmed/)).toBeOnTheScreen();
+
+  await type('New password', 'battery staple');
+  await press('Change password');
+  await screen.findByText(/Your password is saved/);
+  await expect(diver.get('/me')).rejects.toThrow('sign_in_required');
+});
+
+test('OAuth starts an account with chosen names, which is then deleted', async () => {
+  const username = unique('mia');
+  await openApp('/settings/account');
+  await press('Sign in');
+  await press('Continue with Sample ID');
+  await type('Name', 'Mia');
+  await type('Username', username);
+  await press('Create account');
+  expect(await screen.findByText('mia@example.com')).toBeOnTheScreen();
+
+  await press('Delete account');
+  await press('Delete my account');
+  expect(await screen.findByText('Your account is deleted.')).toBeOnTheScreen();
+  expect(screen.queryByText(/Your session has ended/)).toBeNull();
+  expect(keychain.get('dive.session')).toBeUndefined();
+  await expect((await newDiver()).get(`/users/${username}`)).rejects.toThrow('not_found');
 });

@@ -37,6 +37,11 @@ export function SettingsScreen(): ReactNode {
         {isSignedIn && (
           <>
             <Row
+              icon="user"
+              title={t('accounts.account')}
+              onPress={() => router.push('/settings/account')}
+            />
+            <Row
               icon="bell"
               title={t('settings.notifications')}
               onPress={() => router.push('/settings/notifications')}

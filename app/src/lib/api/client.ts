@@ -34,7 +34,8 @@ function explain(error: unknown): unknown {
 }
 
 function noteRefusedToken(token: string | undefined): void {
-  if (token && useSession.getState().credentials?.token === token) {
+  const { credentials, ending } = useSession.getState();
+  if (token && credentials?.token === token && !ending) {
     useSession.setState({ expired: true });
     void ensureSignedIn();
   }

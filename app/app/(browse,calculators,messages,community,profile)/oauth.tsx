@@ -1,0 +1,1 @@
+export { OAuthReturnScreen as default } from '@/features/accounts/oauth/OAuthReturnScreen';

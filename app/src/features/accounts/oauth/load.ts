@@ -1,0 +1,3 @@
+import * as oauth from './authorize';
+
+export const loadOAuth = (): Promise<typeof oauth> => Promise.resolve(oauth);
