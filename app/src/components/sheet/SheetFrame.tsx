@@ -21,6 +21,7 @@ function Backdrop(props: BottomSheetBackdropProps): ReactNode {
 
 export function SheetFrame({ open, onClose, label, children }: SheetFrameProps): ReactNode {
   const sheet = useRef<BottomSheetModal>(null);
+  const isShown = useRef(false);
   const insets = useSafeAreaInsets();
   const colors = useColors();
   const closeByBackButton = useEffectEvent(onClose);
@@ -28,6 +29,7 @@ export function SheetFrame({ open, onClose, label, children }: SheetFrameProps):
   useEffect(() => {
     if (!open) return;
     const shown = sheet.current;
+    isShown.current = true;
     shown?.present();
     const backButton = BackHandler.addEventListener('hardwareBackPress', () => {
       closeByBackButton();
@@ -35,9 +37,17 @@ export function SheetFrame({ open, onClose, label, children }: SheetFrameProps):
     });
     return () => {
       backButton.remove();
-      shown?.dismiss();
+      // Dismissed once it has gone, as after a swipe, the library's sheet does not open again.
+      if (isShown.current) shown?.dismiss();
+      isShown.current = false;
     };
   }, [open]);
+
+  function noteGone(): void {
+    if (!isShown.current) return;
+    isShown.current = false;
+    onClose();
+  }
 
   return (
     <BottomSheetModal
@@ -48,7 +58,7 @@ export function SheetFrame({ open, onClose, label, children }: SheetFrameProps):
       stackBehavior="push"
       topInset={insets.top + 12}
       keyboardBlurBehavior="restore"
-      onDismiss={() => open && onClose()}
+      onDismiss={noteGone}
       backdropComponent={Backdrop}
       backgroundStyle={{ backgroundColor: colors.card, borderRadius: 28 }}
       handleIndicatorStyle={{ backgroundColor: colors.line, width: 44 }}

@@ -5,7 +5,6 @@ import {
   cancelAllScheduledNotificationsAsync,
   SchedulableTriggerInputTypes,
   getPermissionsAsync,
-  PermissionStatus,
   requestPermissionsAsync,
   scheduleNotificationAsync,
   setNotificationChannelAsync,
@@ -24,10 +23,9 @@ async function mayRemind(): Promise<boolean> {
   // Android asks for no permission before a channel exists.
   const name = i18n.t('profile.reminder.channel');
   await setNotificationChannelAsync(CHANNEL, { name, importance: AndroidImportance.DEFAULT });
-  const { granted, status } = await getPermissionsAsync();
-  return status === PermissionStatus.UNDETERMINED
-    ? (await requestPermissionsAsync()).granted
-    : granted;
+  // Before it has ever asked, Android gives the status as denied.
+  const { granted, canAskAgain } = await getPermissionsAsync();
+  return granted || (canAskAgain && (await requestPermissionsAsync()).granted);
 }
 
 async function replaceAll(items: EquipmentItem[]): Promise<void> {

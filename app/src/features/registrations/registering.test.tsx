@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act } from '@testing-library/react-native';
+import { act, fireEvent } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { Linking, Platform, Share } from 'react-native';
 import {
@@ -32,6 +32,8 @@ test('acceptance 6: the third diver waits, and is confirmed when one cancels', a
   await AsyncStorage.clear();
 
   await openApp(`/activity/${id}`, first);
+  await press('Cancel registration');
+  fireEvent.press(await screen.findByTestId('sheet-backdrop'));
   await press('Cancel registration');
   await screen.findByText('Cancel your registration?');
   await press('Cancel registration');
