@@ -17,11 +17,17 @@ export function createConnection(run: Connection['run']): Connection {
 }
 
 export function drizzleOver({ turn, run }: Connection): Db {
-  const query: Query = async (text, params = [], { rowMode, parsers = {} } = {}) => {
+  // Drizzle drops a prepared query's name here, but passes the same options object for each run.
+  const used = new WeakSet<QueryOptions>();
+  const query: Query = async (text, params = [], options = {}) => {
+    const { rowMode, parsers = {} } = options;
+    const isPrepared = used.has(options);
+    used.add(options);
     const outcome = await run({
       text,
       params,
       rowMode,
+      isPrepared,
       rawTypes: Object.keys(parsers).map(Number),
     });
     if ('rows' in outcome) return outcome;
