@@ -81,6 +81,13 @@ describe('uploading', () => {
     }
   });
 
+  test.each([
+    ['Certificado%20m%C3%A9dico.pdf', 'Certificado médico.pdf'],
+    ['100% fit.pdf', '100_ fit.pdf'],
+  ])('the name %s, as a phone or a browser sends it, stays readable', async (sent, name) => {
+    expect((await send(await server.diver(), PDF, sent)).body.name).toBe(name);
+  });
+
   test('a file is typed and named by its bytes, and served with safe headers', async () => {
     const diver = await server.diver();
     const reply = await send(diver, PDF, 'Żak <badanie>.html');

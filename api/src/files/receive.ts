@@ -1,3 +1,4 @@
+import { unescape } from 'node:querystring';
 import { promisify } from 'node:util';
 import { Refusal } from '@dive/core/contract';
 import { MAX_FILE_BYTES, MAX_FILE_MB } from '@dive/core/files';
@@ -28,5 +29,6 @@ export async function receiveUpload(request: Request, response: Response): Promi
       : missing();
   });
   if (!request.file) throw missing();
-  return { name: request.file.originalname, bytes: request.file.buffer };
+  // React Native percent-encodes the name.
+  return { name: unescape(request.file.originalname), bytes: request.file.buffer };
 }
