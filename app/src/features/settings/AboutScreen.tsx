@@ -14,6 +14,8 @@ const CREDITS = [
     url: 'https://www.naturalearthdata.com/about/terms-of-use/',
   },
   { id: 'countries', name: 'mledoze/countries', url: 'https://github.com/mledoze/countries' },
+  { id: 'libheif', name: 'libheif', url: 'https://github.com/strukturag/libheif' },
+  { id: 'pdfjs', name: 'PDF.js', url: 'https://github.com/mozilla/pdf.js' },
 ] as const;
 
 export function AboutScreen(): ReactNode {
