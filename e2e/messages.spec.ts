@@ -45,7 +45,9 @@ test('acceptance 8: a new start date is pushed only to those who want it', async
 
   await expect(offPage.getByRole('switch')).toHaveCount(6);
   await expectAccessible(offPage);
-  await offPage.getByRole('switch', { name: 'Activity changes' }).click();
+  const toggle = offPage.getByRole('switch', { name: 'Activity changes' });
+  expect(await toggle.boundingBox()).toMatchObject({ width: 44, height: 44 });
+  await toggle.click();
   await expect
     .poll(() => off.get('/me/notification-prefs'))
     .toMatchObject({ changeToActivity: false });
@@ -101,5 +103,34 @@ test('two divers chat through a server restart, and nothing is lost', async ({ p
   } finally {
     await second?.stop();
     await first.close();
+  }
+});
+
+test('a result and an activity are sent to a buddy, and each Message button opens them', async ({ newDiver, pageOf }) => {
+  const [ana, ben] = await Promise.all([newDiver(), newDiver()]);
+  await ana.post('/friendships', { username: ben.username });
+  await ben.post('/friendships', { username: ana.username });
+  const { id, title } = await ana.publish();
+  const page = await pageOf(ana);
+  for (const address of ['/calculators/best-mix?depth=30', `/activity/${id}`]) {
+    await page.goto(address);
+    await button(page, 'Send to a buddy').click();
+    await page.getByRole('dialog').getByText(ben.displayName).click();
+    await expect(shown(page, `Sent to ${ben.displayName}.`)).toBeVisible();
+  }
+  await page.goto(`/chat/${ben.username}`);
+  await expect(shown(page, /35\s?%/)).toBeVisible();
+  await button(page, new RegExp(`^${title}`)).click();
+  await expect(page).toHaveURL(new RegExp(`/activity/${id}`));
+
+  const benPage = await pageOf(ben);
+  for (const [address, name] of [
+    [`/activity/${id}`, 'Message the organizer'],
+    [`/diver/${ana.username}`, 'Message'],
+    ['/friends', `Message ${ana.displayName}`],
+  ]) {
+    await benPage.goto(address);
+    await button(benPage, name).click();
+    await expect(shown(benPage, /35\s?%/)).toBeVisible();
   }
 });

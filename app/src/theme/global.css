@@ -16,3 +16,10 @@ input {
   inset: 0;
   visibility: hidden;
 }
+
+/* A switch is drawn 40 by 20, and takes a tap on 44 by 44. */
+input[role='switch'] {
+  inset: -12px -2px;
+  width: 44px;
+  height: 44px;
+}

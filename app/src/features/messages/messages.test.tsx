@@ -10,6 +10,7 @@ import {
   waitFor,
 } from '../../../test/app';
 import { signOut } from '../accounts/session';
+import { sentenceOf } from '../notifications/describe';
 import { useSocket } from './socket';
 import { useUnsent } from './unsent';
 
@@ -59,6 +60,7 @@ test('a conversation is read and answered, and a drop keeps the draft and misses
   await screen.findByRole('tab', { name: 'Messages' });
 
   await type('Message', 'Nine is good');
+  expect(screen.getByDisplayValue('Nine is good')).toHaveStyle({ height: 'auto' });
   await setOnline(false);
   expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
   await ana.post('/messages', { to: ben.id, body: 'Bring a torch' });
@@ -93,4 +95,12 @@ test('a session that ends elsewhere opens the sign-in sheet', async () => {
   await connected();
   await diver.post('/auth/sign-out');
   expect(await screen.findByText(/Your session has ended/)).toBeOnTheScreen();
+});
+
+test.each([
+  ['2020-03-01', 'Wing was due for service on 1 March 2020.'],
+  ['2099-03-01', 'Wing is due for service on 1 March 2099.'],
+])('a service due on %s is told in the right tense', (dueOn, sentence) => {
+  const details = { equipmentName: 'Wing', dueOn };
+  expect(sentenceOf({ kind: 'service_due', details })).toBe(sentence);
 });

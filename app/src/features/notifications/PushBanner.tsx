@@ -3,14 +3,12 @@ import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Card, IconButton, Row } from '@/components';
-import { addressOf, iconOf, sentenceOf } from './describe';
+import { IconButton, Row } from '@/components';
+import { addressOf, sentenceOf } from './describe';
 import { openNotification } from './open';
 import { useBanner } from './receive';
 
-const SHOWN_MS = 8000;
-// Below the header, so that Back and the bell stay within reach.
-const HEADER_HEIGHT = 58;
+const SHOWN_MS = 6000;
 
 const dismiss = (): void => useBanner.setState({ push: null });
 
@@ -32,16 +30,19 @@ export function PushBanner(): ReactNode {
   }, [push, isAlreadyOnShow]);
 
   if (!push || isAlreadyOnShow) return null;
+  // Over the header's title, so that Back and all of the page stay within reach.
   return (
     <View
-      role="alert"
-      testID="push-banner"
-      className="absolute w-full max-w-[520px] self-center px-3"
-      style={{ top: top + HEADER_HEIGHT + 6 }}
+      pointerEvents="box-none"
+      className="absolute left-16 right-2 items-center"
+      style={{ top: top + 2 }}
     >
-      <Card highlighted>
+      <View
+        role="alert"
+        testID="push-banner"
+        className="w-full max-w-[520px] rounded-2xl border border-accent bg-soft py-1 pl-3 pr-1"
+      >
         <Row
-          icon={iconOf(push)}
           title={sentenceOf(push)}
           onPress={() => {
             dismiss();
@@ -49,7 +50,7 @@ export function PushBanner(): ReactNode {
           }}
           trailing={<IconButton icon="x" label={t('notifications.dismiss')} onPress={dismiss} />}
         />
-      </Card>
+      </View>
     </View>
   );
 }

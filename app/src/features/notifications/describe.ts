@@ -1,6 +1,6 @@
 import { PREF_OF_KIND, type Notification, type NotificationPref } from '@dive/core/notifications';
 import type { IconName } from '@/components';
-import { formatDay } from '@/lib/dates';
+import { formatDay, today } from '@/lib/dates';
 import { i18n } from '@/lib/i18n';
 
 export const PREF_ICONS: Record<NotificationPref, IconName> = {
@@ -25,6 +25,8 @@ export function sentenceOf({ kind, actor, activity, organization, details }: Not
   const [changed, alsoChanged] = details.changed ?? [];
   if (kind === 'activity_changed' && changed)
     return i18n.t(`notifications.changed.${alsoChanged ? 'both' : changed}`, { replace });
+  if (kind === 'service_due' && details.dueOn && details.dueOn < today())
+    return i18n.t('notifications.serviceWasDue', { replace });
   if (kind === 'trip_overlap' && replace.place)
     return i18n.t('notifications.overlapAt', { replace });
   return i18n.t(`notifications.kinds.${kind}`, { replace });
