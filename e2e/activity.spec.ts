@@ -24,7 +24,7 @@ test('acceptance 6: the third diver waits, and is confirmed when one cancels', a
 
   const leaver = await pageOf(first);
   await leaver.goto(`${new URL(page.url()).origin}/activity/${id}`);
-  await button(leaver, 'Cancel registration').click();
+  await button(leaver, 'Cancel my spot').click();
   await expect(shown(leaver, 'Cancel your registration?')).toBeVisible();
   await button(leaver, 'Cancel registration').click();
   await expect(button(leaver, 'Join waitlist')).toBeVisible();
@@ -145,4 +145,38 @@ test('opening a card paints from the list before the server answers', async ({
   await expect(shown(page, '20 logged dives')).toBeVisible();
   await button(page, 'Manage').click();
   await expect(page).toHaveURL(new RegExp(`/activity/${id}/manage`));
+});
+
+test.describe('with the service worker', () => {
+  test.use({ serviceWorkers: 'allow' });
+
+  test('a booked page that was never opened has its map offline', async ({
+    page,
+    context,
+    newDiver,
+  }) => {
+    const [organizer, diver] = await Promise.all([newDiver(), newDiver()]);
+    const { id } = await organizer.publish();
+    await diver.post(`/activities/${id}/registrations`);
+    await signIn(page, diver);
+    await page.goto('/calculators');
+    await expect
+      .poll(() =>
+        page.evaluate(async () => {
+          const kept = await (await caches.open('on-demand')).keys();
+          const tiles = performance
+            .getEntriesByType('resource')
+            .filter(({ name }) => /basemap/.test(name));
+          return (
+            kept.length >= 2 &&
+            tiles.length >= 4 &&
+            /pastCount/.test(localStorage.getItem('dive.cache'))
+          );
+        }),
+      )
+      .toBe(true);
+    await context.setOffline(true);
+    await page.goto(`/activity/${id}`);
+    await expect(page.getByLabel(/^Pin at Dahab/)).toBeVisible();
+  });
 });

@@ -106,7 +106,10 @@ test('two divers chat through a server restart, and nothing is lost', async ({ p
   }
 });
 
-test('a result and an activity are sent to a buddy, and each Message button opens them', async ({ newDiver, pageOf }) => {
+test('a result and an activity are sent to a buddy, and each Message button opens them', async ({
+  newDiver,
+  pageOf,
+}) => {
   const [ana, ben] = await Promise.all([newDiver(), newDiver()]);
   await ana.post('/friendships', { username: ben.username });
   await ben.post('/friendships', { username: ana.username });

@@ -59,3 +59,8 @@ export function formatFromNow(instant: string | number): string {
     locale: LOCALES[currentLanguage()],
   });
 }
+
+/** A zone's name in words. The open sea's zones carry the opposite of their offset's sign. */
+export function formatZone(zone: string): string {
+  return zone.replace('Etc/GMT+', 'UTC−').replace('Etc/GMT-', 'UTC+').replaceAll('_', ' ');
+}

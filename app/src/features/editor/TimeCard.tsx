@@ -3,13 +3,11 @@ import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components';
-import { formatInstant } from '@/lib/dates';
+import { formatInstant, formatZone } from '@/lib/dates';
 import { SearchPicker } from '../places/SearchPicker';
 import { ClockField } from './ClockField';
 import { isComplete, type Clock } from './form-values';
 import type { ActivityForm } from './use-activity-form';
-
-const zoneName = (zone: string): string => zone.replaceAll('_', ' ');
 
 /** What the organizer's own clock shows then, where that differs. */
 function ownTime(clock: Clock, zone: string): string | null {
@@ -44,10 +42,10 @@ export function TimeCard({ form }: { form: ActivityForm }): ReactNode {
         label={t('editor.timeZone')}
         hint={t('editor.timeZoneHint')}
         error={fieldState.error?.message}
-        value={zoneName(zone.value)}
+        value={formatZone(zone.value)}
         prompt={t('editor.zoneSearch')}
         finds={['places']}
-        captionOf={({ area, timeZone }) => [zoneName(timeZone), area].filter(Boolean).join(' · ')}
+        captionOf={({ area, timeZone }) => [formatZone(timeZone), area].filter(Boolean).join(' · ')}
         onChoose={({ place }) => place && zone.onChange(place.timeZone)}
       />
     </Card>

@@ -2,6 +2,7 @@ import type { Position } from '@dive/core/geo';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { PREVIEW_ZOOM } from './camera';
 import { GeoMap } from './GeoMap';
 
 interface MapPreviewProps {
@@ -16,7 +17,7 @@ interface MapPreviewProps {
 export function MapPreview({
   position: { lat, lon },
   label,
-  zoom = 9,
+  zoom = PREVIEW_ZOOM,
   height = 128,
 }: MapPreviewProps): ReactNode {
   const { t } = useTranslation();

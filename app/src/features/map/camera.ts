@@ -23,3 +23,6 @@ export function focusOf(camera: Camera, size: Size, { top = 0, bottom = 0 }: Ins
   const { center, zoom } = focusInFrame(camera, { ...size, height: size.height - top - bottom });
   return { center: shifted(center, zoom, 0, (bottom - top) / 2), zoom };
 }
+
+/** How close the still map on a card is. */
+export const PREVIEW_ZOOM = 9;

@@ -9,6 +9,7 @@ import type { FetchQueryOptions } from '@tanstack/react-query';
 import { useEffect, type ReactNode } from 'react';
 import { forgetMaterialsAtSignOut, keepMaterials } from '@/features/manage/keep-materials';
 import { allMaterialsOf } from '@/features/manage/materials-query';
+import { keepPreview } from '@/features/map/keep-preview';
 import { pagedKey, queryClient, routeKey, routeQuery } from '@/lib/api';
 import { pinQueries } from '@/lib/api/cache';
 import { useMyActivities } from './queries';
@@ -48,9 +49,11 @@ export function KeepBookedPages(): ReactNode {
 
   useEffect(() => {
     if (!isKnown || !isSettled) return;
-    const queries = [upcoming.items, waiting.items]
-      .flatMap((cards) => cards.slice(0, KEPT_PER_LIST))
-      .flatMap(pageQueries);
+    const booked = [upcoming.items, waiting.items].flatMap((cards) =>
+      cards.slice(0, KEPT_PER_LIST),
+    );
+    const queries = booked.flatMap(pageQueries);
+    booked.forEach(keepPreview);
     pinQueries([...WAY_THERE, ...queries.map(({ queryKey }) => queryKey)]);
     const confirmedIds = upcoming.items.slice(0, KEPT_PER_LIST).map(({ id }) => id);
     void Promise.all(queries.map((query) => queryClient.prefetchQuery(query))).then(() =>

@@ -39,7 +39,6 @@ export function LeaveButton({ registration }: { registration?: Registration | nu
     <Button
       variant="outline"
       label={t('registrations.bar.leave')}
-      spokenLabel={t('registrations.leave.confirm')}
       busy={leave.busy}
       disabled={!registration}
       onPress={() => registration && ask(registration)}

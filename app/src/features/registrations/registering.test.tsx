@@ -32,9 +32,9 @@ test('acceptance 6: the third diver waits, and is confirmed when one cancels', a
   await AsyncStorage.clear();
 
   await openApp(`/activity/${id}`, first);
-  await press('Cancel registration');
+  await press('Cancel my spot');
   fireEvent.press(await screen.findByTestId('sheet-backdrop'));
-  await press('Cancel registration');
+  await press('Cancel my spot');
   await screen.findByText('Cancel your registration?');
   await press('Cancel registration');
   await screen.findByRole('button', { name: 'Join waitlist' });
@@ -73,8 +73,16 @@ test('a guest reads the place’s own time, gets directions and shares the link'
   await press('Directions');
   const mapsApp = Platform.OS === 'ios' ? 'https://maps.apple.com/?daddr=' : 'geo:';
   expect(opened).toHaveBeenCalledWith(expect.stringContaining(`${mapsApp}28.498400,34.520700`));
+  await press('Add to calendar');
+  expect(opened.mock.lastCall[0]).toMatch(`/api/activities/${id}/calendar.ics`);
   await press('Share');
   expect(shared).toHaveBeenCalledWith({ message: expect.stringContaining(`/activity/${id}`) });
+});
+
+test('a meeting point on the open sea names its offset with the right sign', async () => {
+  const { id } = await (await newDiver()).publish({ timeZone: 'Etc/GMT+3' });
+  await openApp(`/activity/${id}`);
+  expect(await screen.findByText(/^UTC−3 time/)).toBeOnTheScreen();
 });
 
 test.each([
@@ -134,4 +142,14 @@ test('after registering, Back returns to the tab that the activity was opened fr
   await (await footBar()).findByText('Confirmed');
   await press('Back');
   await waitFor(() => expect(app.getPathname()).toBe('/community'));
+});
+
+test('an organizer who holds a spot can give it up', async () => {
+  const organizer = await newDiver();
+  const { id } = await organizer.publish();
+  await organizer.post(`/activities/${id}/registrations`);
+  await openApp(`/activity/${id}`, organizer);
+  await press('Cancel my spot');
+  await press('Cancel registration');
+  expect(await screen.findByText(/^0 confirmed/)).toBeOnTheScreen();
 });

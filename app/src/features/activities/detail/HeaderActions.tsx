@@ -1,10 +1,10 @@
-import { activityPath, activityRoutes } from '@dive/core/activities';
+import { activityPath } from '@dive/core/activities';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components';
-import { saveAndShare } from '@/features/files/save-and-share';
 import { serverUrl } from '@/lib/api';
 import { shareText } from '@/lib/share-text';
+import { addToCalendar } from './add-to-calendar';
 import { wordDates } from './dates';
 import type { SectionProps } from './use-activity';
 
@@ -18,7 +18,7 @@ export function HeaderActions({ activity }: SectionProps): ReactNode {
       <IconButton
         icon="calendar"
         label={t('registrations.detail.addToCalendar')}
-        onPress={() => saveAndShare(activityRoutes.calendar, { params: { id } }, 'activity.ics')}
+        onPress={() => addToCalendar(id)}
       />
       <IconButton
         icon="share"

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, Row } from '@/components';
 import { ShowGoingRow } from '@/features/partners/together/ShowGoingRow';
+import { LeaveButton } from '@/features/registrations/LeaveButton';
 import { formatFromNow } from '@/lib/dates';
 import { useNow, type SectionProps } from './use-activity';
 
@@ -30,6 +31,8 @@ export function MyRegistration({ activity }: SectionProps): ReactNode {
         label={t('registrations.mine.edit')}
         onPress={() => router.push(`/activity/${id}/register`)}
       />
+      {/* An organizer's bar offers Manage in its place. */}
+      {activity.canManage && phase !== 'inProgress' && <LeaveButton registration={registration} />}
     </Card>
   );
 }

@@ -2,7 +2,7 @@ import { lastDayOf, type Plan } from '@dive/core/activities';
 import { DAY_MS, dayIn, daysBetween, toWallClock } from '@dive/core/time';
 import type { TFunction } from 'i18next';
 import { joinFacts } from '@/features/registrations/wording';
-import { deviceZone, formatDay, formatInstant } from '@/lib/dates';
+import { deviceZone, formatDay, formatInstant, formatZone } from '@/lib/dates';
 
 type Dates = Pick<Plan, 'startAt' | 'endAt' | 'timeZone'>;
 
@@ -27,7 +27,7 @@ function viewerClock(instant: string, timeZone: string): string | undefined {
 }
 
 export function wordZone(t: TFunction, timeZone: string): string {
-  return t('registrations.when.zone', { zone: timeZone.replace(/.*\//, '').replace(/_/g, ' ') });
+  return t('registrations.when.zone', { zone: formatZone(timeZone).replace(/.*\//, '') });
 }
 
 /** "8 days · Cairo time · starts 06:30 your time". */
