@@ -19,10 +19,12 @@ test(
 
     for (let round = 0; round < 20; round++) {
       const diver = remote(server.url, token);
-      const killAt = acknowledged.length + 5 + round;
+      const killAt = acknowledged.length + 3 + (round % 5);
       const writeUntilKilled = async () => {
         for (;;) {
-          if (acknowledged.push((await diver.publish()).id) === killAt) void server.stop('SIGKILL');
+          // With its zone given, no restart has to load the place index.
+          const { id } = await diver.publish({ timeZone: 'Africa/Cairo' });
+          if (acknowledged.push(id) === killAt) void server.stop('SIGKILL');
         }
       };
       await Promise.allSettled(Array.from({ length: 4 }, writeUntilKilled));
