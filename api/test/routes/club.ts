@@ -1,0 +1,147 @@
+import { expect } from 'vitest';
+import { activityInput, DAHAB } from '../activities';
+import { fileForm, PDF, PNG } from '../files';
+import { befriend } from '../friends';
+import { FIXED_USER } from '../remote';
+import type { TestServer } from '../server';
+
+export const ROLES = [
+  'guest',
+  'stranger',
+  'pending',
+  'waitlisted',
+  'confirmed',
+  'member',
+  'editor',
+  'removed',
+  'owner',
+] as const;
+export type Role = (typeof ROLES)[number];
+
+/** Values of the confirmed participant's that no reply may show to anyone else. */
+export const PRIVATE = {
+  email: 'private-address@example.com',
+  homeLat: 51.234567,
+  cardNumber: 'CARD-7731',
+  serial: 'SERIAL-5519',
+};
+
+async function made(sent: Promise<{ status: number; body }>) {
+  const { status, body } = await sent;
+  expect(status, JSON.stringify(body)).toBeLessThan(300);
+  return body.id as string;
+}
+
+/**
+ * A club whose full course was published by an editor who has since been removed. The confirmed
+ * participant also has one of every personal record. `names` is what a row's `:name` stands for.
+ */
+export async function foundClub(server: TestServer) {
+  async function join(username: string, values = {}) {
+    const diver = await server.diver({ username, ...values });
+    return { ...diver, photo: await made(diver.post('/files', fileForm(PNG))) };
+  }
+  const { email, homeLat, cardNumber, serial } = PRIVATE;
+  const confirmed = await join('confirmed', { email, homeLat, homeLon: 0 });
+  const [stranger, pending, waitlisted, member, editor, removed, owner, friend, invited, blocked] =
+    await Promise.all(
+      'stranger pending waitlisted member editor removed owner friend invited blocked'
+        .split(' ')
+        .map((username) => join(username)),
+    );
+  await made(server.guest.post('/auth/sign-up', FIXED_USER));
+
+  const club = await made(owner.post('/organizations', { name: 'Reef Club' }));
+  const emptyClub = await made(owner.post('/organizations', { name: 'Quiet Club' }));
+  await made(member.post(`/organizations/${club}/members`));
+  for (const { username } of [editor, removed, invited])
+    await made(owner.post(`/organizations/${club}/invitations`, { username }));
+  for (const diver of [editor, removed])
+    await made(diver.post(`/organizations/${club}/invitations/accept`));
+  await made(owner.post(`/organizations/${emptyClub}/invitations`, { username: 'stranger' }));
+
+  const site = await made(confirmed.post('/sites', { name: 'Canyon', ...DAHAB }));
+  const plan = activityInput(server, {
+    orgId: club,
+    siteId: site,
+    regMode: 'approval',
+    capacity: 3,
+  });
+  const course = await made(removed.post('/activities', plan));
+  const draft = await made(removed.post('/activities', { ...plan, status: 'draft' }));
+  const ownDive = await made(owner.post('/activities', activityInput(server)));
+
+  const upload = (diver = confirmed) => made(diver.post('/files', fileForm(PDF)));
+  const [medical, handout, cardFile] = [
+    await upload(confirmed),
+    await upload(editor),
+    await upload(),
+  ];
+  const register = (diver, body = {}) =>
+    made(diver.post(`/activities/${course}/registrations`, body));
+  const seat = await register(confirmed, { documents: [{ kind: 'medical', fileId: medical }] });
+  for (const id of [seat, await register(friend, { showGoing: true })])
+    await made(removed.patch(`/registrations/${id}`, { status: 'confirmed' }));
+  const application = await register(pending);
+  await register(waitlisted);
+  await made(owner.delete(`/organizations/${club}/members/${removed.id}`));
+
+  await befriend(confirmed, friend);
+  await made(confirmed.post(`/activities/${course}/pairs`, { username: 'friend' }));
+  await made(friend.post('/messages', { to: confirmed.id, body: 'See you there' }));
+  const mine = (path: string, body: object) => made(confirmed.post(path, body));
+  const [startOn, endOn] = [9, 12].map((days) => server.inDays(days).slice(0, 10));
+
+  const names: Record<string, string> = {
+    ...{
+      club,
+      emptyClub,
+      site,
+      course,
+      draft,
+      ownDive,
+      medical,
+      handout,
+      cardFile,
+      seat,
+      application,
+    },
+    ...{ startOn, endOn, startAt: plan.startAt, endAt: plan.endAt },
+    kind: 'medical',
+    unattachedPhoto: confirmed.photo,
+    friendId: friend.id,
+    memberId: member.id,
+    editorId: editor.id,
+    invitedId: invited.id,
+    sitePhotoFile: await made(confirmed.post('/files', fileForm(PNG))),
+    material: await made(
+      editor.post(`/activities/${course}/materials`, { fileId: handout, title: 'Plan' }),
+    ),
+    clubPost: await made(member.post(`/organizations/${club}/posts`, { body: 'Pool night?' })),
+    request: await made(invited.post('/friendships', { username: 'confirmed' })),
+    invitation: await made(
+      friend.post(`/activities/${ownDive}/invitations`, { username: 'confirmed' }),
+    ),
+    post: await mine(`/activities/${course}/posts`, { body: 'Is there nitrox?' }),
+    card: await mine('/me/certifications', {
+      ...{ agency: 'PADI', level: 'Open Water', public: true },
+      ...{ number: cardNumber, cardFileId: cardFile },
+    }),
+    gear: await mine('/me/equipment', {
+      name: 'Regulator',
+      kind: 'regulator',
+      serial,
+      public: true,
+    }),
+    document: await mine('/me/documents', { kind: 'medical', fileId: medical, public: true }),
+    trip: await mine('/me/trips', { ...DAHAB, startOn, endOn }),
+    block: await mine('/blocks', { username: blocked.username }),
+    condition: await mine(`/sites/${site}/conditions`, { note: 'Calm' }),
+  };
+  names.sitePhoto = await mine(`/sites/${site}/photos`, { fileId: names.sitePhotoFile });
+
+  const guest = { ...server.guest, photo: stranger.photo, email: 'guest@example.com' };
+  const cast = { guest, stranger, pending, waitlisted, confirmed, member, editor, removed, owner };
+  return { cast, names };
+}
+export type Club = Awaited<ReturnType<typeof foundClub>>;
