@@ -15,6 +15,7 @@ jest.mock('expo-file-system', () => jest.requireActual('./mocks/file-system'));
 jest.mock('expo-image-picker', () => jest.requireActual('./mocks/pickers'));
 jest.mock('expo-notifications', () => jest.requireActual('./mocks/notifications'));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => undefined) }));
+jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn(async () => undefined) }));
 jest.mock('react-native-webview', () => ({ WebView: jest.requireActual('react-native').View }));
 jest.mock('@/features/files/device-files', () => jest.requireActual('./mocks/device-files'));
 jest.mock('expo-secure-store', () => jest.requireActual('./mocks/secure-store'));
