@@ -562,6 +562,7 @@ CREATE INDEX "stays_homes" ON "stays" USING btree ("z","x","y","user_id","id") W
 CREATE INDEX "stays_trips" ON "stays" USING btree ("z","x","y","end_on","start_on","user_id","id") WHERE "stays"."end_on" is not null;--> statement-breakpoint
 CREATE INDEX "certifications_user_id_index" ON "certifications" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "certifications_card_file_id_index" ON "certifications" USING btree ("card_file_id");--> statement-breakpoint
+CREATE INDEX "certifications_public" ON "certifications" USING btree ("user_id","rank") WHERE "certifications"."public";--> statement-breakpoint
 CREATE INDEX "documents_owner_id_index" ON "documents" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "documents_file_id_index" ON "documents" USING btree ("file_id");--> statement-breakpoint
 CREATE INDEX "equipment_user_id_index" ON "equipment" USING btree ("user_id");--> statement-breakpoint

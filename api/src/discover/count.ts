@@ -2,6 +2,7 @@ import type { Filters } from '@dive/core/discover';
 import { sql } from 'drizzle-orm';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/database';
+import { run } from '../platform/database/statements';
 import { overlapOf, reachOf } from './area';
 import { criteriaOf, type Criteria } from './criteria';
 import {
@@ -13,7 +14,6 @@ import {
   type CellSize,
 } from './grid';
 import { coverOf, listingsIn, shapeOf, shelfValues, type Cover } from './shelves';
-import { run } from './statements';
 import { talliedGroups } from './tallies';
 
 async function countRows(db: Db, criteria: Criteria, cover: Cover): Promise<number> {

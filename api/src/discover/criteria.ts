@@ -4,9 +4,9 @@ import type { Filters } from '@dive/core/discover';
 import { EARTH_RADIUS_KM, radians } from '@dive/core/geo';
 import { DAY_MS } from '@dive/core/time';
 import { sql, type SQL } from 'drizzle-orm';
+import { given, unseen } from '../platform/database/statements';
 import { reachOf, type Area } from './area';
 import { PERSONAL } from './personal';
-import { given, unseen } from './statements';
 import { categoryOf, SITE_CATEGORY } from './tables';
 import { hasWords, wordsOf, wordValues } from './words';
 

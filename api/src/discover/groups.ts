@@ -2,11 +2,11 @@ import type { ActivityType } from '@dive/core/activities';
 import { sql } from 'drizzle-orm';
 import { activities } from '../activities/tables';
 import { jsonRows, type Db } from '../platform/database';
+import { given, run } from '../platform/database/statements';
 import { sites } from '../sites/tables';
 import type { Criteria } from './criteria';
 import type { Cell } from './grid';
 import { listingsIn, shapeOf, shelfValues, type Cover } from './shelves';
-import { given, run } from './statements';
 
 interface Lone {
   id: string;

@@ -1,8 +1,8 @@
 import type { ListQuery } from '@dive/core/discover';
 import { sql, type SQL } from 'drizzle-orm';
+import { given, unseen, type Values } from '../platform/database/statements';
 import { haversine, inCategories, matches, type Criteria } from './criteria';
 import { coverOf, eachShelf, listingsIn, onShelf, shapeOf, shelfValues } from './shelves';
-import { given, unseen, type Values } from './statements';
 import { isActivity, shelfColumn, unitVectorSql } from './tables';
 import { hasWords, nextFew } from './words';
 

@@ -8,9 +8,9 @@ import { personalise } from '../activities/personalise';
 import { activities } from '../activities/tables';
 import type { Context } from '../platform/context';
 import { jsonRows, readCursor, toPage } from '../platform/database';
+import { run } from '../platform/database/statements';
 import { criteriaOf } from './criteria';
 import { planFor } from './list-plans';
-import { run } from './statements';
 
 /** How far, when, which: the order of every list. For `soonest`, all are equally far. */
 const sortKey = z.tuple([z.number().min(0).max(4), instant, id]);

@@ -2,9 +2,9 @@ import { sql } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import { activities } from '../activities/tables';
 import { friendIdsOf } from '../friends/conditions';
+import { given } from '../platform/database/statements';
 import { qualifies } from '../registrations/qualifications';
 import { registrations } from '../registrations/tables';
-import { given } from './statements';
 
 const viewer = given('viewerId', 'uuid');
 

@@ -1,9 +1,9 @@
 import { DAY_MS } from '@dive/core/time';
 import { sql, type SQL } from 'drizzle-orm';
+import { given, unseen, type Values } from '../platform/database/statements';
 import { reachOf } from './area';
 import { matches, type Criteria } from './criteria';
 import { cellKey, cellsTouching, finestSize, type Cell, type CellSize } from './grid';
-import { given, unseen, type Values } from './statements';
 import { isActivity, LANE_DAYS, LANES, shelfColumn, SITE_CATEGORY, SITE_LANE } from './tables';
 
 /** Where to look for listings: some cells of one size, or with no size the whole world. */

@@ -1,9 +1,9 @@
 import { sql, type SQL } from 'drizzle-orm';
 import { jsonRows, type Db } from '../platform/database';
+import { given, run, unseen } from '../platform/database/statements';
 import { FIRST_DAY, inCategories, LAST_DAY, onDays, type Criteria } from './criteria';
 import { cellKey, cellKeySql, cellOfKey, CELL_SIZES, type Cell, type CellSize } from './grid';
 import { groupColumns, type Group } from './groups';
-import { given, run, unseen } from './statements';
 import { listingChanges, SITE_CATEGORY } from './tables';
 
 const PERIOD_DAYS = 32;

@@ -1,6 +1,6 @@
 import { sql, type SQL } from 'drizzle-orm';
 import { jsonRows, type Db } from '../platform/database';
-import { run, unseen } from './statements';
+import { run, unseen } from '../platform/database/statements';
 
 const LETTERS = [...'abcdefghijklmnopqrstuvwxyz'];
 const MOST_GUESSES = 3;

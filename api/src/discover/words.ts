@@ -1,6 +1,6 @@
 import { sql, type SQL } from 'drizzle-orm';
+import { given, unseen, type Values } from '../platform/database/statements';
 import { searchText } from '../platform/search-text';
-import { given, unseen, type Values } from './statements';
 import { isActivity } from './tables';
 
 /** The distinct words of what was typed, longest first. */

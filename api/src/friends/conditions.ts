@@ -1,7 +1,7 @@
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { users } from '../accounts/tables';
-import { unseen } from '../discover/statements';
 import type { Db } from '../platform/database';
+import { unseen } from '../platform/database/statements';
 import { blocks, friendships } from './tables';
 
 /** A user's id: a value, a column or a placeholder. Null is a guest, who has no friends or blocks. */

@@ -11,8 +11,8 @@ import {
 import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import { personColumns } from '../accounts/columns';
 import { users } from '../accounts/tables';
-import { unseen } from '../discover/statements';
 import { found, preparedOnce, type Db } from '../platform/database';
+import { unseen } from '../platform/database/statements';
 import { asker, friendIdsOf, isPair, type UserRef } from './conditions';
 import { isAmong, requireVisible } from './lookup';
 import { nameHolds, nameValues, nameWords } from './name-match';

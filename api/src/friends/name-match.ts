@@ -1,5 +1,5 @@
 import { sql, type SQL } from 'drizzle-orm';
-import { unseen, type Values } from '../discover/statements';
+import { unseen, type Values } from '../platform/database/statements';
 import { searchText } from '../platform/search-text';
 
 const MAX_WORDS = 6;

@@ -1,8 +1,8 @@
 import { MATCH_RADIUS_KM, type Days } from '@dive/core/partners';
 import { dayIn, shiftDay } from '@dive/core/time';
 import { sql, type SQL } from 'drizzle-orm';
-import { unseen, type Values } from '../discover/statements';
 import { asker, hiddenFrom } from '../friends/conditions';
+import { unseen, type Values } from '../platform/database/statements';
 import { stays, type StayRow } from './tables';
 
 /** How far ahead a search at home looks for visitors. */

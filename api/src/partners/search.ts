@@ -2,12 +2,12 @@ import { Refusal, type PageQuery } from '@dive/core/contract';
 import { rankMatches, type Days, type MatchPage } from '@dive/core/partners';
 import { eq, sql } from 'drizzle-orm';
 import { users } from '../accounts/tables';
-import { given } from '../discover/statements';
 import { asker } from '../friends/conditions';
 import { readOffset } from '../friends/paging';
 import { diverColumns, publicFacts, publicRank } from '../friends/public-columns';
 import type { Context } from '../platform/context';
 import { preparedOnce, toPage } from '../platform/database';
+import { given } from '../platform/database/statements';
 import { daysAhead, homesNearby, nearbyValues, tripsNearby } from './nearby';
 import { stays } from './tables';
 

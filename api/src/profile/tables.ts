@@ -20,7 +20,13 @@ export const certifications = pgTable(
     public: boolean().notNull().default(false),
     createdAt: createdAt(),
   },
-  (table) => [index().on(table.userId), index().on(table.cardFileId)],
+  (table) => [
+    index().on(table.userId),
+    index().on(table.cardFileId),
+    index('certifications_public')
+      .on(table.userId, table.rank)
+      .where(sql`${table.public}`),
+  ],
 );
 
 export const equipment = pgTable(

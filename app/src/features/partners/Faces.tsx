@@ -8,7 +8,7 @@ export function Faces({ divers, size }: { divers: Person[]; size: number }): Rea
   return (
     <View className="flex-row">
       {divers.map(({ id, displayName, avatarUrl }, place) => (
-        <View key={id} className={`rounded-full bg-card p-0.5 ${place > 0 ? '-ml-2' : ''}`}>
+        <View key={id} className={`rounded-full bg-card p-0.5 ${place > 0 ? '-ml-1.5' : ''}`}>
           <Avatar name={displayName} imageUrl={avatarUrl} size={size} />
         </View>
       ))}

@@ -3,20 +3,17 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, Text } from '@/components';
-import { formatDay, today } from '@/lib/dates';
-
-/** The month within this year; before that, the year. */
-function wordLastDive(day: string): string {
-  const year = day.slice(0, 4);
-  return year === today().slice(0, 4) ? formatDay(day, 'shortMonth') : year;
-}
+import { monthOrYear } from '../month-or-year';
 
 export function DiverStats({ profile }: { profile: PublicProfile }): ReactNode {
   const { t } = useTranslation();
   const { loggedDives, lastDiveOn, mutualCount, divesTogether } = profile;
   const stats = [
     { label: t('friends.profile.loggedDives'), value: loggedDives },
-    { label: t('friends.profile.lastDive'), value: lastDiveOn && wordLastDive(lastDiveOn) },
+    {
+      label: t('friends.profile.lastDive'),
+      value: lastDiveOn && monthOrYear(lastDiveOn, 'shortMonth'),
+    },
     divesTogether > 0
       ? { label: t('partners.togetherLabel'), value: divesTogether }
       : { label: t('friends.profile.mutual'), value: mutualCount || null },

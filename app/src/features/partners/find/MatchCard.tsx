@@ -13,7 +13,7 @@ export function MatchCard({ match: fetched }: { match: Match }): ReactNode {
   const { standing, mutualCount } = match;
   return (
     <Card testID={`match-${match.username}`}>
-      <DiverRow diver={match} caption={matchFacts(match, t)} />
+      <DiverRow diver={match} caption={matchFacts(match, t)} trailing={<></>} />
       <PillRow>
         {match.reasons.map((reason, place) => (
           <Pill key={place} {...reasonPill(reason, t)} />

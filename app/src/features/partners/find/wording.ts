@@ -3,8 +3,9 @@ import { SPOKEN_LANGUAGE_NAMES, type Interest, type SpokenLanguage } from '@dive
 import { daysBetween } from '@dive/core/time';
 import type { TFunction } from 'i18next';
 import type { PillProps } from '@/components';
+import { monthOrYear } from '@/features/friends/month-or-year';
 import { joinFacts } from '@/features/registrations/wording';
-import { formatDay, formatDayRange, today } from '@/lib/dates';
+import { formatDayRange, today } from '@/lib/dates';
 
 /** "Dahab", from "Dahab, South Sinai, Egypt". */
 export const townOf = (placeName: string): string => placeName.replace(/,.*/, '');
@@ -39,11 +40,8 @@ export function reasonPill(reason: Reason, t: TFunction): PillProps {
 }
 
 function wordLastDive(day: string, t: TFunction): string {
-  const daysAgo = daysBetween(day, today());
-  if (daysAgo < 7) return t('partners.match.divedThisWeek');
-  // Past eleven months, the month's name alone would read as a recent one.
-  const when = daysAgo < 330 ? formatDay(day, 'month') : day.slice(0, 4);
-  return t('partners.match.divedIn', { when });
+  if (daysBetween(day, today()) < 7) return t('partners.match.divedThisWeek');
+  return t('partners.match.divedIn', { when: monthOrYear(day, 'month') });
 }
 
 /** "Advanced · 70 dives · last dive in January". */

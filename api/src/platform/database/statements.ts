@@ -1,5 +1,7 @@
 import { sql, type SQL } from 'drizzle-orm';
-import { found, preparedOnce, type Db } from '../platform/database';
+import { preparedOnce } from './prepared';
+import { found } from './results';
+import type { Db } from './types';
 
 export type Values = Record<string, unknown>;
 
