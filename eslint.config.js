@@ -60,7 +60,10 @@ export default defineConfig(
     rules: { '@typescript-eslint/explicit-module-boundary-types': 'off' },
   },
   { files: ['**/*.{js,mjs}'], languageOptions: { globals: { __dirname: 'readonly' } } },
-  { files: ['api/**', 'e2e/**', 'bench/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
+  {
+    files: ['api/**', 'e2e/**', 'bench/**'],
+    rules: { 'react-hooks/rules-of-hooks': 'off', 'expo/no-env-var-destructuring': 'off' },
+  },
   forbid(['api/src/**'], otherPackages),
   forbid(['app/**'], otherPackages, barrels),
   forbid(['core/src/**'], otherPackages, barrels, {
