@@ -6,6 +6,9 @@ import { webStep } from './build/web';
 
 const targets = process.argv.slice(2);
 
-for (const step of [placesStep, basemapStep, serverStep, webStep]) {
-  if (targets.length === 0 || targets.includes(step.target)) await runIfStale(step);
-}
+// The web app is bundled by another process, so it starts first and the rest is built meanwhile.
+await Promise.all(
+  [webStep, serverStep, placesStep, basemapStep]
+    .filter(({ target }) => targets.length === 0 || targets.includes(target))
+    .map(runIfStale),
+);

@@ -19,6 +19,14 @@
       #root {
         display: flex;
       }
+      #root:empty::before {
+        content: '';
+        width: 96px;
+        height: 96px;
+        margin: auto;
+        border-radius: 24px;
+        background: url(/icon-192.png) center / cover;
+      }
     </style>
   </head>
   <body>

@@ -33,9 +33,9 @@ precacheAndRoute(APP_SHELL);
 
 // Code that loads on demand, such as the map, is kept once it has been used.
 registerRoute(
-  ({ sameOrigin, url }) => sameOrigin && /^(?!\/api\/).*\.(m?js|css)$/.test(url.pathname),
+  ({ sameOrigin, url }) => sameOrigin && /^(?!\/api\/).*\.(m?js|css|woff2)$/.test(url.pathname),
   new StaleWhileRevalidate({
     cacheName: 'on-demand',
-    plugins: [new ExpirationPlugin({ maxEntries: 12 })],
+    plugins: [new ExpirationPlugin({ maxEntries: 16 })],
   }),
 );

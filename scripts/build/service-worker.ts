@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { readdir, readFile, writeFile } from 'node:fs/promises';
+import { readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { build } from 'esbuild';
 import sharp from 'sharp';
@@ -24,15 +24,11 @@ async function writeManifest(webFolder: string): Promise<void> {
   await writeFile(join(webFolder, 'manifest.webmanifest'), JSON.stringify(manifest));
 }
 
-/** The page, all that it links to, and the fonts. */
+/** The page and all that it links to. */
 async function shellUrls(webFolder: string): Promise<string[]> {
   const page = await readFile(join(webFolder, 'index.html'), 'utf8');
   const linked = [...page.matchAll(/(?:src|href)="(\/[^"]+)"/g)].flatMap((match) => match.slice(1));
-  const assets = await readdir(join(webFolder, 'assets'), { recursive: true });
-  const fonts = assets
-    .filter((file) => file.endsWith('.ttf'))
-    .map((file) => `/assets/${file.replaceAll('\\', '/')}`);
-  return [...new Set(['/index.html', ...linked, ...fonts])];
+  return [...new Set(['/index.html', ...linked])];
 }
 
 export async function writeServiceWorker(webFolder: string): Promise<void> {

@@ -5,6 +5,7 @@ import { brotliCompress, constants, gzip } from 'node:zlib';
 import { exportApp } from '../expo';
 import type { BuildStep } from './step';
 import { copyFileReaders, READERS_FOLDER } from './file-readers';
+import { addFonts } from './fonts';
 import { copyMapWorker } from './map-worker';
 import { writeServiceWorker } from './service-worker';
 
@@ -47,6 +48,7 @@ export const webStep: BuildStep = {
   output,
   async run() {
     await exportApp(output, ['--platform', 'web', ...(isQuick ? ['--no-minify'] : [])]);
+    await addFonts(output);
     await copyMapWorker(output);
     await copyFileReaders(output);
     await writeServiceWorker(output);

@@ -4,11 +4,11 @@ import { StatusBar } from 'expo-status-bar';
 import { useMemo, type ReactNode } from 'react';
 import {
   configureFonts,
-  MD3DarkTheme,
-  MD3LightTheme,
   PaperProvider,
   type MD3Theme,
 } from 'react-native-paper';
+// Paper's Babel plugin does not know these two, and would bring in every component for them.
+import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper/lib/module/styles/themes';
 import { FONT, useColors, useScheme, type Colors } from '.';
 import { ThemeScope } from './ThemeScope';
 

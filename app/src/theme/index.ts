@@ -6,13 +6,7 @@ export type Colors = typeof tokens.light;
 export type ColorName = keyof Colors;
 export type Scheme = keyof typeof tokens;
 
-/** Each weight is a family of its own, since Android does not pick files by weight. */
-export const FONT = {
-  regular: 'Inter_400Regular',
-  semibold: 'Inter_600SemiBold',
-  bold: 'Inter_700Bold',
-  heavy: 'Inter_800ExtraBold',
-} as const;
+export { FONT } from './font-names';
 
 export function useScheme(): Scheme {
   const chosen = useSettings((settings) => settings.theme);
