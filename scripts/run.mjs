@@ -44,6 +44,7 @@ switch (task) {
     runScript(`scripts/${task}.ts`, given);
     break;
   case 'bench':
+    delete process.env.QUICK_BUILD;
     build();
     runScript('bench/main.ts', given);
     break;
