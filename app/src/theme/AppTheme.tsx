@@ -2,11 +2,7 @@ import './global.css';
 import { DefaultTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useMemo, type ReactNode } from 'react';
-import {
-  configureFonts,
-  PaperProvider,
-  type MD3Theme,
-} from 'react-native-paper';
+import { configureFonts, PaperProvider, type MD3Theme } from 'react-native-paper';
 // Paper's Babel plugin does not know these two, and would bring in every component for them.
 import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper/lib/module/styles/themes';
 import { FONT, useColors, useScheme, type Colors } from '.';
