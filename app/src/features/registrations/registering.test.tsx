@@ -33,7 +33,7 @@ test('acceptance 6: the third diver waits, and is confirmed when one cancels', a
 
   await openApp(`/activity/${id}`, first);
   await press('Cancel my spot');
-  fireEvent.press(await screen.findByTestId('sheet-backdrop'));
+  fireEvent.press(await screen.findByTestId('sheet-backdrop', { includeHiddenElements: true }));
   await press('Cancel my spot');
   await screen.findByText('Cancel your registration?');
   await press('Cancel registration');
