@@ -22,11 +22,18 @@ function tilePath({ path }: Route, z: number, { lat, lon }: Position): string {
   return `/api${fillPath(path, { z, x: Math.floor(x * 2 ** z), y: Math.floor(y * 2 ** z) })}`;
 }
 
+/** On a first visit, the service worker sees no request until it has taken over the page. */
+async function onceControlled(): Promise<void> {
+  const workers: ServiceWorkerContainer | undefined = navigator.serviceWorker;
+  if (!workers || workers.controller) return;
+  await new Promise((done) => workers.addEventListener('controllerchange', done, { once: true }));
+}
+
 async function keep(path: string): Promise<void> {
   if (asked.has(path)) return;
   asked.add(path);
   try {
-    await navigator.serviceWorker?.ready;
+    await onceControlled();
     await (await fetch(serverUrl(path), { priority: 'low' })).blob();
   } catch {
     asked.delete(path);

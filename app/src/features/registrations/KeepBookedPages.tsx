@@ -2,6 +2,7 @@ import { accountRoutes } from '@dive/core/accounts';
 import { activityRoutes, type ActivityCard } from '@dive/core/activities';
 import type { idParams, Route } from '@dive/core/contract';
 import { manageRoutes } from '@dive/core/manage';
+import { pairRoutes } from '@dive/core/partners';
 import { registrationRoutes } from '@dive/core/registrations';
 import { siteRoutes } from '@dive/core/sites';
 import { HOUR_MS } from '@dive/core/time';
@@ -37,7 +38,9 @@ function pageQueries({ id, siteId, standing }: ActivityCard): FetchQueryOptions[
     kept(activityRoutes.get, id, 0),
     kept(activityRoutes.organizer, id, HOUR_MS),
     ...(siteId ? [kept(siteRoutes.get, siteId, HOUR_MS)] : []),
-    ...(standing?.status === 'confirmed' ? [materials as FetchQueryOptions] : []),
+    ...(standing?.status === 'confirmed'
+      ? [materials as FetchQueryOptions, kept(pairRoutes.mine, id, 0)]
+      : []),
   ];
 }
 
