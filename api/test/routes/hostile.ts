@@ -47,16 +47,13 @@ export const WRONG_IN_ADDRESS = [
 const NO_SUCH_ID = '00000000-0000-0000-0000-000000000000';
 const INSTANT = '2030-01-01T00:00:00.000Z';
 
+/** Each in the shape of some list's real cursor, so that it gets as far as it can. */
 export const FORGED_CURSORS = [
-  ...[null, {}, [], -1, 2 ** 31, 2 ** 53 - 1, 1e308, 0.5],
-  ...['\0', '\ud800', 'text', '0000-01-01T00:00:00Z', INSTANT, 5e-324, 2 ** 53 - 1, 1e308].flatMap(
-    (key) => [
-      [key, NO_SUCH_ID],
-      [key, INSTANT, NO_SUCH_ID],
-      [key, key, key],
-      [key, key],
-    ],
-  ),
+  ...[null, -1, 2 ** 31, 2 ** 53 - 1],
+  ...['\0', '0000-01-01T00:00:00Z', INSTANT, 5e-324, 1e308].map((key) => [key, NO_SUCH_ID]),
+  ...[5e-324, '0000-01-01', '2200-12-31'].map((key) => [key, INSTANT, NO_SUCH_ID]),
+  ...['\0', 'text'].map((key) => [key, 5e-324, 5e-324]),
+  [2 ** 53 - 1, 1 - 2 ** 53],
 ].map((key) => Buffer.from(JSON.stringify(key)).toString('base64url'));
 
 export const withoutNull = (schema: Schema): Schema => schema.anyOf?.[0] ?? schema;
