@@ -94,6 +94,14 @@ test('the list pages to its end, and Back keeps the scroll position', async ({
   await page.getByRole('tab', { name: 'Discover' }).click();
   await button(page, 'Show list').click();
   await expect(card(page, titleOf(44))).toBeInViewport();
+
+  // Rows have been recycled by now, and the keyboard still meets them in their order.
+  await card(page, titleOf(44)).focus();
+  for (let number = 43; number > 30; number--) {
+    await expect(card(page, titleOf(number))).toBeAttached();
+    await page.keyboard.press('Shift+Tab');
+    await expect(card(page, titleOf(number))).toBeFocused();
+  }
 });
 
 test.describe('side by side', () => {

@@ -98,3 +98,29 @@ test('a guest in Warsaw plans 07:00 in Fiji, signs in, and saves again to no eff
   await button(page, 'Back').click();
   await expect(button(page, 'New activity')).toBeVisible();
 });
+
+test("the browser's Back and a reload ask before a half-filled form is lost", async ({ page }) => {
+  await page.goto('/');
+  await button(page, 'New activity').click();
+  await field(page, 'Title').click();
+  await page.keyboard.type('Night dive');
+  const session = await page.context().newCDPSession(page);
+  // `goBack` would wait for a navigation that never happens.
+  async function pressBack() {
+    const { entries, currentIndex } = await session.send('Page.getNavigationHistory');
+    await session.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1].id });
+  }
+
+  await pressBack();
+  await button(page, 'Keep editing').click();
+  const asked = page.waitForEvent('dialog').then((dialog) => dialog.dismiss());
+  await session.send('Page.reload');
+  await asked;
+  await expect(field(page, 'Title')).toHaveValue('Night dive');
+  await expect(page).toHaveURL('/activity/new');
+
+  await pressBack();
+  await button(page, 'Discard').click();
+  await expect(button(page, 'New activity')).toBeVisible();
+  await expect(page).toHaveURL('/');
+});

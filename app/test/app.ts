@@ -8,6 +8,7 @@ import { queryClient } from '@/lib/api';
 import { SERVER_URL } from '@/lib/server-url';
 import { useSession } from '@/stores/session';
 import { signInFixedUser, signUpDiver, type RemoteDiver } from '../../api/test/remote';
+import { DateTimePickerAndroid } from './mocks/date-picker';
 import { setConnected } from './mocks/netinfo';
 import { keychain } from './mocks/secure-store';
 
@@ -61,6 +62,8 @@ afterEach(async () => {
 export async function pick(label: string, value: string) {
   await press(label);
   const chosen = new Date(value.includes(':') ? `2000-01-01T${value}:00Z` : `${value}T12:00:00Z`);
+  if (Platform.OS === 'android')
+    return act(() => DateTimePickerAndroid.open.mock.lastCall[0].onValueChange({}, chosen));
   fireEvent(await screen.findByTestId('system-picker'), 'valueChange', {}, chosen);
-  if (Platform.OS === 'ios') await press('Done');
+  await press('Done');
 }

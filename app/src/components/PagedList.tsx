@@ -3,6 +3,7 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import { useCallback, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
 import { refresh, type Paged } from '@/lib/api';
+import { ListCell } from './ListCell';
 import { COLUMN } from './Screen';
 import { QueryFallback, Skeleton } from './States';
 
@@ -56,6 +57,7 @@ export function PagedList<Item>({
     <FlashList
       data={items}
       renderItem={renderItem}
+      CellRendererComponent={ListCell}
       keyExtractor={(item, index) => (item as { id?: string }).id ?? String(index)}
       ListHeaderComponent={
         <View className={`${COLUMN} gap-3 ${header ? 'py-3' : 'pt-3'}`}>{header}</View>

@@ -23,3 +23,7 @@ input[role='switch'] {
   width: 44px;
   height: 44px;
 }
+
+:has(> .list-cell) {
+  reading-flow: source-order;
+}

@@ -87,3 +87,9 @@ export async function pressMap({ lat, lon }: Position) {
   const coordinate = { latitude: lat, longitude: lon };
   await act(async () => map.props.onPress({ nativeEvent: { coordinate } }));
 }
+
+/** What Android's map does when its screen comes back to the front. */
+export async function reattachMap() {
+  const map = await newestMap();
+  await act(async () => map.props.onMapReady());
+}

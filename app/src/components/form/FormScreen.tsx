@@ -2,6 +2,7 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { usePageGuard } from '@/lib/use-page-guard';
 import type { Submission } from '@/lib/use-write-form';
 import { confirm } from '@/stores/confirmation';
 import { Screen, type ScreenProps } from '../Screen';
@@ -17,15 +18,19 @@ export function FormScreen({ form, submitLabel, footer, ...screen }: FormScreenP
   const { t } = useTranslation();
   const navigation = useNavigation();
 
-  usePreventRemove(form.isDirty, ({ data }) => {
-    const leave = (): void => navigation.dispatch(data.action);
-    if (form.isSaved()) return leave();
-    void confirm({
+  const ask = (): Promise<boolean> =>
+    confirm({
       title: t('common.form.discard.title'),
       message: t('common.form.discard.message'),
       confirmLabel: t('common.form.discard.confirm'),
       cancelLabel: t('common.form.discard.cancel'),
-    }).then((yes) => yes && leave());
+    });
+
+  usePageGuard({ isAtRisk: () => form.isDirty && !form.isSaved(), ask });
+  usePreventRemove(form.isDirty, ({ data }) => {
+    const leave = (): void => navigation.dispatch(data.action);
+    if (form.isSaved()) leave();
+    else void ask().then((yes) => yes && leave());
   });
 
   return (

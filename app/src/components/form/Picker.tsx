@@ -1,4 +1,4 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, Pressable, View } from 'react-native';
@@ -25,21 +25,18 @@ export function Picker({
   const current = value ?? (isDate ? today() : '09:00');
   const close = (): void => setOpen(false);
 
-  const picker = (
-    <DateTimePicker
-      testID="system-picker"
-      mode={mode}
-      display={Platform.select({ ios: isDate ? 'inline' : 'spinner', default: 'default' } as const)}
-      timeZoneName="UTC"
-      themeVariant={useScheme()}
-      value={new Date(isDate ? `${current}T12:00:00Z` : `2000-01-01T${current}:00Z`)}
-      onDismiss={close}
-      onValueChange={(_, chosen) => {
-        if (Platform.OS === 'android') close();
-        onChange(isDate ? chosen.toISOString().slice(0, 10) : chosen.toISOString().slice(11, 16));
-      }}
-    />
-  );
+  const scheme = useScheme();
+  const picker = {
+    mode,
+    timeZoneName: 'UTC',
+    value: new Date(isDate ? `${current}T12:00:00Z` : `2000-01-01T${current}:00Z`),
+    onValueChange: (_: unknown, chosen: Date) =>
+      onChange(isDate ? chosen.toISOString().slice(0, 10) : chosen.toISOString().slice(11, 16)),
+  };
+  // As a component, Android's dialog falls back to `value` whenever the screen is redrawn.
+  const show = (): void =>
+    Platform.OS === 'android' ? DateTimePickerAndroid.open(picker) : setOpen(true);
+
   const shown = value && isDate ? formatDay(value) : value;
   return (
     <View className="flex-row items-center gap-2">
@@ -47,7 +44,7 @@ export function Picker({
         role="button"
         aria-label={label}
         aria-valuetext={shown ?? undefined}
-        onPress={() => setOpen(true)}
+        onPress={show}
         className={`min-h-12 flex-1 flex-row items-center gap-2 rounded-2xl border bg-card px-4 active:opacity-70 ${invalid ? 'border-red' : 'border-line'}`}
       >
         <Text tone={shown ? 'title' : 'muted'} className="flex-1">
@@ -62,11 +59,11 @@ export function Picker({
           onPress={() => onChange(null)}
         />
       ) : null}
-      {Platform.OS === 'android' ? (
-        open && picker
-      ) : (
+      {Platform.OS !== 'android' && (
         <Sheet open={open} onClose={close} title={label}>
-          <View className="items-center">{picker}</View>
+          <View className="items-center">
+            <DateTimePicker {...picker} testID="system-picker" display={isDate ? 'inline' : 'spinner'} themeVariant={scheme} />
+          </View>
           <Button
             label={t('common.done')}
             onPress={() => {

@@ -1,13 +1,14 @@
 import { router } from 'expo-router';
 import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { View, type LayoutChangeEvent } from 'react-native';
 import { COLUMN, IconButton, Screen } from '@/components';
 import { Bell } from '@/features/notifications/Bell';
 import { useIsWide } from '@/theme';
 import { changeSearch } from './changes';
 import { FilterChips } from './filters/FilterChips';
 import { FilterSheet, type Panel } from './filters/FilterSheet';
+import { Layer } from './Layer';
 import { ResultList } from './list/ResultList';
 import { ResultMap } from './map/ResultMap';
 import { useResults } from './results';
@@ -16,7 +17,6 @@ import { SearchBar } from './SearchBar';
 import { useSearchLink } from './use-search-link';
 
 const CONTROLS_HEIGHT = 114;
-const HIDDEN = { display: 'none' } as const;
 
 export function DiscoverScreen(): ReactNode {
   const { t } = useTranslation();
@@ -88,14 +88,13 @@ export function DiscoverScreen(): ReactNode {
               </View>
             )}
           </View>
-          {/* Hidden and not removed, so that it keeps its scroll position. */}
-          <View className="flex-1" style={isTyping || mapFills ? HIDDEN : undefined}>
+<Layer isHidden={isTyping || mapFills}>
             <ResultList search={search} results={results} besideMap={isWide} />
-          </View>
+</Layer>
           {mapFills && (
-            <View style={[StyleSheet.absoluteFill, isTyping && HIDDEN]}>
+            <Layer isBehind isHidden={isTyping}>
               <ResultMap search={search} listed={results.paged.items} coveredTop={controlsHeight} />
-            </View>
+</Layer>
           )}
         </View>
         {isWide && <ResultMap besideList search={search} listed={results.paged.items} />}

@@ -17,7 +17,7 @@ import {
   waitFor,
   within,
 } from '../../../test/app';
-import { mapBounds, moveMap } from '../../../test/mocks/maps';
+import { mapBounds, moveMap, reattachMap } from '../../../test/mocks/maps';
 import { daysOf } from './date-choice';
 import { splitDates } from './date-phrase';
 import { search } from './search';
@@ -134,6 +134,8 @@ test('cards tell their state, and filters narrow the list and outlive a restart'
   expect(screen.getByText('21:00 – 23:00 local time')).toBeOnTheScreen();
 
   await press('Type');
+  fireEvent(await screen.findByTestId('sheet'), 'swipeDown');
+  await press('Type');
   await press('Course', 'checkbox');
   await press('Show 0 activities');
   closeApp();
@@ -169,6 +171,8 @@ test('the map works across 180°, zooms into a cluster and lists what is on one 
 
   await openApp(`/?view=map&q=${word}`);
   await moveMap([179.8, -17, 180.2, -16.6]);
+  await reattachMap();
+  expect(mapBounds()).toEqual([179.8, -17, 180.2, -16.6]);
   await press(`Dive: East ${word}`);
   expect(await screen.findByText(`East ${word}`)).toBeOnTheScreen();
   expect(screen.queryByLabelText(`Dive: Far ${word}`)).toBeNull();

@@ -96,6 +96,8 @@ function PhoneMap<Marker extends MapMarker>({ ref, ...props }: GeoMapProps<Marke
         toolbarEnabled={false}
         moveOnMarkerPress={false}
         onMapReady={() => {
+          // Android's map says so again each time its screen comes back, and has kept its place.
+          if (ready) return;
           setReady(true);
           // `initialRegion` was worked out before the map's size was known.
           map.current?.animateToRegion(regionFor(firstCamera), 0);

@@ -56,7 +56,8 @@ export function MarkerView({ look, selected }: { look: MarkerLook; selected: boo
   const size = selected ? resting + 8 : resting;
   const circle = (width: number): object => ({ width, height: width, borderRadius: width / 2 });
   return (
-    <View className="items-center justify-center" style={circle(Math.max(TARGET, size + HALO))}>
+    // Android draws a marker at the size of its first native view, which has to be this one.
+    <View collapsable={false} className="items-center justify-center" style={circle(Math.max(TARGET, size + HALO))}>
       {selected && (
         <View
           className="absolute opacity-25"

@@ -1,0 +1,2 @@
+/** FlashList's own cell serves on a phone. */
+export const ListCell = undefined;
