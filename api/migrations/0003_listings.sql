@@ -13,14 +13,14 @@ CREATE FUNCTION snapped(degrees float8) RETURNS float8 LANGUAGE sql IMMUTABLE
 CREATE FUNCTION list_activities() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
   DELETE FROM listings WHERE id = ANY (ARRAY(SELECT id FROM new_rows WHERE status <> 'published'));
-  INSERT INTO listings AS held (id, type, has_spots, lat, lon, start_at, end_at, start_day, end_day, words)
+  INSERT INTO listings AS held (id, type, has_spots, lat, lon, start_at, end_at, start_day, end_day, words, country)
   SELECT id, type, confirmed_count + pending_count < capacity, snapped(lat), snapped(lon), start_at, end_at,
-    start_on - DATE '1970-01-01', end_on - DATE '1970-01-01', ' ' || search_text
+    start_on - DATE '1970-01-01', end_on - DATE '1970-01-01', ' ' || search_text, country
   FROM new_rows WHERE status = 'published'
   ON CONFLICT (id) DO UPDATE
-  SET (type, has_spots, lat, lon, start_at, end_at, start_day, end_day, words) =
+  SET (type, has_spots, lat, lon, start_at, end_at, start_day, end_day, words, country) =
     (excluded.type, excluded.has_spots, excluded.lat, excluded.lon, excluded.start_at, excluded.end_at,
-      excluded.start_day, excluded.end_day, excluded.words)
+      excluded.start_day, excluded.end_day, excluded.words, excluded.country)
   WHERE held IS DISTINCT FROM excluded;
   RETURN NULL;
 END $$;--> statement-breakpoint

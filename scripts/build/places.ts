@@ -10,6 +10,7 @@ export const placesStep: BuildStep = {
   inputs: [
     'scripts/build/places.ts',
     'scripts/build/places',
+    'core/src/geo/index.ts',
     'core/src/places/routes.ts',
     'api/src/platform/search-text.ts',
     ...['boxes', 'gazetteer', 'keys', 'texts'].map((name) => `api/src/places/${name}.ts`),

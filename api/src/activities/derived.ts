@@ -1,18 +1,21 @@
 import { lastDayOf } from '@dive/core/activities';
 import { dayIn } from '@dive/core/time';
+import { OFFSHORE_KM } from '../places/time-zone';
+import { nearestPlace } from '../places/towns';
 import { searchText } from '../platform/search-text';
 import type { ActivityRow } from './tables';
 
-type Source = Pick<ActivityRow, 'title' | 'placeName' | 'startAt' | 'endAt' | 'timeZone'>;
+type Source = Pick<ActivityRow, 'title' | 'placeName' | 'startAt' | 'endAt' | 'timeZone' | 'lat' | 'lon'>;
 
 /** The columns that follow from others. Store them with every insert and edit. */
 export function derivedColumns(
   source: Source,
-): Pick<ActivityRow, 'startOn' | 'endOn' | 'searchText'> {
+): Pick<ActivityRow, 'startOn' | 'endOn' | 'searchText' | 'country'> {
   const { title, placeName, startAt, endAt, timeZone } = source;
   return {
     startOn: dayIn(startAt, timeZone),
     endOn: lastDayOf({ endAt, timeZone }),
     searchText: searchText(`${title} ${placeName}`),
+    country: nearestPlace(source, OFFSHORE_KM)?.country ?? null,
   };
 }

@@ -36,6 +36,8 @@ export const activities = pgTable(
     lat: doublePrecision().notNull(),
     lon: doublePrecision().notNull(),
     placeName: text().notNull(),
+    /** That of the nearest town or dive destination. Null on the open sea. */
+    country: text(),
     meetingNote: text().notNull().default(''),
     plannedDepthM: doublePrecision(),
     priceText: text().notNull().default(''),

@@ -1,27 +1,15 @@
 import type { Filters } from '@dive/core/discover';
-import { distanceKm, EARTH_RADIUS_KM, radians, type Bounds, type Position } from '@dive/core/geo';
+import { boxAround, distanceKm, KM_A_DEGREE, type Bounds } from '@dive/core/geo';
 import { boundsOfCells, widthOf, WORLD, type Cell } from './grid';
 
 export type Area = Pick<Filters, 'bounds' | 'near' | 'radiusKm'>;
-
-const KM_A_DEGREE = radians(EARTH_RADIUS_KM);
-const wrap = (lon: number): number => ((lon + 540) % 360) - 180;
-
-function boundsOfCircle({ lat, lon }: Position, radiusKm: number): Bounds {
-  // The margin covers rounding: the circle itself is tested afterwards.
-  const reach = radiusKm / KM_A_DEGREE + 1e-6;
-  const [south, north] = [Math.max(-90, lat - reach), Math.min(90, lat + reach)];
-  if (south === -90 || north === 90) return [-180, south, 180, north];
-  const sideways = Math.asin(Math.sin(radians(reach)) / Math.cos(radians(lat))) / radians(1);
-  return [wrap(lon - sideways), south, wrap(lon + sideways), north];
-}
 
 const sizeOf = (bounds: Bounds): number => widthOf(bounds) * (bounds[3] - bounds[1]);
 
 /** A box that holds all of the area. */
 export function reachOf({ bounds, near, radiusKm }: Area): Bounds {
   if (!near || radiusKm === undefined) return bounds ?? WORLD;
-  const circle = boundsOfCircle(near, radiusKm);
+  const circle = boxAround(near, radiusKm);
   return bounds && sizeOf(bounds) < sizeOf(circle) ? bounds : circle;
 }
 

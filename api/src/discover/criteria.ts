@@ -43,6 +43,7 @@ export function criteriaOf(filters: Filters, viewerId: string | null, now: strin
   const values = {
     now,
     viewerId,
+    country: filters.country,
     categories: categoriesOf(filters),
     fromDay: from ? Date.parse(from) / DAY_MS : FIRST_DAY,
     toDay: to ? Date.parse(to) / DAY_MS : LAST_DAY,
@@ -64,6 +65,7 @@ export function criteriaOf(filters: Filters, viewerId: string | null, now: strin
   if (filters.qualify) extra.push(PERSONAL.qualify);
   if (filters.friendsGoing) extra.push(PERSONAL.friendsGoing);
   if (extra.length > 0 && !viewerId) throw new Refusal(401, 'sign_in_required');
+  if (filters.country) extra.push(sql`country = ${given('country', 'text')}`);
   if (q) extra.push(hasWords(words.length, given));
   return { area: filters, values, extra, wordCount: Math.min(words.length, 2) };
 }

@@ -43,6 +43,17 @@ function soonest(query: ListQuery, criteria: Criteria, rows: SQL, afterStart: st
   };
 }
 
+/** A country's listings have an index of their own, in order of start. */
+function soonestInCountry({ extra }: Criteria, rows: SQL): Plan {
+  return {
+    shape: null,
+    values: {},
+    candidates: () => sql`select ${EQUALLY_FAR} as far, start_at, id from listings
+      where ${allOf([isActivity, matches, afterCursor(EQUALLY_FAR), ...extra])}
+      order by start_at, id limit ${rows}`,
+  };
+}
+
 /** Sorts every match, which suits a search that is narrow already. */
 function everyMatch({ sort }: ListQuery, criteria: Criteria): Plan {
   const cover = coverOf(criteria, 12);
@@ -76,7 +87,8 @@ function nearestOutwards(criteria: Criteria, rows: SQL): Plan {
 
 export function planFor(query: ListQuery, criteria: Criteria, rows: SQL, afterStart: string): Plan {
   if (query.friendsGoing) return everyMatch(query, criteria);
+  if (query.sort === 'soonest' && query.country) return soonestInCountry(criteria, rows);
   if (query.sort === 'soonest') return soonest(query, criteria, rows, afterStart);
-  const isNarrow = query.bounds || query.to || query.q;
+  const isNarrow = query.bounds || query.country || query.to || query.q;
   return isNarrow ? everyMatch(query, criteria) : nearestOutwards(criteria, rows);
 }

@@ -63,6 +63,7 @@ function toMarker(gathering: Gathering): Marker {
     lon: Math.min(east, Math.max(west, lon)),
     activityCount: count - siteCount,
     siteCount,
+    type: count - siteCount === 1 && lone?.type !== 'site' ? lone?.type : undefined,
     bounds: [west, south, east, north],
   };
 }

@@ -75,6 +75,7 @@ export const listings = pgTable(
     endDay: integer().notNull(),
     /** The search text, after a space, so that the start of every word can be matched. */
     words: text().notNull(),
+    country: text(),
     category: smallint().generatedAlwaysAs(sql.raw(category)),
     point: cube().generatedAlwaysAs(sql.raw(unitVectorSql('lat', 'lon'))),
     shelf0: shelf(),
@@ -83,6 +84,7 @@ export const listings = pgTable(
   (table) => [
     index().on(table.startAt, table.id).where(isActivity),
     index().on(table.endAt),
+    index().on(table.country, table.startAt, table.id).where(sql`${table.country} is not null`),
     index().using('gist', table.point).where(isActivity),
     index('listings_activity_words')
       .using('gin', table.words.op('gin_trgm_ops'))

@@ -3,7 +3,7 @@ import { deserialize } from 'node:v8';
 import type { Bounds, Position } from '@dive/core/geo';
 import { PLACE_KINDS, type Place } from '@dive/core/places';
 import { packagePath } from '../platform/paths';
-import { boxAround } from './boxes';
+import { extentAround } from './boxes';
 import { textAt, type Texts } from './texts';
 
 export const GAZETTEER_FILE = 'dist/places/gazetteer.bin';
@@ -34,6 +34,9 @@ export interface Gazetteer {
   extents: Map<number, Bounds>;
   areas: Area[];
   countryWords: string[];
+  /** Each place's country, as an index into `countries`. */
+  countryIds: Uint8Array;
+  countries: (string | null)[];
   zones: string[];
   /** Every spelling, sorted, with its place and its score in tenths. */
   keys: Texts;
@@ -67,6 +70,7 @@ function townRadiusKm(population: number): number {
 
 export function placeOf(id: number): Place {
   const { names, kinds, populations, areas, areaIds, zones, zoneIds, extents } = gazetteer();
+  const { countries, countryIds } = gazetteer();
   const name = textAt(names, id);
   const area = cell(areas, cell(areaIds, id)).label;
   const position = positionOf(id);
@@ -76,7 +80,8 @@ export function placeOf(id: number): Place {
     area,
     kind: cell(PLACE_KINDS, cell(kinds, id)),
     ...position,
-    extent: extents.get(id) ?? boxAround(position, townRadiusKm(cell(populations, id))),
+    extent: extents.get(id) ?? extentAround(position, townRadiusKm(cell(populations, id))),
     timeZone: cell(zones, cell(zoneIds, id)),
+    country: cell(countries, cell(countryIds, id)),
   };
 }

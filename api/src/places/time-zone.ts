@@ -4,7 +4,7 @@ import { nearestPlace } from './towns';
 
 const NEARBY_KM = 25;
 /** Boats keep the time of their port, far beyond territorial waters. */
-const OFFSHORE_KM = 400;
+export const OFFSHORE_KM = 400;
 
 /** The zone map is coarse at borders (it puts Eilat in Jordan), so a place nearby comes first. */
 export function timeZoneAt(position: Position): string {

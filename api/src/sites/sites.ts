@@ -1,5 +1,5 @@
 import { latitude, longitude, Refusal, text, type Page } from '@dive/core/contract';
-import { distanceKm, type Bounds } from '@dive/core/geo';
+import { distanceKm, KM_A_DEGREE, type Bounds } from '@dive/core/geo';
 import {
   NAMESAKE_KM,
   type NewSite,
@@ -15,7 +15,6 @@ import { searchText } from '../platform/search-text';
 import { latestReadings } from './conditions';
 import { sites } from './tables';
 
-const KM_PER_DEGREE = 111;
 const NEAR_TOWN_KM = 60;
 const MOST_NAMESAKES = 5;
 /** Of pg_trgm's measure, from 0 to 1. It lets a typo or an added word through. */
@@ -67,7 +66,7 @@ export async function findNamesakes(
   { name, ...position }: Query<typeof siteRoutes.namesakes>,
 ): Promise<Page<Site & { distanceKm: number }>> {
   const given = siteSearchText(name);
-  const reach = NAMESAKE_KM / KM_PER_DEGREE;
+  const reach = NAMESAKE_KM / KM_A_DEGREE;
   const likeness = sql`greatest(word_similarity(${given}, ${sites.searchText}),
     word_similarity(${sites.searchText}, ${given}))`;
   const eastWest = sql`(180 - abs(180 - abs(${sites.lon} - ${position.lon}))) * cos(radians(${sites.lat}))`;

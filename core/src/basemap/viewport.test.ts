@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { fitBounds, normaliseBounds, shifted, wrapLongitude } from '.';
-import { contains, type Bounds } from '../geo';
+import { fitBounds, normaliseBounds, shifted } from '.';
+import { contains, wrapLongitude, type Bounds } from '../geo';
 
 const between = (min: number, max: number) => fc.double({ min, max, noNaN: true });
 

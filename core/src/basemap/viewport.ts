@@ -1,4 +1,4 @@
-import type { Bounds, Position } from '../geo';
+import { wrapLongitude, type Bounds, type Position } from '../geo';
 import { project, unproject } from './mercator';
 
 /** The world's width at zoom 0, in points. */
@@ -9,10 +9,6 @@ export const MAX_MAP_ZOOM = 17;
 export interface Size {
   width: number;
   height: number;
-}
-
-export function wrapLongitude(lon: number): number {
-  return Math.abs(lon) <= 180 ? lon : ((((lon + 180) % 360) + 360) % 360) - 180;
 }
 
 /** Degrees from the west edge eastwards to the east edge. */

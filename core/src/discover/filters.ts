@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { ACTIVITY_TYPES, type ActivityType } from '../activities';
 import { day, latitude, longitude, problem, queryFlag, queryNumber, text } from '../contract';
 import type { Bounds, Position } from '../geo';
+import { countryCode } from '../places';
 
 export const SORTS = ['soonest', 'nearest'] as const;
 export type Sort = (typeof SORTS)[number];
@@ -51,6 +52,8 @@ export const filters = z
     /** `lat,lon`: the origin of `radiusKm` and of the order `nearest`. Alone it filters nothing. */
     near: queryPosition.optional(),
     radiusKm: queryNumber(z.number().min(0).max(MAX_RADIUS_KM)).optional(),
+    /** An activity is in the country of the town or dive destination nearest to it. */
+    country: countryCode.optional(),
     type: queryTypes.optional(),
     /** Both days count, and match any activity that overlaps them in its own zone. */
     from: day.optional(),

@@ -29,6 +29,8 @@ const group = z.object({
   ...position,
   activityCount: z.number(),
   siteCount: z.number(),
+  /** Of its activity, if it holds only one. */
+  type: z.enum(ACTIVITY_TYPES).optional(),
   bounds: boundsOut,
 });
 

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { latitude, longitude, pageOf, queryNumber, route, text } from '../contract';
+import { latitude, longitude, pageOf, problem, queryNumber, route, text } from '../contract';
 
 export const DESTINATION_KINDS = [
   'island',
@@ -15,6 +15,9 @@ export const DESTINATION_KINDS = [
 export const PLACE_KINDS = ['town', 'region', 'country', 'sea', ...DESTINATION_KINDS] as const;
 export type PlaceKind = (typeof PLACE_KINDS)[number];
 
+/** ISO 3166 alpha-2. */
+export const countryCode = z.string().trim().toUpperCase().refine((code) => /^[A-Z]{2}$/.test(code), problem('not_country'));
+
 export const place = z
   .object({
     name: z.string(),
@@ -28,6 +31,8 @@ export const place = z
     /** West, south, east, north, with the waters off its coasts. Across 180°, west > east. */
     extent: z.tuple([z.number(), z.number(), z.number(), z.number()]),
     timeZone: z.string(),
+    /** The code of the country that it is or lies in. Null for a sea, and where nobody lives. */
+    country: z.string().nullable(),
   })
   .meta({ id: 'Place' });
 export type Place = z.output<typeof place>;

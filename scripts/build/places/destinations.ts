@@ -5,7 +5,7 @@ import { DESTINATION_KINDS } from '@dive/core/places';
 import lookUpZone from '@photostructure/tz-lookup';
 import { parse } from 'csv-parse/sync';
 import * as z from 'zod';
-import { boxAround } from '../../../api/src/places/boxes';
+import { extentAround } from '../../../api/src/places/boxes';
 import { keyOf } from '../../../api/src/places/keys';
 import { groupBy, type Source } from './source';
 
@@ -57,7 +57,7 @@ export function mergeDestinations(towns: Source[]): Source[] {
   const byCountry = groupBy(towns, ({ country }) => country);
   return readDestinations().flatMap((destination) => {
     const { radiusKm, ...facts } = destination;
-    const extent = boxAround(destination, radiusKm * 1.1 + 3);
+    const extent = extentAround(destination, radiusKm * 1.1 + 3);
     const byDistance = (byCountry.get(facts.country) ?? [])
       .map((town) => ({ town, km: distanceKm(town, destination) }))
       .filter(({ km }) => km < 500)

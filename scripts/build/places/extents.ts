@@ -1,5 +1,5 @@
-import { radians, type Bounds, type Position } from '@dive/core/geo';
-import { KM_PER_DEGREE, unwrap, widen } from '../../../api/src/places/boxes';
+import { KM_A_DEGREE, radians, type Bounds, type Position } from '@dive/core/geo';
+import { roundedBox } from '../../../api/src/places/boxes';
 
 /** How far off its coasts a country or region is dived. */
 const COASTAL_WATERS_KM = 25;
@@ -15,10 +15,24 @@ export function union(boxes: Bounds[]): Bounds {
   ]);
 }
 
+/** The same meridian, within 180° of `near`. */
+function unwrap(lon: number, near = 0): number {
+  return lon - 360 * Math.round((lon - near) / 360);
+}
+
+/** Adds a margin to a box whose longitudes may run past ±180°, and brings them back within. */
+function widen([west, south, east, north]: Bounds, km: number): Bounds {
+  const up = km / KM_A_DEGREE;
+  const across = up / Math.cos(radians((south + north) / 2));
+  const [bottom, top] = [Math.max(-90, south - up), Math.min(90, north + up)];
+  if (east - west + 2 * across >= 360) return roundedBox([-180, bottom, 180, top]);
+  return roundedBox([unwrap(west - across), bottom, unwrap(east + across), top]);
+}
+
 function gapKm(one: Bounds, other: Bounds): number {
   const across = Math.max(0, one[0] - other[2], other[0] - one[2]);
   const up = Math.max(0, one[1] - other[3], other[1] - one[3]);
-  return Math.hypot(across * Math.cos(radians((other[1] + other[3]) / 2)), up) * KM_PER_DEGREE;
+  return Math.hypot(across * Math.cos(radians((other[1] + other[3]) / 2)), up) * KM_A_DEGREE;
 }
 
 /**

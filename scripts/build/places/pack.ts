@@ -63,6 +63,8 @@ export function buildGazetteer(): Gazetteer {
   const countries = readCountries(local);
   const places = [...local, ...regionsOf(local), ...countries, ...readSeas()];
   const zones = [...new Set(places.map(({ timeZone }) => timeZone))];
+  // Antarctica's few stations are too far apart to tell what lies in it.
+  const settled = [null, ...new Set(local.map(({ country }) => country))].filter((code) => code !== 'AQ' && code !== '');
   return {
     townCount: towns.length,
     names: joinTexts(places.map(({ name }) => name)),
@@ -72,6 +74,8 @@ export function buildGazetteer(): Gazetteer {
     populations: Uint32Array.from(places, ({ population = 0 }) => population),
     zones,
     zoneIds: Uint16Array.from(places, ({ timeZone }) => zones.indexOf(timeZone)),
+    countries: settled,
+    countryIds: Uint8Array.from(places, ({ country }) => Math.max(0, settled.indexOf(country))),
     extents: new Map(places.flatMap(({ extent }, id) => (extent ? [[id, extent]] : []))),
     ...packAreas(places, countries),
     ...packKeys(places),

@@ -23,12 +23,13 @@ export function toggleFlag(flag: Flag, flags: Flag[]): void {
   (FLAGS[flag].personal ? afterSignIn(toggle) : toggle)();
 }
 
-/** A country, a region or a sea is searched within its extent; a town or a reef by radius. */
-export function whereOf({ label, kind, lat, lon, extent }: Place): Where {
+/** A country is searched by its code; a region or a sea within its extent; a town or a reef by radius. */
+export function whereOf({ label, kind, lat, lon, extent, country }: Place): Where {
   const [west, south, east, north]: Bounds = extent;
   const acrossKm = distanceKm({ lat: south, lon: west }, { lat: north, lon: east });
   const isLarge = kind === 'country' || (kind !== 'town' && acrossKm > 2 * DEFAULT_RADIUS_KM);
-  return { kind: 'place', label, lat, lon, extent: isLarge ? extent : null };
+  const where: Where = { kind: 'place', label, lat, lon, extent: isLarge ? extent : null };
+  return kind === 'country' && country ? { ...where, country } : where;
 }
 
 export function lookIn(where: Where | null): void {

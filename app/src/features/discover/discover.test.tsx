@@ -71,7 +71,7 @@ describe('dates', () => {
 });
 
 describe('links', () => {
-  const where = { kind: 'place', label: 'Fiji', lat: -17, lon: 179, extent: [176, -21, -178, -12] };
+  const where = { kind: 'place', label: 'Fiji', lat: -17, lon: 179, extent: [176, -21, -178, -12], country: 'FJ' };
   const full = search.parse({
     where,
     radiusKm: 50,

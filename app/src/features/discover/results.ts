@@ -5,16 +5,19 @@ import { queryClient, routeKey, usePagedQuery, useRouteQuery, type Paged } from 
 import { useIsOnline } from '@/stores/connection';
 import { daysOf } from './date-choice';
 import { useMemory } from './memory';
-import type { Search } from './search';
+import type { Search, Where } from './search';
 
 type ListInput = FiltersInput & { sort?: Sort };
+
+function areaOf({ lat, lon, extent, country }: Where, radiusKm: number | null): FiltersInput {
+  if (radiusKm) return { near: `${lat},${lon}`, radiusKm };
+  return country ? { country } : { bounds: extent?.join() };
+}
 
 /** A search as the parameters that the list, its count and the map take. */
 export function filtersOf({ where, radiusKm, text, dates, types, flags }: Search): FiltersInput {
   return {
-    ...(where && radiusKm
-      ? { near: `${where.lat},${where.lon}`, radiusKm }
-      : { bounds: where?.extent?.join() }),
+    ...(where && areaOf(where, radiusKm)),
     ...(dates && daysOf(dates)),
     ...Object.fromEntries(flags.map((flag) => [flag, true])),
     type: types.join() || undefined,

@@ -1,5 +1,6 @@
 import { ACTIVITY_TYPES } from '@dive/core/activities';
 import { latitude, longitude, text } from '@dive/core/contract';
+import { countryCode } from '@dive/core/places';
 import { useMemo } from 'react';
 import * as z from 'zod';
 import { createDeviceStore } from '@/stores/device-store';
@@ -11,7 +12,8 @@ const extent = z.tuple([longitude, latitude, longitude, latitude]);
 
 /**
  * Where a search looks: around a `place` or the `device`, or in an `area` of the map. An area and a
- * large place have an extent, which holds the results while no radius is set.
+ * large place have an extent, which holds the results while no radius is set. A country's
+ * extent only frames the map: its code decides the results.
  */
 export const where = z.object({
   kind: z.enum(['place', 'device', 'area']),
@@ -19,6 +21,7 @@ export const where = z.object({
   lat: latitude,
   lon: longitude,
   extent: extent.nullable().catch(null),
+  country: countryCode.optional().catch(undefined),
 });
 export type Where = z.output<typeof where>;
 

@@ -1,5 +1,5 @@
-import { basemapRoutes, MAX_MAP_ZOOM, normaliseBounds, wrapLongitude } from '@dive/core/basemap';
-import type { Position } from '@dive/core/geo';
+import { basemapRoutes, MAX_MAP_ZOOM, normaliseBounds } from '@dive/core/basemap';
+import { wrapLongitude, type Position } from '@dive/core/geo';
 import type { LngLat, Map as LibreMap, StyleSpecification } from 'maplibre-gl';
 import {
   useEffect,

@@ -33,6 +33,7 @@ export function NoResults({ search }: { search: Search }): ReactNode {
   const anywhere = {
     ...listInputOf({ ...search, radiusKm: null, sort: 'nearest' }),
     bounds: undefined,
+    country: undefined,
   };
   const nearest = useRouteQuery(
     discoverRoutes.list,

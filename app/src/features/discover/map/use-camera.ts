@@ -1,6 +1,5 @@
-import { normaliseBounds } from '@dive/core/basemap';
 import { discoverRoutes } from '@dive/core/discover';
-import { EARTH_RADIUS_KM, radians, type Bounds, type Position } from '@dive/core/geo';
+import { boxAround, type Bounds, type Position } from '@dive/core/geo';
 import { useEffect, useEffectEvent, useState, type RefObject } from 'react';
 import { WORLD } from '@/features/map/camera';
 import type { Camera, GeoMapHandle } from '@/features/map/types';
@@ -9,16 +8,13 @@ import { useMemory } from '../memory';
 import { useNearMe } from '../near-me';
 import type { Search, Where } from '../search';
 
-const KM_A_DEGREE = radians(1) * EARTH_RADIUS_KM;
 const UNLIMITED_SHOWN_KM = 100;
 /** A lone activity is shown with its coast and a town or two. */
 const CLOSEST_OVERVIEW = 9;
 
-function around({ lat, lon, extent }: Where, radiusKm: number | null): Bounds {
-  if (extent && !radiusKm) return extent;
-  const tall = (radiusKm ?? UNLIMITED_SHOWN_KM) / KM_A_DEGREE;
-  const wide = tall / Math.cos(radians(lat));
-  return normaliseBounds([lon - wide, lat - tall, lon + wide, lat + tall]);
+function around(where: Where, radiusKm: number | null): Bounds {
+  if (where.extent && !radiusKm) return where.extent;
+  return boxAround(where, radiusKm ?? UNLIMITED_SHOWN_KM);
 }
 
 function boxOf(positions: Position[]): Bounds | undefined {

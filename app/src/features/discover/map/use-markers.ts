@@ -7,17 +7,15 @@ import { useTranslation } from 'react-i18next';
 import type { MapMarker, MarkerLook } from '@/features/map/types';
 import { useRouteQuery } from '@/lib/api';
 import { useIsOnline } from '@/stores/connection';
-import { standsFor } from '../highlight';
 
 export type DrawnMarker = Marker & MapMarker;
 
-function lookOf(marker: Marker, listed: ActivityCard[]): MarkerLook {
+function lookOf(marker: Marker): MarkerLook {
   if (marker.kind === 'pin')
     return marker.type === 'site' ? { kind: 'site' } : { kind: 'activity', type: marker.type };
-  const { activityCount, siteCount } = marker;
-  // One activity at its site looks like that activity, where the list knows its type.
-  const only = activityCount === 1 && listed.find((card) => standsFor(marker, card));
-  if (only) return { kind: 'activity', type: only.type };
+  const { activityCount, siteCount, type } = marker;
+  // One activity at its site looks like that activity.
+  if (type) return { kind: 'activity', type };
   return { kind: 'cluster', count: activityCount || siteCount, sitesOnly: activityCount === 0 };
 }
 
@@ -79,7 +77,7 @@ export function useMarkers(
     () =>
       (isOnline ? (data?.markers ?? []) : markersOf(listed)).map((marker) => ({
         ...marker,
-        look: lookOf(marker, listed),
+        look: lookOf(marker),
         label: labelOf(marker, t),
       })),
     [isOnline, data, listed, t],
