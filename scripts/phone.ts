@@ -1,8 +1,11 @@
 import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { lanNetworkSync } from 'lan-network';
+import { createRequire } from 'node:module';
 import { config as loadEnvFile } from 'dotenv';
 import { startExpo } from './expo';
+
+// This package can be required, and not imported.
+const { lanNetworkSync } = createRequire(import.meta.url)('lan-network') as typeof import('lan-network');
 
 loadEnvFile({ quiet: true });
 execFileSync(process.execPath, ['--import', 'tsx', 'scripts/build.ts', 'data', 'server'], {

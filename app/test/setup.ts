@@ -1,3 +1,4 @@
+import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 
 // Only what needs a phone is replaced. The server is the real one.
@@ -27,6 +28,14 @@ global.WebSocket = jest.requireActual('ws').WebSocket;
 // While jest compiles the app, the server closes idle connections unnoticed: so none is kept.
 const http = jest.requireActual('node:http');
 http.globalAgent = new http.Agent({ keepAlive: false });
+
+// A query that loses its screen sets a timer of up to 21 days, which would keep jest from ending.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, ms) => setTimeout(callback, ms).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (callback, ms) => setInterval(callback, ms).unref(),
+  clearInterval: (timer) => clearInterval(timer),
+});
 
 configure({ asyncUtilTimeout: 20_000 });
 

@@ -5,7 +5,7 @@ import {
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
 import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
-import { BackHandler } from 'react-native';
+import { BackHandler, Keyboard } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColors } from '@/theme';
 import type { SheetFrameProps } from './frame';
@@ -29,6 +29,8 @@ export function SheetFrame({ open, onClose, label, children }: SheetFrameProps):
   useEffect(() => {
     if (!open) return;
     const shown = sheet.current;
+    // The keyboard of a field beneath would cover the sheet.
+    Keyboard.dismiss();
     isShown.current = true;
     shown?.present();
     const backButton = BackHandler.addEventListener('hardwareBackPress', () => {

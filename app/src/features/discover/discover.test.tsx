@@ -1,6 +1,8 @@
 import { fromWallClock, shiftDay } from '@dive/core/time';
-import { fireEvent } from '@testing-library/react-native';
+import { act, fireEvent } from '@testing-library/react-native';
 import * as Location from 'expo-location';
+import { Keyboard } from 'react-native';
+import { signOut } from '@/features/accounts/session';
 import { today } from '@/lib/dates';
 import { useSettings } from '@/stores/settings';
 import {
@@ -20,6 +22,7 @@ import {
 import { mapBounds, moveMap, reattachMap } from '../../../test/mocks/maps';
 import { daysOf } from './date-choice';
 import { splitDates } from './date-phrase';
+import { boxAroundMost } from './map/overview';
 import { search } from './search';
 import { fromLink, toLink } from './search-link';
 
@@ -95,6 +98,12 @@ describe('links', () => {
   });
 });
 
+test('a map too narrow for everything frames the most, across 180° too', () => {
+  const positions = [34, 179, -179, 150, -80].map((lon, lat) => ({ lat, lon }));
+  expect(boxAroundMost(positions, 60)).toEqual([150, 1, -179, 3]);
+  expect(boxAroundMost([], 60)).toBeUndefined();
+});
+
 test('cards tell their state, and filters narrow the list and outlive a restart', async () => {
   const [organizer, diver] = await Promise.all([newDiver(), newDiver()]);
   const word = unique('kelp');
@@ -127,14 +136,14 @@ test('cards tell their state, and filters narrow the list and outlive a restart'
   ])
     expect(await listed().findByText(text)).toBeOnTheScreen();
 
+  const lowerKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
   await press('Filters');
+  expect(lowerKeyboard).toHaveBeenCalled();
   await pick('From', day);
   await press('Show 2 activities');
   await isGone(`Midnight ${word}`);
   expect(screen.getByText('21:00 – 23:00 local time')).toBeOnTheScreen();
 
-  await press('Type');
-  fireEvent(await screen.findByTestId('sheet'), 'swipeDown');
   await press('Type');
   await press('Course', 'checkbox');
   await press('Show 0 activities');
@@ -151,6 +160,16 @@ test('cards tell their state, and filters narrow the list and outlive a restart'
   expect(await screen.findByText(/You are offline\. Updated \d+ seconds? ago/)).toBeOnTheScreen();
   expect(screen.getByText(/results of your last search/)).toBeOnTheScreen();
   expect(screen.getByText(`Night ${word}`)).toBeOnTheScreen();
+});
+
+test("a personal list is not left on show after its diver has signed out", async () => {
+  const diver = await newDiver();
+  const { title } = await (await newDiver()).publish({ title: unique('wall') });
+  await openApp(`/?only=qualify&q=${title}`, diver);
+  expect(await screen.findByText(title)).toBeOnTheScreen();
+  await setOnline(false);
+  await act(signOut);
+  await isGone(title);
 });
 
 test('the map works across 180°, zooms into a cluster and lists what is on one point', async () => {

@@ -91,7 +91,7 @@ const persister = createAsyncStoragePersister({
 });
 
 // What was kept for one account is thrown away, unread, under another.
-const cacheOwner = (): string => useSession.getState().credentials?.userId ?? 'guest';
+export const cacheOwner = (): string => useSession.getState().credentials?.userId ?? 'guest';
 
 export function restoreCache(): Promise<void> {
   return persistQueryClientRestore({

@@ -3,16 +3,16 @@ import {
   useInfiniteQuery,
   useQuery,
   type InfiniteData,
+  type Query,
   type QueryFilters,
   type QueryKey,
   type UseInfiniteQueryResult,
   type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { keepPreviousData } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useSession } from '@/stores/session';
-import { OFFLINE_MS, queryClient } from './cache';
+import { cacheOwner, OFFLINE_MS, queryClient } from './cache';
 import { call } from './client';
 
 interface CommonOptions {
@@ -48,9 +48,14 @@ export async function reload(filters: QueryFilters): Promise<void> {
 }
 
 function commonOptions({ offline, keepPrevious, enabled: _, ...rest }: CommonOptions): object {
+  const owner = cacheOwner();
+  // One account's last reply never stands in for another's.
+  const keepOwn = (data: unknown, last?: Query): unknown =>
+    last?.meta?.owner === owner ? data : undefined;
   return {
-    ...(offline && { meta: { offline }, gcTime: OFFLINE_MS }),
-    ...(keepPrevious && { placeholderData: keepPreviousData }),
+    meta: { offline, owner },
+    ...(offline && { gcTime: OFFLINE_MS }),
+    ...(keepPrevious && { placeholderData: keepOwn }),
     ...rest,
   };
 }

@@ -1,12 +1,15 @@
+import { longitudeSpan } from '@dive/core/basemap';
 import { discoverRoutes } from '@dive/core/discover';
 import { boxAround, type Bounds, type Position } from '@dive/core/geo';
 import { useEffect, useEffectEvent, useState, type RefObject } from 'react';
 import { WORLD } from '@/features/map/camera';
 import type { Camera, GeoMapHandle } from '@/features/map/types';
 import { useRouteQuery } from '@/lib/api';
+import { useIsWide } from '@/theme';
 import { useMemory } from '../memory';
 import { useNearMe } from '../near-me';
 import type { Search, Where } from '../search';
+import { boxAroundMost, WIDEST_ON_PHONE } from './overview';
 
 const UNLIMITED_SHOWN_KM = 100;
 /** A lone activity is shown with its coast and a town or two. */
@@ -15,13 +18,6 @@ const CLOSEST_OVERVIEW = 9;
 function around(where: Where, radiusKm: number | null): Bounds {
   if (where.extent && !radiusKm) return where.extent;
   return boxAround(where, radiusKm ?? UNLIMITED_SHOWN_KM);
-}
-
-function boxOf(positions: Position[]): Bounds | undefined {
-  if (positions.length === 0) return undefined;
-  const lats = positions.map(({ lat }) => lat);
-  const lons = positions.map(({ lon }) => lon);
-  return [Math.min(...lons), Math.min(...lats), Math.max(...lons), Math.max(...lats)];
 }
 
 interface CameraControl {
@@ -33,7 +29,7 @@ interface CameraControl {
 
 /**
  * Points the map at the search: its place, or after a refused "Near me" the place searched last,
- * or else what its words found, or all that is coming up.
+ * or else what its words found, or as much as fits of what is coming up.
  */
 export function useCamera(
   map: RefObject<GeoMapHandle | null>,
@@ -44,7 +40,9 @@ export function useCamera(
   const lastPlace = useMemory((memory) => memory.lastPlace);
   const upcoming = useRouteQuery(discoverRoutes.extent, {}, { offline: true }).data?.bounds;
   const place = where ?? (refusals > 0 ? lastPlace : null);
-  const overview = (text ? boxOf(listed.slice(0, 20)) : undefined) ?? upcoming;
+  const widest = useIsWide() ? 359 : WIDEST_ON_PHONE;
+  const followsList = text !== '' || (upcoming && longitudeSpan(upcoming) > widest);
+  const overview = (followsList && boxAroundMost(listed.slice(0, 20), widest)) || upcoming;
   const fallback = overview ? { bounds: overview, maxZoom: CLOSEST_OVERVIEW } : WORLD;
   const camera = place ? { bounds: around(place, radiusKm) } : fallback;
 
