@@ -3,10 +3,9 @@ import {
   project,
   SHAPES_MAX_ZOOM,
   shifted,
-  wrapLongitude,
 } from '@dive/core/basemap';
 import { fillPath, type Route } from '@dive/core/contract';
-import type { Position } from '@dive/core/geo';
+import { wrapLongitude, type Position } from '@dive/core/geo';
 import { serverUrl } from '@/lib/api';
 import { PREVIEW_ZOOM } from './camera';
 
