@@ -5,7 +5,9 @@ import { config as loadEnvFile } from 'dotenv';
 import { startExpo } from './expo';
 
 // This package can be required, and not imported.
-const { lanNetworkSync } = createRequire(import.meta.url)('lan-network') as typeof import('lan-network');
+const { lanNetworkSync } = createRequire(import.meta.url)(
+  'lan-network',
+) as typeof import('lan-network');
 
 loadEnvFile({ quiet: true });
 execFileSync(process.execPath, ['--import', 'tsx', 'scripts/build.ts', 'data', 'server'], {

@@ -74,6 +74,7 @@ CREATE TABLE "activities" (
 	"lat" double precision NOT NULL,
 	"lon" double precision NOT NULL,
 	"place_name" text NOT NULL,
+	"country" text,
 	"meeting_note" text DEFAULT '' NOT NULL,
 	"planned_depth_m" double precision,
 	"price_text" text DEFAULT '' NOT NULL,
@@ -119,6 +120,7 @@ CREATE TABLE "listings" (
 	"start_day" integer NOT NULL,
 	"end_day" integer NOT NULL,
 	"words" text NOT NULL,
+	"country" text,
 	"category" smallint GENERATED ALWAYS AS (case type when 'dive' then 1 << has_spots::int when 'event' then 4 << has_spots::int when 'course' then 16 << has_spots::int else 64 end) STORED,
 	"point" "cube" GENERATED ALWAYS AS (cube(array[cosd(lat) * cosd(lon), cosd(lat) * sind(lon), sind(lat)])) STORED,
 	"shelf_0" integer GENERATED ALWAYS AS ((case when type = 'site' then 3 when end_day - start_day <= 1 then 0 when end_day - start_day <= 9 then 1 when end_day - start_day <= 400 then 2 end)) STORED,
@@ -512,6 +514,7 @@ CREATE INDEX "activities_end_at_index" ON "activities" USING btree ("end_at") WH
 CREATE INDEX "known_words_word_index" ON "known_words" USING btree ("word" text_pattern_ops);--> statement-breakpoint
 CREATE INDEX "listings_start_at_id_index" ON "listings" USING btree ("start_at","id") WHERE category < 64;--> statement-breakpoint
 CREATE INDEX "listings_end_at_index" ON "listings" USING btree ("end_at");--> statement-breakpoint
+CREATE INDEX "listings_country_start_at_id_index" ON "listings" USING btree ("country","start_at","id") WHERE "listings"."country" is not null;--> statement-breakpoint
 CREATE INDEX "listings_point_index" ON "listings" USING gist ("point") WHERE category < 64;--> statement-breakpoint
 CREATE INDEX "listings_activity_words" ON "listings" USING gin ("words" gin_trgm_ops) WITH (fastupdate=false) WHERE category < 64;--> statement-breakpoint
 CREATE INDEX "listings_site_words" ON "listings" USING gin ("words" gin_trgm_ops) WITH (fastupdate=false) WHERE category = 64;--> statement-breakpoint

@@ -7,7 +7,9 @@ jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('./mocks/bottom-sheet
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
-jest.mock('@react-native-community/datetimepicker', () => jest.requireActual('./mocks/date-picker'));
+jest.mock('@react-native-community/datetimepicker', () =>
+  jest.requireActual('./mocks/date-picker'),
+);
 jest.mock('@react-native-community/netinfo', () => jest.requireActual('./mocks/netinfo'));
 jest.mock('@shopify/flash-list', () => jest.requireActual('./mocks/flash-list'));
 jest.mock('expo-constants', () => jest.requireActual('./mocks/constants'));

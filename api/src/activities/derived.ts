@@ -5,7 +5,10 @@ import { nearestPlace } from '../places/towns';
 import { searchText } from '../platform/search-text';
 import type { ActivityRow } from './tables';
 
-type Source = Pick<ActivityRow, 'title' | 'placeName' | 'startAt' | 'endAt' | 'timeZone' | 'lat' | 'lon'>;
+type Source = Pick<
+  ActivityRow,
+  'title' | 'placeName' | 'startAt' | 'endAt' | 'timeZone' | 'lat' | 'lon'
+>;
 
 /** The columns that follow from others. Store them with every insert and edit. */
 export function derivedColumns(

@@ -58,20 +58,34 @@ describe('the list', () => {
 
   test('a country holds its islands and none of its neighbours, also after a move', async () => {
     const spots = {
-      Lanzarote: [28.92, -13.67], Medes: [42.046, 3.222], Sesimbra: [38.44, -9.1], Kona: [19.64, -156.0],
-      'Key Largo': [25.01, -80.37], Bimini: [25.72, -79.3], Brothers: [26.31, 34.85], Eilat: [29.505, 34.918],
+      Lanzarote: [28.92, -13.67],
+      Medes: [42.046, 3.222],
+      Sesimbra: [38.44, -9.1],
+      Kona: [19.64, -156.0],
+      'Key Largo': [25.01, -80.37],
+      Bimini: [25.72, -79.3],
+      Brothers: [26.31, 34.85],
+      Eilat: [29.505, 34.918],
     };
     for (const [title, [lat, lon]] of Object.entries(spots)) await add(title, { lat, lon });
     const moved = await add('Moved');
     await organizer.patch(`/activities/${moved.id}`, { lat: 37.08, lon: -8.67 });
     for (const [name, expected] of Object.entries({
-      Spain: ['Lanzarote', 'Medes'], Portugal: ['Moved', 'Sesimbra'], 'United States': ['Key Largo', 'Kona'], Egypt: ['Brothers'],
+      Spain: ['Lanzarote', 'Medes'],
+      Portugal: ['Moved', 'Sesimbra'],
+      'United States': ['Key Largo', 'Kona'],
+      Egypt: ['Brothers'],
     })) {
       const query = `country=${(await get(`/geocode?q=${name}`)).items[0].country}`;
       for (const order of ['', '&sort=nearest&near=0,0'])
         expect((await titles(query + order)).sort()).toEqual(expected);
       expect(await get(`/activities/count?${query}`)).toEqual({ count: expected.length });
-      expect((await markers(`${query}&bounds=${WORLD}`)).reduce((sum, { activityCount = 1 }) => sum + activityCount, 0)).toBe(expected.length);
+      expect(
+        (await markers(`${query}&bounds=${WORLD}`)).reduce(
+          (sum, { activityCount = 1 }) => sum + activityCount,
+          0,
+        ),
+      ).toBe(expected.length);
     }
     expect((await server.guest.get('/activities?country=Spain')).status).toBe(422);
   });

@@ -84,7 +84,9 @@ export const listings = pgTable(
   (table) => [
     index().on(table.startAt, table.id).where(isActivity),
     index().on(table.endAt),
-    index().on(table.country, table.startAt, table.id).where(sql`${table.country} is not null`),
+    index()
+      .on(table.country, table.startAt, table.id)
+      .where(sql`${table.country} is not null`),
     index().using('gist', table.point).where(isActivity),
     index('listings_activity_words')
       .using('gin', table.words.op('gin_trgm_ops'))

@@ -16,7 +16,11 @@ export const PLACE_KINDS = ['town', 'region', 'country', 'sea', ...DESTINATION_K
 export type PlaceKind = (typeof PLACE_KINDS)[number];
 
 /** ISO 3166 alpha-2. */
-export const countryCode = z.string().trim().toUpperCase().refine((code) => /^[A-Z]{2}$/.test(code), problem('not_country'));
+export const countryCode = z
+  .string()
+  .trim()
+  .toUpperCase()
+  .refine((code) => /^[A-Z]{2}$/.test(code), problem('not_country'));
 
 export const place = z
   .object({

@@ -64,7 +64,9 @@ export function buildGazetteer(): Gazetteer {
   const places = [...local, ...regionsOf(local), ...countries, ...readSeas()];
   const zones = [...new Set(places.map(({ timeZone }) => timeZone))];
   // Antarctica's few stations are too far apart to tell what lies in it.
-  const settled = [null, ...new Set(local.map(({ country }) => country))].filter((code) => code !== 'AQ' && code !== '');
+  const settled = [null, ...new Set(local.map(({ country }) => country))].filter(
+    (code) => code !== 'AQ' && code !== '',
+  );
   return {
     townCount: towns.length,
     names: joinTexts(places.map(({ name }) => name)),

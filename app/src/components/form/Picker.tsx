@@ -62,7 +62,12 @@ export function Picker({
       {Platform.OS !== 'android' && (
         <Sheet open={open} onClose={close} title={label}>
           <View className="items-center">
-            <DateTimePicker {...picker} testID="system-picker" display={isDate ? 'inline' : 'spinner'} themeVariant={scheme} />
+            <DateTimePicker
+              {...picker}
+              testID="system-picker"
+              display={isDate ? 'inline' : 'spinner'}
+              themeVariant={scheme}
+            />
           </View>
           <Button
             label={t('common.done')}

@@ -88,13 +88,13 @@ export function DiscoverScreen(): ReactNode {
               </View>
             )}
           </View>
-<Layer isHidden={isTyping || mapFills}>
+          <Layer isHidden={isTyping || mapFills}>
             <ResultList search={search} results={results} besideMap={isWide} />
-</Layer>
+          </Layer>
           {mapFills && (
             <Layer isBehind isHidden={isTyping}>
               <ResultMap search={search} listed={results.paged.items} coveredTop={controlsHeight} />
-</Layer>
+            </Layer>
           )}
         </View>
         {isWide && <ResultMap besideList search={search} listed={results.paged.items} />}

@@ -74,7 +74,14 @@ describe('dates', () => {
 });
 
 describe('links', () => {
-  const where = { kind: 'place', label: 'Fiji', lat: -17, lon: 179, extent: [176, -21, -178, -12], country: 'FJ' };
+  const where = {
+    kind: 'place',
+    label: 'Fiji',
+    lat: -17,
+    lon: 179,
+    extent: [176, -21, -178, -12],
+    country: 'FJ',
+  };
   const full = search.parse({
     where,
     radiusKm: 50,
@@ -162,7 +169,7 @@ test('cards tell their state, and filters narrow the list and outlive a restart'
   expect(screen.getByText(`Night ${word}`)).toBeOnTheScreen();
 });
 
-test("a personal list is not left on show after its diver has signed out", async () => {
+test('a personal list is not left on show after its diver has signed out', async () => {
   const diver = await newDiver();
   const { title } = await (await newDiver()).publish({ title: unique('wall') });
   await openApp(`/?only=qualify&q=${title}`, diver);

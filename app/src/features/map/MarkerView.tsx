@@ -57,7 +57,11 @@ export function MarkerView({ look, selected }: { look: MarkerLook; selected: boo
   const circle = (width: number): object => ({ width, height: width, borderRadius: width / 2 });
   return (
     // Android draws a marker at the size of its first native view, which has to be this one.
-    <View collapsable={false} className="items-center justify-center" style={circle(Math.max(TARGET, size + HALO))}>
+    <View
+      collapsable={false}
+      className="items-center justify-center"
+      style={circle(Math.max(TARGET, size + HALO))}
+    >
       {selected && (
         <View
           className="absolute opacity-25"

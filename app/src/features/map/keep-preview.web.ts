@@ -1,9 +1,4 @@
-import {
-  basemapRoutes,
-  project,
-  SHAPES_MAX_ZOOM,
-  shifted,
-} from '@dive/core/basemap';
+import { basemapRoutes, project, SHAPES_MAX_ZOOM, shifted } from '@dive/core/basemap';
 import { fillPath, type Route } from '@dive/core/contract';
 import { wrapLongitude, type Position } from '@dive/core/geo';
 import { serverUrl } from '@/lib/api';
