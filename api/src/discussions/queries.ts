@@ -1,6 +1,6 @@
 import type { Person } from '@dive/core/accounts';
-import type { Page, PageQuery } from '@dive/core/contract';
-import type { Post } from '@dive/core/discussions';
+import type { Page } from '@dive/core/contract';
+import type { Post, PostQuery } from '@dive/core/discussions';
 import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import * as z from 'zod';
 import { personColumns } from '../accounts/columns';
@@ -73,11 +73,16 @@ export async function selectPosts(
 export async function listPosts(
   db: Db,
   reading: Reading,
-  { cursor, limit }: PageQuery,
+  { threadOf, cursor, limit }: PostQuery,
 ): Promise<Page<Post>> {
   const after = readCursor(cursor, z.tuple([z.int(), z.int()]));
   const isAfter = after && sql`(${threadKey}, ${posts.number}) > (${after[0]}, ${after[1]})`;
-  return toPage(await selectPosts(db, reading, isAfter, limit + 1), limit, (post) => post.place);
+  const isInThread = threadOf
+    ? sql`${threadKey} = (select ${threadKeyOf({ thread: sql`one.thread`, number: sql`one.number` })}
+        from ${posts} one where one.id = ${threadOf})`
+    : undefined;
+  const rows = await selectPosts(db, reading, and(isAfter, isInThread), limit + 1);
+  return toPage(rows, limit, (post) => post.place);
 }
 
 export async function countPosts(db: Db, reading: Reading): Promise<number> {

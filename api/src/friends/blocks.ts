@@ -1,10 +1,11 @@
 import { id as uuid, instant, type Page, type PageQuery } from '@dive/core/contract';
 import type { Block } from '@dive/core/friends';
 import { PREF_OF_KIND, type NotificationKind } from '@dive/core/notifications';
-import { and, desc, eq, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, sql } from 'drizzle-orm';
 import * as z from 'zod';
 import { personColumns } from '../accounts/columns';
 import { users } from '../accounts/tables';
+import { orgInvitations } from '../organizations/tables';
 import { partBlocked } from '../partners/parting';
 import type { Context } from '../platform/context';
 import { found, readCursor, toPage, type Db } from '../platform/database';
@@ -29,7 +30,11 @@ export async function blockDiver(
     const [tie] = await tx.select().from(friendships).where(isPair(viewerId, diver.id));
     if (tie) await sever(tx, tie);
     await partBlocked(tx, viewerId, diver.id, now());
-    await retract(tx, [viewerId, diver.id], SOCIAL_KINDS);
+    const both: [string, string] = [viewerId, diver.id];
+    await tx
+      .delete(orgInvitations)
+      .where(and(inArray(orgInvitations.invitedBy, both), inArray(orgInvitations.userId, both)));
+    await retract(tx, both, SOCIAL_KINDS);
     const rows = await tx
       .insert(blocks)
       .values({ blockerId: viewerId, blockedId: diver.id })

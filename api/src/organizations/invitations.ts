@@ -1,7 +1,7 @@
 import { Refusal } from '@dive/core/contract';
 import { isRepresentative, type Member, type NewInvitation } from '@dive/core/organizations';
 import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
-import { blockedBetween } from '../friends/conditions';
+import { blockedBetween, lockPair } from '../friends/conditions';
 import { noSuchDiver, requireOther } from '../friends/lookup';
 import { notify } from '../notifications/notify';
 import { notifications } from '../notifications/tables';
@@ -44,6 +44,7 @@ export function invite(
     await lockOrganization(tx, orgId);
     await requireOwner(tx, orgId, viewerId);
     const diver = await requireOther(tx, username, viewerId);
+    await lockPair(tx, viewerId, diver.id);
     const block = await tx.execute(sql`select 1 where ${blockedBetween(viewerId, diver.id)}`);
     if (block.rows.length > 0) throw noSuchDiver();
     if (isRepresentative(await readRole(tx, orgId, diver.id)))

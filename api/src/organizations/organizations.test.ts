@@ -74,6 +74,15 @@ describe('organizations', () => {
     expect(await items(guide, '/notifications')).toEqual([]);
   });
 
+  test('a block ends an open invitation', async () => {
+    const [owner, guide] = await divers(server, 2);
+    const club = await found(owner);
+    await owner.post(`${club.path}/invitations`, { username: guide.username });
+    await guide.post('/blocks', { username: owner.username });
+    expect(await items(guide, '/me/organizations')).toEqual([]);
+    expect(await items(owner, `${club.path}/invitations`)).toEqual([]);
+  });
+
   test('of two owners who go at the same moment, in any way, one stays', async () => {
     type Going = (path: string, me: Diver, other: Diver) => Promise<unknown>;
     const ways: Going[] = [
@@ -148,12 +157,17 @@ describe('discussions', () => {
       { kind: 'discussion_reply', details: { postId: reply.id } },
     ]);
     expect(await items(bob, '/notifications')).toEqual([]);
+    for (const { id } of [old, reply])
+      expect(await items(ann, `${path}?threadOf=${id}`)).toMatchObject(
+        ['old', 'old 1', 'old 2'].map((body) => ({ body })),
+      );
     expect((await server.guest.get(`/activities/${activity.id}/organizer`)).body.postCount).toBe(4);
 
     const other = await publish(server, organizer);
     expect((await poster(`/activities/${other.id}/posts`)(bob, 'lost', old)).error.code).toBe(
       'post_gone',
     );
+    expect(await items(ann, `/activities/${other.id}/posts?threadOf=${old.id}`)).toEqual([]);
     expect(Object.keys((await say(bob, ' ')).error.fields)).toEqual(['body']);
   });
 

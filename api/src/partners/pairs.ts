@@ -4,7 +4,7 @@ import type { BuddyCandidate, Pairing } from '@dive/core/partners';
 import { and, eq, inArray, ne, sql, type SQL } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import { activities } from '../activities/tables';
-import { areFriends, lockPair, visibleTo } from '../friends/conditions';
+import { areFriends, blockedBetween, lockPair, visibleTo } from '../friends/conditions';
 import { requireOther } from '../friends/lookup';
 import { BY_NAME, readOffset } from '../friends/paging';
 import { diverColumns } from '../friends/public-columns';
@@ -27,8 +27,13 @@ function confirmedOn(activityId: string): SQL | undefined {
 }
 
 export async function readPairing(db: Db, { activityId, userId }: Seat): Promise<Pairing> {
+  // A past pair outlasts a block, but only on the organizer's record.
+  const buddy = sql<
+    Pairing['buddy']
+  >`(select paired.buddy from (select ${participantBuddy} as buddy) paired
+    where not ${blockedBetween(userId, sql`(paired.buddy ->> 'id')`)})`;
   const [pairing] = await db
-    .select({ needsBuddy: registrations.needsBuddy, buddy: participantBuddy })
+    .select({ needsBuddy: registrations.needsBuddy, buddy })
     .from(registrations)
     .where(and(confirmedOn(activityId), eq(registrations.userId, userId)));
   if (!pairing) throw new Refusal(403, 'pair_needs_seat');

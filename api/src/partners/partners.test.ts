@@ -74,13 +74,13 @@ describe('find a partner', () => {
 
   test('a new overlap is told once, and taken back with the trip', async () => {
     const [me, lee] = await divers(server, 2);
-    await travel(me, 13, 20);
+    const mine = await travel(me, 13, 20);
     const path = `/me/trips/${(await travel(lee, 22, 25)).id}`;
     expect(await noticesOf(me, 'trip_overlap')).toEqual([]);
     await lee.put(path, tripOf(18, 25));
     await lee.put(path, tripOf(17, 25));
     expect(await noticesOf(me, 'trip_overlap')).toMatchObject([
-      { actor: { id: lee.id }, details: { placeName: DAHAB.placeName } },
+      { actor: { id: lee.id }, details: { placeName: DAHAB.placeName, tripId: mine.id } },
     ]);
     expect((await me.put(path, tripOf(13, 14))).status).toBe(404);
     expect((await me.delete(path)).status).toBe(404);
@@ -343,6 +343,10 @@ describe('buddy pairs', () => {
     await finishEndedActivities(server.context);
     expect([await together(kept), await together(cancelled)]).toEqual([1, 0]);
     expect(await codeOf(kept.drop(kept.crew[0], kept.crew[1]))).toBe('activity_closed');
+
+    await block(kept.crew[0], kept.crew[1]);
+    for (const diver of kept.crew) expect(await kept.buddyOf(diver)).toBeNull();
+    expect((await itemsOf(kept.organizer, `${kept.at}/registrations`))[0].buddy).not.toBeNull();
   });
 });
 

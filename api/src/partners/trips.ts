@@ -36,11 +36,17 @@ export async function listTrips(
   return toPage((await currentTrips(db, userId, now())).slice(offset), limit, () => offset + limit);
 }
 
-async function overlappingDivers(tx: Db, trip: StayRow, now: string): Promise<string[]> {
+/** For each diver who is there on the same days, the id of their trip. */
+async function overlappingTrips(
+  tx: Db,
+  trip: StayRow,
+  now: string,
+): Promise<Record<string, string>> {
   const days = daysAhead(trip, now);
-  if (!days) return [];
-  const ids = sql<string[]>`to_json(array(select user_id from ${tripsNearby} nearby))`;
-  return run(tx, null, () => ids, nearbyValues(trip, days));
+  if (!days) return {};
+  const byDiver = sql<Record<string, string>>`(select coalesce(json_object_agg(user_id, id), '{}')
+    from ${tripsNearby} nearby)`;
+  return run(tx, null, () => byDiver, nearbyValues(trip, days));
 }
 
 /** The notices that this trip gave. */
@@ -55,17 +61,15 @@ function noticesOf({ userId, placeName, createdAt }: StayRow): SQL | undefined {
 
 /** Tells each diver once, however often the dates are changed. */
 async function announce(tx: Db, trip: StayRow, now: string): Promise<void> {
-  const news = new Set(await overlappingDivers(tx, trip, now));
+  const news = new Map(Object.entries(await overlappingTrips(tx, trip, now)));
   const told = await tx
     .select({ id: notifications.userId })
     .from(notifications)
     .where(noticesOf(trip));
   for (const { id } of told) news.delete(id);
-  await notify(tx, [...news], {
-    kind: 'trip_overlap',
-    actorId: trip.userId,
-    details: { placeName: trip.placeName },
-  });
+  const { userId: actorId, placeName } = trip;
+  for (const [userId, tripId] of news)
+    await notify(tx, [userId], { kind: 'trip_overlap', actorId, details: { placeName, tripId } });
 }
 
 const toKilometre = (degrees: number): number => Math.round(degrees * 100) / 100;

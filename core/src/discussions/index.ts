@@ -28,11 +28,16 @@ export const post = z
   .meta({ id: 'DiscussionPost' });
 export type Post = z.output<typeof post>;
 
+const postQuery = pageQuery.extend({
+  threadOf: id.optional().describe('Only the thread that holds this post'),
+});
+export type PostQuery = z.output<typeof postQuery>;
+
 const listing = {
   method: 'get',
   access: 'user',
   params: idParams,
-  query: pageQuery,
+  query: postQuery,
   response: pageOf(post),
 } as const;
 

@@ -41,6 +41,8 @@ export interface NotificationDetails {
   changed?: ('dates' | 'place')[];
   placeName?: string;
   postId?: string;
+  /** The recipient's own trip. */
+  tripId?: string;
   equipmentId?: string;
   equipmentName?: string;
   dueOn?: string;

@@ -6,6 +6,7 @@ import { PREF_OF_KIND, type NotificationDetails, type NotificationKind } from '.
 const details = z.object({
   changed: z.array(z.enum(['dates', 'place'])).optional(),
   placeName: z.string().optional(),
+  tripId: z.string().optional(),
   postId: z.string().optional(),
   equipmentId: z.string().optional(),
   equipmentName: z.string().optional(),

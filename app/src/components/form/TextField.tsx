@@ -2,19 +2,21 @@ import { parseDecimal } from '@dive/core/contract';
 import { useState, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { Field, type Bound } from './Field';
+import { GrowingInput } from './GrowingInput';
 import { Input, type InputProps } from './Input';
 
 type Props<Values extends FieldValues, Valid> = Bound<Values, Valid> & Omit<InputProps, 'value'>;
 
 export function TextField<Values extends FieldValues, Valid>(
-  props: Props<Values, Valid>,
+  props: Props<Values, Valid> & { grows?: boolean },
 ): ReactNode {
-  const { control, name, label, hint, className, ...input } = props;
+  const { control, name, label, hint, className, grows, ...input } = props;
+  const Box = grows ? GrowingInput : Input;
   const { field, fieldState } = useController({ control, name });
   const { ref, value, onChange, onBlur } = field;
   return (
     <Field label={label} hint={hint} error={fieldState.error?.message} className={className}>
-      <Input
+      <Box
         ref={ref}
         label={label}
         value={value ?? ''}

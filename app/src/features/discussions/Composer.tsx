@@ -28,12 +28,11 @@ export function Composer({ form, parent, onStopReplying }: ComposerProps): React
       )}
       <View className="flex-row items-end gap-2">
         <TextField
-          multiline
+          grows
           className="flex-1"
           control={form.control}
           name="body"
           label={t(parent ? 'discussions.yourReply' : 'discussions.yourPost')}
-          style={{ minHeight: 48, maxHeight: 132 }}
         />
         <IconButton
           filled

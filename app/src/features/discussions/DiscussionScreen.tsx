@@ -1,10 +1,10 @@
 import { activityRoutes } from '@dive/core/activities';
 import { discussionRoutes, newPost, type Post, type TargetType } from '@dive/core/discussions';
-import type { FlashListRef } from '@shopify/flash-list';
-import { useLocalSearchParams } from 'expo-router';
-import { useRef, useState, type ReactNode } from 'react';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  Button,
   EmptyState,
   FormScreen,
   PagedList,
@@ -19,6 +19,7 @@ import { confirm } from '@/stores/confirmation';
 import { useUserId } from '@/stores/session';
 import { Composer } from './Composer';
 import { PostCard, type PostAction } from './PostCard';
+import { useReveal } from './use-reveal';
 
 const PAGE_SIZE = 40;
 const ROUTES = {
@@ -28,15 +29,20 @@ const ROUTES = {
 
 function Discussion({ targetType }: { targetType: TargetType }): ReactNode {
   const { t } = useTranslation();
-  const params = { id: useLocalSearchParams<{ id: string }>().id };
+  const address = useLocalSearchParams<{ id: string; post?: string }>();
+  const params = { id: address.id };
+  const threadOf = address.post || undefined;
   const routes = ROUTES[targetType];
   const refreshes = [routes.list, activityRoutes.organizer];
   const paged = usePagedQuery(
     routes.list,
-    { params, query: { limit: PAGE_SIZE } },
+    { params, query: { threadOf, limit: PAGE_SIZE } },
     { staleTime: 0 },
   );
-  const list = useRef<FlashListRef<Post>>(null);
+  const [written, setWritten] = useState<string>();
+  const markedId = written ?? threadOf;
+  const list = useReveal(paged, markedId);
+  const showAll = (): void => router.setParams({ post: '' });
   const [parent, setParent] = useState<Post | null>(null);
   const [report, setReport] = useState({ targetId: '', open: false });
 
@@ -46,10 +52,15 @@ function Discussion({ targetType }: { targetType: TargetType }): ReactNode {
     write: ({ body }, signal) =>
       call(routes.post, { params, body: { body, parentId: parent?.id } }, { signal }),
     refreshes,
-    onDone({ parentId }): void {
+    onDone({ id, parentId, body }): void {
+      // What was typed while the post was on its way stays in the box.
+      const typed = form.getValues('body').trimStart();
+      const unsent = typed.startsWith(body) ? typed.slice(body.length).trimStart() : typed;
       form.reset();
+      if (unsent) form.setValue('body', unsent, { shouldDirty: true });
       setParent(null);
-      if (!parentId) list.current?.scrollToOffset({ offset: 0 });
+      setWritten(id);
+      if (threadOf && !parentId) showAll();
     },
   });
   const remove = useAction({
@@ -90,19 +101,21 @@ function Discussion({ targetType }: { targetType: TargetType }): ReactNode {
       form={{ ...form, isSaved: () => false }}
       footer={<Composer form={form} parent={parent} onStopReplying={() => setParent(null)} />}
     >
+      {threadOf && <Button variant="link" label={t('discussions.showAll')} onPress={showAll} />}
       <PagedList
-        ref={list}
+        {...list}
         paged={paged}
-        render={(post) => <PostCard post={post} onAction={act} />}
+        render={(post) => <PostCard post={post} marked={post.id === markedId} onAction={act} />}
         empty={
           <EmptyState
             icon="message-square"
-            title={t('discussions.empty')}
-            message={t(`discussions.audience.${targetType}`)}
+            title={t(threadOf ? 'discussions.deleted' : 'discussions.empty')}
+            message={t(threadOf ? 'discussions.othersStay' : `discussions.audience.${targetType}`)}
           />
         }
       />
       <ReportSheet
+        key={report.targetId}
         {...report}
         targetType="post"
         onClose={() => setReport({ ...report, open: false })}

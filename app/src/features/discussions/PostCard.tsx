@@ -12,10 +12,12 @@ export type PostAction = 'reply' | 'delete' | 'report';
 
 interface PostCardProps {
   post: Post;
+  /** The post that a notification led to, or that was just written. */
+  marked: boolean;
   onAction(action: PostAction, post: Post): void;
 }
 
-export function PostCard({ post, onAction }: PostCardProps): ReactNode {
+export function PostCard({ post, marked, onAction }: PostCardProps): ReactNode {
   const { t } = useTranslation();
   const userId = useUserId();
   const { author, replyTo, parentId, deleted, hidden, canDelete } = post;
@@ -35,7 +37,7 @@ export function PostCard({ post, onAction }: PostCardProps): ReactNode {
   ];
   return (
     <View className={parentId ? 'ml-2 border-l-2 border-line pl-3' : undefined}>
-      <Card>
+      <Card highlighted={marked}>
         <View className="-mb-3 -mt-1 gap-1">
           <Row
             leading={<Avatar name={name} imageUrl={author?.avatarUrl} size={32} />}

@@ -38,6 +38,21 @@ test('acceptance 12: Back from an activity opened in Community returns there', a
   expect(screen.getByText('Your friends are going')).toBeOnTheScreen();
 });
 
+test('a card in Community follows my registration', async () => {
+  const [me, mia, organizer] = await Promise.all([newDiver(), newDiver('Mia'), newDiver()]);
+  await befriend(me, mia);
+  const dive = await organizer.publish();
+  await mia.post(`/activities/${dive.id}/registrations`, { showGoing: true });
+
+  await openApp('/community', me);
+  await press(new RegExp(dive.title), 'link');
+  await press('Register');
+  await press('Send registration');
+  await screen.findByRole('switch', { name: 'I need a buddy' });
+  await press('Back');
+  expect(await screen.findByText('6 of 8 spots left')).toBeOnTheScreen();
+});
+
 test('an answer shows at once, and rolls back with a message when it cannot be sent', async () => {
   const [me, kai] = await Promise.all([newDiver(), newDiver('Kai')]);
   await kai.post('/friendships', { username: me.username });

@@ -6,7 +6,7 @@ import {
 } from '@dive/core/friends';
 import { call, refresh, useAction } from '@/lib/api';
 import { settle, showAtOnce } from './expected';
-import { FRIEND_READS } from './queries';
+import { FRIEND_READS, GOING_READS } from './queries';
 
 interface Move {
   leadsTo: Standing;
@@ -67,6 +67,7 @@ export function useFriendAction(diver: Diver): (move: FriendMove) => void {
   const { run } = useAction({
     write,
     optimistic: ({ expected, from }) => showAtOnce(expected, from),
+    refreshes: GOING_READS,
     onDone: (_, { expected }) => settle(expected),
   });
   return (name) => {

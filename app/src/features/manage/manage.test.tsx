@@ -72,6 +72,26 @@ test('a material is kept on the phone, opens offline, and goes at sign-out', asy
   await waitFor(() => expect(keptMaterials()).toEqual([]));
 });
 
+test('a reply’s notification opens its thread, and what is typed during a post is kept', async () => {
+  const [sam, mia] = await Promise.all([newDiver('Sam'), newDiver('Mia')]);
+  const path = `/activities/${(await sam.publish()).id}/posts`;
+  const { id: parentId } = await mia.post(path, { body: 'Is there nitrox?' });
+  await sam.post(path, { body: 'Yes, 32%.', parentId });
+  await sam.post(path, { body: 'Bring a torch.' });
+
+  await openApp('/notifications', mia);
+  await press(/Sam replied/);
+  expect(await screen.findByText('Yes, 32%.')).toBeOnTheScreen();
+  expect(screen.queryByText('Bring a torch.')).toBeNull();
+  await press('Show the whole discussion');
+  expect(await screen.findByText('Bring a torch.')).toBeOnTheScreen();
+
+  await type('Your post', 'Thanks.');
+  await press('Post');
+  await type('Your post', 'Thanks. And weights?');
+  expect(await screen.findByDisplayValue('And weights?')).toBeOnTheScreen();
+});
+
 test('a diver joins a club and posts; the last owner is told why they cannot leave', async () => {
   const [robin, mia] = await Promise.all([newDiver('Robin'), newDiver('Mia')]);
   const { id } = await robin.post('/organizations', { name: unique('Club ') });

@@ -38,8 +38,9 @@ export function addressOf({ kind, actor, activity, organization, details }: Noti
   if (kind === 'activity_removed') return '/my-activities';
   if (kind === 'service_due')
     return details.equipmentId ? `/equipment/${details.equipmentId}` : '/profile';
-  if (kind === 'trip_overlap') return '/community?section=partners';
-  const page = kind === 'discussion_reply' ? '/discussion' : '';
+  if (kind === 'trip_overlap') return `/community?section=partners&trip=${details.tripId ?? ''}`;
+  if (kind === 'registration_received' && activity) return `/activity/${activity.id}/manage`;
+  const page = kind === 'discussion_reply' ? `/discussion?post=${details.postId ?? ''}` : '';
   if (activity) return `/activity/${activity.id}${page}`;
   if (organization) return `/organization/${organization.id}${page}`;
   return actor ? `/diver/${actor.username}` : '/community';

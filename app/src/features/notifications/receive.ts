@@ -19,8 +19,8 @@ const CONCERNS: Record<NotificationPref, RegExp | null> = {
   registrationUpdates: BOOKINGS,
   // A message comes in a frame of its own.
   messages: null,
-  friendRequests: /friend|users|partner|trip|pair|budd|invitation|organization|conversations/,
-  discussionReplies: /discussion|posts/,
+  friendRequests: /friend|users|partner|trip|activit|invitation|organization|conversations/,
+  discussionReplies: /posts|organizer/,
   serviceReminders: /equipment/,
 };
 

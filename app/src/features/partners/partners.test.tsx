@@ -44,6 +44,18 @@ test('a trip is posted, finds a diver with the reasons, and is deleted', async (
   expect((await me.get('/me/trips')).items).toEqual([]);
 });
 
+test('the notice of an overlap opens the trip that it is about', async () => {
+  const [me, lee] = await Promise.all([newDiver(), newDiver(unique('Lee'))]);
+  const utila = { placeName: 'Utila', lat: 16.1, lon: -86.9, startOn: day(40), endOn: day(44) };
+  await me.post('/me/trips', { ...utila, placeName: 'Gozo', lon: 14, startOn: day(2) });
+  for (const diver of [me, lee]) await diver.post('/me/trips', utila);
+
+  await openApp('/notifications', me);
+  await press(/has a trip to Utila/);
+  expect(await screen.findByRole('button', { name: 'Edit the trip to Utila' })).toBeOnTheScreen();
+  expect(await screen.findByText(lee.displayName)).toBeOnTheScreen();
+});
+
 test('a friend is invited from their profile, and we pair up on the dive', async () => {
   const [me, mia, organizer] = await Promise.all([newDiver(), newDiver('Mia'), newDiver()]);
   await befriend(me, mia);

@@ -1,5 +1,7 @@
 import { activityRoutes, type Activity, type ActivityCard } from '@dive/core/activities';
 import { discoverRoutes } from '@dive/core/discover';
+import { diverRoutes, friendRoutes } from '@dive/core/friends';
+import { organizationRoutes } from '@dive/core/organizations';
 import { invitationRoutes } from '@dive/core/partners';
 import { registrationRoutes, type MyList, type Participant } from '@dive/core/registrations';
 import { queryClient, routeKey, usePagedQuery, type Paged } from '@/lib/api';
@@ -13,6 +15,10 @@ export const SEAT_ROUTES = [
   discoverRoutes.count,
   discoverRoutes.map,
   invitationRoutes.received,
+  friendRoutes.going,
+  diverRoutes.going,
+  diverRoutes.organizing,
+  organizationRoutes.activities,
 ];
 
 export function useMyActivities(list: MyList): Paged<ActivityCard> {

@@ -1,7 +1,7 @@
 import { accountRoutes, type User } from '@dive/core/accounts';
 import type { Trip } from '@dive/core/partners';
-import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Card, Chip, EmptyState, QueryFallback, Row, SignedInOnly } from '@/components';
@@ -97,6 +97,13 @@ export function PartnersSection(): ReactNode {
   const { t } = useTranslation();
   const me = useRouteQuery(accountRoutes.me, {}, { offline: true });
   const trips = useTrips();
+  // A notification names the trip that it is about.
+  const named = useLocalSearchParams<{ trip?: string }>().trip;
+  useEffect(() => {
+    if (!named) return;
+    choosePlace(named);
+    router.setParams({ trip: undefined });
+  }, [named]);
   return (
     <SignedInOnly
       icon="map-pin"
