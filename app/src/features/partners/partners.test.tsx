@@ -15,7 +15,7 @@ import {
 
 const day = (days: number) => inDays(days).slice(0, 10);
 const turnOn = async (name: string) =>
-  fireEvent(await screen.findByRole('switch', { name }), 'valueChange', true);
+  fireEvent(await screen.findByLabelText(name), 'valueChange', true);
 
 test('a trip is posted, finds a diver with the reasons, and is deleted', async () => {
   const [me, lee] = await Promise.all([newDiver(), newDiver(unique('Lee'))]);
