@@ -178,7 +178,10 @@ test.describe('with the service worker', () => {
       )
       .toBe(true);
     await context.setOffline(true);
+    const started = page.waitForEvent('worker');
     await page.goto(`/activity/${id}`);
+    const kept = (url) => caches.match(url).then(Boolean);
+    expect(await page.evaluate(kept, (await started).url())).toBe(true);
     await expect(page.getByLabel(/^Pin at Dahab/)).toBeVisible();
   });
 });

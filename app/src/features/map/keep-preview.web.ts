@@ -1,10 +1,12 @@
 import { basemapRoutes, project, SHAPES_MAX_ZOOM, shifted } from '@dive/core/basemap';
 import { fillPath, type Route } from '@dive/core/contract';
 import { wrapLongitude, type Position } from '@dive/core/geo';
+import maplibre from 'maplibre-gl/package.json';
 import { serverUrl } from '@/lib/api';
 import { PREVIEW_ZOOM } from './camera';
 
-const LIBRARY = ['/map/maplibre-gl.mjs', '/map/maplibre-gl-worker.mjs'];
+// MapLibre asks for its worker by version.
+const LIBRARY = ['/map/maplibre-gl.mjs', `/map/maplibre-gl-worker.mjs?v=${maplibre.version}`];
 // In points from the pin: across the widest card, in steps smaller than a tile.
 const EASTWARDS = [-330, 0, 330];
 const SOUTHWARDS = [-64, 64];
