@@ -6,6 +6,7 @@ import { refresh, type Paged } from '@/lib/api';
 import { ListCell } from './ListCell';
 import { COLUMN } from './Screen';
 import { QueryFallback, Skeleton } from './States';
+import { WhileShown } from './WhileShown';
 
 interface PagedListProps<Item> extends Partial<Omit<FlashListProps<Item>, 'data' | 'renderItem'>> {
   paged: Paged<Item>;
@@ -54,6 +55,7 @@ export function PagedList<Item>({
   }
 
   return (
+<WhileShown>
     <FlashList
       data={items}
       renderItem={renderItem}
@@ -74,5 +76,6 @@ export function PagedList<Item>({
       keyboardShouldPersistTaps="handled"
       {...list}
     />
+</WhileShown>
   );
 }

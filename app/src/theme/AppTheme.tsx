@@ -5,8 +5,9 @@ import { useMemo, type ReactNode } from 'react';
 import { configureFonts, PaperProvider, type MD3Theme } from 'react-native-paper';
 // Paper's Babel plugin does not know these two, and would bring in every component for them.
 import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper/lib/module/styles/themes';
-import { FONT, useColors, useScheme, type Colors } from '.';
+import { FONT, useChosenScheme, type Colors } from '.';
 import { ThemeScope } from './ThemeScope';
+import tokens from './tokens.json';
 
 const fonts = configureFonts({
   config: { fontFamily: FONT.regular, fontWeight: '400', letterSpacing: 0 },
@@ -36,8 +37,9 @@ function paperTheme(colors: Colors, dark: boolean): MD3Theme {
 
 /** Feeds the tokens to NativeWind, Paper and navigation. */
 export function AppTheme({ children }: { children: ReactNode }): ReactNode {
-  const colors = useColors();
-  const dark = useScheme() === 'dark';
+  const scheme = useChosenScheme();
+  const colors = tokens[scheme];
+  const dark = scheme === 'dark';
   const themes = useMemo(
     () => ({
       paper: paperTheme(colors, dark),

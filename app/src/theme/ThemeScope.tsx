@@ -1,11 +1,13 @@
 import { vars } from 'nativewind';
 import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useColors } from '.';
+import { SchemeContext, useChosenScheme } from '.';
+import tokens from './tokens.json';
 
 /** Gives the colour classes their values. A modal, drawn outside the app's tree, needs its own. */
 export function ThemeScope({ children }: { children: ReactNode }): ReactNode {
-  const colors = useColors();
+  const scheme = useChosenScheme();
+  const colors = tokens[scheme];
   const variables = useMemo(
     () =>
       vars(Object.fromEntries(Object.entries(colors).map(([name, value]) => [`--${name}`, value]))),
@@ -13,7 +15,7 @@ export function ThemeScope({ children }: { children: ReactNode }): ReactNode {
   );
   return (
     <View className="flex-1" style={variables}>
-      {children}
+      <SchemeContext value={scheme}>{children}</SchemeContext>
     </View>
   );
 }
