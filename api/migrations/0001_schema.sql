@@ -536,6 +536,8 @@ CREATE UNIQUE INDEX "messages_in_order" ON "messages" USING btree (least("sender
 CREATE INDEX "messages_recipient_id_index" ON "messages" USING btree ("recipient_id");--> statement-breakpoint
 CREATE INDEX "messages_unread" ON "messages" USING btree ("recipient_id","sender_id") WHERE "messages"."read_at" is null;--> statement-breakpoint
 CREATE INDEX "messages_by_activity" ON "messages" USING btree ("activity_id") WHERE "messages"."activity_id" is not null;--> statement-breakpoint
+CREATE INDEX "reports_reporter_id_index" ON "reports" USING btree ("reporter_id");--> statement-breakpoint
+CREATE INDEX "reports_target_id_index" ON "reports" USING btree ("target_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "reports_one_open" ON "reports" USING btree ("reporter_id","target_type","target_id") WHERE "reports"."resolved_at" is null;--> statement-breakpoint
 CREATE INDEX "device_tokens_user_id_index" ON "device_tokens" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "device_tokens_session_id_index" ON "device_tokens" USING btree ("session_id");--> statement-breakpoint
@@ -553,6 +555,7 @@ CREATE INDEX "org_members_org_id_role_index" ON "org_members" USING btree ("org_
 CREATE INDEX "org_members_org_id_created_at_user_id_index" ON "org_members" USING btree ("org_id","created_at","user_id");--> statement-breakpoint
 CREATE INDEX "organizations_search" ON "organizations" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "organizations_logo_url_index" ON "organizations" USING btree ("logo_url");--> statement-breakpoint
+CREATE INDEX "organizations_created_by_index" ON "organizations" USING btree ("created_by");--> statement-breakpoint
 CREATE INDEX "buddy_pairs_user_id_buddy_id_index" ON "buddy_pairs" USING btree ("user_id","buddy_id");--> statement-breakpoint
 CREATE INDEX "buddy_pairs_buddy_id_index" ON "buddy_pairs" USING btree ("buddy_id");--> statement-breakpoint
 CREATE INDEX "invitations_inviter_id_index" ON "invitations" USING btree ("inviter_id");--> statement-breakpoint

@@ -5,7 +5,7 @@ import * as z from 'zod';
 import { personColumns } from '../accounts/columns';
 import { users } from '../accounts/tables';
 import { activities } from '../activities/tables';
-import { areFriends, visibleTo, type UserRef } from '../friends/conditions';
+import { areFriends, hiddenFrom, visibleTo, type UserRef } from '../friends/conditions';
 import { found, readCursor, toPage, type Db } from '../platform/database';
 import { conversations, messages, presences } from './tables';
 
@@ -135,7 +135,12 @@ export async function countUnreadMessages(db: Db, viewerId: string): Promise<num
   const [unread] = await db
     .select({ count: sql<number>`count(*)::int` })
     .from(messages)
-    .innerJoin(users, eq(users.id, messages.senderId))
-    .where(and(eq(messages.recipientId, viewerId), isNull(messages.readAt), visibleTo(viewerId)));
+    .where(
+      and(
+        eq(messages.recipientId, viewerId),
+        isNull(messages.readAt),
+        sql`${messages.senderId} not in ${hiddenFrom(viewerId)}`,
+      ),
+    );
   return unread?.count ?? 0;
 }

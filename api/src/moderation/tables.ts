@@ -1,6 +1,6 @@
 import { REPORT_REASONS, REPORT_TARGETS } from '@dive/core/moderation';
 import { sql } from 'drizzle-orm';
-import { pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { authorId } from '../accounts/columns';
 import { createdAt, instant, primaryId } from '../platform/database/columns';
 
@@ -17,6 +17,8 @@ export const reports = pgTable(
     resolvedAt: instant(),
   },
   (table) => [
+    index().on(table.reporterId),
+    index().on(table.targetId),
     uniqueIndex('reports_one_open')
       .on(table.reporterId, table.targetType, table.targetId)
       .where(sql`${table.resolvedAt} is null`),

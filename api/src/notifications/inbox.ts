@@ -10,7 +10,7 @@ import * as z from 'zod';
 import { personColumns } from '../accounts/columns';
 import { users } from '../accounts/tables';
 import { activities } from '../activities/tables';
-import { blockedBetween } from '../friends/conditions';
+import { blockedBetween, hiddenFrom } from '../friends/conditions';
 import { organizations } from '../organizations/tables';
 import { readCursor, toPage, type Db } from '../platform/database';
 import { notifications } from './tables';
@@ -22,8 +22,10 @@ const PERSONAL_KINDS = (Object.keys(PREF_OF_KIND) as NotificationKind[]).filter(
     kind !== 'pair_ended',
 );
 
+const isImpersonal = notInArray(notifications.kind, PERSONAL_KINDS);
+
 /** For a query that joins the actor as `users`. */
-const isShown = sql`(${notInArray(notifications.kind, PERSONAL_KINDS)} or (${users.suspendedAt} is null
+const isShown = sql`(${isImpersonal} or (${users.suspendedAt} is null
   and not ${blockedBetween(notifications.userId, notifications.actorId)}))`;
 
 /** Newest first, with their subjects, and without those that a block hides. */
@@ -70,11 +72,12 @@ export async function listInbox(
 }
 
 export async function countUnread(db: Db, userId: string): Promise<number> {
+  // As `isShown`, without a look-up for each of what may be thousands.
+  const isCounted = sql`(${isImpersonal} or (${notifications.actorId} in ${hiddenFrom(userId)}) is not true)`;
   const [unread] = await db
     .select({ count: sql<number>`count(*)::int` })
     .from(notifications)
-    .leftJoin(users, eq(users.id, notifications.actorId))
-    .where(and(eq(notifications.userId, userId), isNull(notifications.readAt), isShown));
+    .where(and(eq(notifications.userId, userId), isNull(notifications.readAt), isCounted));
   return unread?.count ?? 0;
 }
 

@@ -21,6 +21,7 @@ export const organizations = pgTable(
   (table) => [
     index('organizations_search').using('gin', table.searchText.op('gin_trgm_ops')),
     index().on(table.logoUrl),
+    index().on(table.createdBy),
   ],
 );
 

@@ -55,27 +55,27 @@ export function PagedList<Item>({
   }
 
   return (
-<WhileShown>
-    <FlashList
-      data={items}
-      renderItem={renderItem}
-      CellRendererComponent={ListCell}
-      keyExtractor={(item, index) => (item as { id?: string }).id ?? String(index)}
-      ListHeaderComponent={
-        <View className={`${COLUMN} gap-3 ${header ? 'py-3' : 'pt-3'}`}>{header}</View>
-      }
-      ListFooterComponent={<View className={`paged-list ${COLUMN} pb-3`}>{footer()}</View>}
-      onEndReached={() => {
-        if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError)
-          void query.fetchNextPage();
-      }}
-      onEndReachedThreshold={2}
-      maintainVisibleContentPosition={{ disabled: true }}
-      refreshing={pulling}
-      onRefresh={pull}
-      keyboardShouldPersistTaps="handled"
-      {...list}
-    />
-</WhileShown>
+    <WhileShown>
+      <FlashList
+        data={items}
+        renderItem={renderItem}
+        CellRendererComponent={ListCell}
+        keyExtractor={(item, index) => (item as { id?: string }).id ?? String(index)}
+        ListHeaderComponent={
+          <View className={`${COLUMN} gap-3 ${header ? 'py-3' : 'pt-3'}`}>{header}</View>
+        }
+        ListFooterComponent={<View className={`paged-list ${COLUMN} pb-3`}>{footer()}</View>}
+        onEndReached={() => {
+          if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError)
+            void query.fetchNextPage();
+        }}
+        onEndReachedThreshold={2}
+        maintainVisibleContentPosition={{ disabled: true }}
+        refreshing={pulling}
+        onRefresh={pull}
+        keyboardShouldPersistTaps="handled"
+        {...list}
+      />
+    </WhileShown>
   );
 }
