@@ -37,6 +37,8 @@ export interface Submission {
   outcome: FormOutcome | null;
   isDirty: boolean;
   isSaved(): boolean;
+  /** For a diver who leaves: a slow write that ends later no longer navigates. */
+  abandon(): void;
 }
 
 export type WriteForm<Values extends FieldValues, Valid> = UseFormReturn<Values, unknown, Valid> &
@@ -91,7 +93,7 @@ export function useWriteForm<Values extends FieldValues, Valid, Reply>(
       const reply = await write(values, signal);
       saved.current = true;
       void refresh(...refreshes);
-      onDone?.(reply);
+      if (!signal.aborted) onDone?.(reply);
     } catch (error) {
       if (!signal.aborted) void explain(error);
     } finally {
@@ -122,5 +124,6 @@ export function useWriteForm<Values extends FieldValues, Valid, Reply>(
     outcome,
     isDirty: form.formState.isDirty,
     isSaved: () => saved.current,
+    abandon: () => attempt.current?.abort(),
   };
 }

@@ -18,13 +18,16 @@ export function FormScreen({ form, submitLabel, footer, ...screen }: FormScreenP
   const { t } = useTranslation();
   const navigation = useNavigation();
 
-  const ask = (): Promise<boolean> =>
-    confirm({
+  async function ask(): Promise<boolean> {
+    const discards = await confirm({
       title: t('common.form.discard.title'),
       message: t('common.form.discard.message'),
       confirmLabel: t('common.form.discard.confirm'),
       cancelLabel: t('common.form.discard.cancel'),
     });
+    if (discards) form.abandon();
+    return discards;
+  }
 
   usePageGuard({ isAtRisk: () => form.isDirty && !form.isSaved(), ask });
   usePreventRemove(form.isDirty, ({ data }) => {
