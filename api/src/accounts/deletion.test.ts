@@ -53,6 +53,8 @@ test("no row or file keeps the user's name, address or uploads, but for what oth
   const texts = { title: signed, description: signed, meetingNote: signed, priceText: signed };
   const own = await publish(server, leaver, { ...texts, placeName: 'Łukasz Żaq’s jetty' });
   await publish(server, leaver, { ...texts, status: 'draft' });
+  const renamed = await publish(server, leaver, { title: 'Zaqs wreck weekend' });
+  await made(leaver.patch(`/activities/${renamed.id}`, { title: 'Wreck weekend' }));
   await register(friend, own);
   await made(leaver.patch(`/activities/${own.id}`, { startAt: server.inDays(9) }));
   const theirs = await publish(server, friend, { requiredDocKinds: ['medical'] });

@@ -1,4 +1,5 @@
 import { and, eq, gt, isNull, or, sql } from 'drizzle-orm';
+import { isUnpublished } from '../activities/access';
 import { activities } from '../activities/tables';
 import { removeFilesOf } from '../files/removal';
 import { reports } from '../moderation/tables';
@@ -29,7 +30,7 @@ async function lockActivitiesOf(tx: Db, userId: string): Promise<void> {
 
 async function withdrawActivitiesOf(tx: Db, userId: string, now: string): Promise<void> {
   const isPersonal = and(eq(activities.publisherUserId, userId), isNull(activities.orgId));
-  await tx.delete(activities).where(and(isPersonal, eq(activities.status, 'draft')));
+  await tx.delete(activities).where(and(isPersonal, isUnpublished));
   const cancelled = await tx
     .update(activities)
     .set({ status: 'cancelled', revision: sql`${activities.revision} + 1` })
@@ -50,7 +51,8 @@ export function deleteAccount({ db, config, now }: Context, userId: string): Pro
     await eraseNames(tx, user);
     await dropProofsOf(tx, user);
     await tx.delete(reports).where(eq(reports.targetId, userId));
-    await removeFilesOf({ db: tx, config }, userId);
-    await tx.delete(users).where(eq(users.id, userId));
+    await removeFilesOf({ db: tx, config }, userId, () =>
+      tx.delete(users).where(eq(users.id, userId)),
+    );
   });
 }

@@ -12,12 +12,25 @@ export function represents(userId: UserId, orgId: string | SQLWrapper): SQL<bool
     where standing.org_id = ${orgId} and standing.user_id = ${userId} and standing.role <> 'member')`;
 }
 
-/** An organization's activity follows the current role alone, whoever published it. */
+/**
+ * An organization's activity follows the current role alone, whoever published it. Nobody manages
+ * a hidden one.
+ */
 export function managesActivity(userId: UserId): SQL<boolean> {
   // Spelt out, because Drizzle drops the table's name from columns when it selects from one table.
   const orgId = sql`${activities}.org_id`;
-  return sql`case when ${orgId} is null then coalesce(${activities.publisherUserId} = ${userId}, false)
+  return sql`case when ${activities}.hidden_by is not null then false
+    when ${orgId} is null then coalesce(${activities.publisherUserId} = ${userId}, false)
     else ${represents(userId, orgId)} end`;
+}
+
+/** Drafts that go with their owner. A hidden activity stays, with its divers' registrations. */
+export const isUnpublished = sql`(${activities.status} = 'draft' and ${activities.hiddenBy} is null)`;
+
+/** For a query on another table, with its column that names an activity. */
+export function isHidden(activityId: SQLWrapper): SQL<boolean> {
+  return sql`exists (select from ${activities} hidden
+    where hidden.id = ${activityId} and hidden.hidden_by is not null)`;
 }
 
 /** Reads an activity for one of its organizers. With `lock`, others wait until `db` commits. */

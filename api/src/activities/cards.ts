@@ -8,7 +8,7 @@ const organizer: SQL<Organizer | null> = sql`case when ${activities}.org_id is n
   then (select json_build_object('kind', 'organization', 'id', o.id, 'name', o.name, 'username', null, 'imageUrl', o.logo_url)
     from ${organizations} o where o.id = ${activities}.org_id)
   else (select json_build_object('kind', 'diver', 'id', u.id, 'name', u.display_name, 'username', u.username, 'imageUrl', u.avatar_url)
-    from ${users} u where u.id = ${activities}.publisher_user_id) end`;
+    from ${users} u where u.id = ${activities}.publisher_user_id and u.suspended_at is null) end`;
 
 /** Select these from `activities`, then pass each row through `toCard`. */
 export const cardColumns = {

@@ -8,6 +8,7 @@ import {
 import { Refusal } from '@dive/core/contract';
 import { and, eq, lte, sql } from 'drizzle-orm';
 import * as z from 'zod';
+import { forgetWords } from '../discover/forget-words';
 import { readRole } from '../organizations/access';
 import type { Context } from '../platform/context';
 import { found, type Db } from '../platform/database';
@@ -107,6 +108,8 @@ export function updateActivity(
       .update(activities)
       .set({ ...after, ...derivedColumns(after), revision: before.revision + 1 })
       .where(eq(activities.id, id));
+    if (after.title !== before.title || after.placeName !== before.placeName)
+      await forgetWords(tx, before.searchText);
     await announceChange(tx, before, after);
   }
   return db.transaction((tx) => withSeats(tx, id, now, () => edit(tx)));

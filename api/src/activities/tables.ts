@@ -53,6 +53,9 @@ export const activities = pgTable(
     cancelReason: text().notNull().default(''),
     /** Rises with each edit; calendars read it as SEQUENCE. */
     revision: integer().notNull().default(0),
+    /** A hidden activity is stored as a draft that nobody manages, so whatever skips drafts skips it. */
+    hiddenBy: text({ enum: ['operator', 'suspension'] }),
+    statusBeforeHiding: text({ enum: ACTIVITY_STATUSES }),
     publisherUserId: authorId(),
     orgId: uuid().references(() => organizations.id, { onDelete: 'set null' }),
     createdAt: createdAt(),
@@ -63,6 +66,7 @@ export const activities = pgTable(
       'activities_never_overbooked',
       sql`${table.confirmedCount} + ${table.pendingCount} <= ${table.capacity}`,
     ),
+    check('activities_hidden_as_draft', sql`${table.hiddenBy} is null or ${table.status} = 'draft'`),
     index().on(table.publisherUserId, table.startAt),
     index().on(table.orgId, table.startAt),
     index().on(table.siteId, table.startAt),

@@ -1,11 +1,10 @@
 import { LINK_MINUTES, username } from '@dive/core/accounts';
 import type { Command } from 'commander';
-import { and, eq, isNull } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { revokeAccess } from '../accounts/credentials';
 import { issueLink } from '../accounts/links';
 import { users, type UserRow } from '../accounts/tables';
-import { activities } from '../activities/tables';
-import { describeContent } from '../moderation/listing';
+import { hideActivitiesOf, unhideActivitiesOf } from '../moderation/activities';
 import { OperatorError } from '../platform/config';
 import type { Db } from '../platform/database';
 import { withExistingInstance, type Instance } from './instance';
@@ -19,28 +18,20 @@ export async function userNamed(db: Db, given: string): Promise<UserRow> {
 }
 
 async function suspend({ db, now }: Instance, { id, username }: UserRow): Promise<void> {
-  await db.transaction(async (tx) => {
+  const hidden = await db.transaction(async (tx) => {
     await tx.update(users).set({ suspendedAt: now() }).where(eq(users.id, id));
     await revokeAccess(tx, id);
+    return hideActivitiesOf(tx, id, now);
   });
-  console.log(`@${username} is suspended and signed out.`);
-  const listed = await db
-    .select({ id: activities.id })
-    .from(activities)
-    .where(
-      and(
-        eq(activities.publisherUserId, id),
-        isNull(activities.orgId),
-        eq(activities.status, 'published'),
-      ),
-    );
-  for (const activity of listed)
-    console.log(`Still published: ${await describeContent(db, 'activity', activity.id)}`);
+  console.log(`@${username} is suspended and signed out. Activities hidden: ${hidden}.`);
 }
 
-async function unsuspend({ db }: Instance, { id, username }: UserRow): Promise<void> {
-  await db.update(users).set({ suspendedAt: null }).where(eq(users.id, id));
-  console.log(`@${username} can sign in again.`);
+async function unsuspend({ db, now }: Instance, { id, username }: UserRow): Promise<void> {
+  const restored = await db.transaction(async (tx) => {
+    await tx.update(users).set({ suspendedAt: null }).where(eq(users.id, id));
+    return unhideActivitiesOf(tx, id, now);
+  });
+  console.log(`@${username} can sign in again. Activities back: ${restored}.`);
 }
 
 async function printLink(instance: Instance, user: UserRow): Promise<void> {
@@ -51,7 +42,7 @@ async function printLink(instance: Instance, user: UserRow): Promise<void> {
 
 export function addAccountCommands(program: Command): void {
   const commands = [
-    ['suspend', 'sign an account out, keep it out, and hide it from other divers', suspend],
+    ['suspend', 'sign an account out, keep it out, and hide it and its own activities', suspend],
     ['unsuspend', 'lift a suspension', unsuspend],
     ['sign-in-link', 'print a link for someone who is locked out', printLink],
   ] as const;

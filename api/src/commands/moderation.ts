@@ -1,7 +1,8 @@
 import { Argument, type Command } from 'commander';
 import { eq } from 'drizzle-orm';
+import { unhideActivity } from '../moderation/activities';
 import { CONTENT, hideContent, type ContentType } from '../moderation/content';
-import { describeContent, describeOpenReports, describeSiteContent } from '../moderation/listing';
+import { describeContent, describeHiddenActivities, describeOpenReports, describeSiteContent } from '../moderation/listing';
 import { closeReports } from '../moderation/reports';
 import { reports } from '../moderation/tables';
 import { OperatorError } from '../platform/config';
@@ -38,9 +39,8 @@ async function hide(
   if (!description) throw new OperatorError(`No ${type} has the id ${id}.`);
   console.log(description);
   if (!isConfirmed) {
-    throw new OperatorError(
-      `Hiding ${CONTENT[type].effect}. It cannot be undone: add --yes to go ahead.`,
-    );
+    const undoing = type === 'activity' ? 'unhide-activity undoes it' : 'It cannot be undone';
+    throw new OperatorError(`Hiding ${CONTENT[type].effect}. ${undoing}: add --yes to go ahead.`);
   }
   await hideContent(instance, type, id);
   console.log(`The ${type} is hidden.`);
@@ -81,8 +81,29 @@ export function addModerationCommands(program: Command): void {
     .addArgument(new Argument('<type>').choices(Object.keys(CONTENT)))
     .argument('<id>', "its id; an activity's address and a profile's username work too")
     .option('--yes', 'go ahead; without it, the content is only shown', false)
-    .description('take content down for good, and close the reports on it')
+    .description('take content down, and close the reports on it')
     .action((type: ContentType, given: string, { yes }: { yes: boolean }) =>
       withExistingInstance((instance) => hide(instance, type, given, yes)),
+    );
+
+  program
+    .command('hidden-activities')
+    .description('list the activities that are hidden')
+    .action(() =>
+      withExistingInstance(({ db }) =>
+        printAll(describeHiddenActivities(db), 'No activity is hidden.'),
+      ),
+    );
+
+  program
+    .command('unhide-activity')
+    .argument('<id>', 'its id, or the address of its page', idIn)
+    .description('bring a hidden activity back, with its registrations and discussion')
+    .action((id: string) =>
+      withExistingInstance(async ({ db, now }) => {
+        if (!(await db.transaction((tx) => unhideActivity(tx, id, now))))
+          throw new OperatorError(`No hidden activity has the id ${id}.`);
+        console.log('The activity is back.');
+      }),
     );
 }

@@ -42,7 +42,7 @@ function isDocumentFor(userId: string, now: string): SQL {
 function isMaterialFor(userId: string): SQL {
   return sql`exists (select 1 from ${materials}
     join ${activities} on ${activities.id} = ${materials.activityId}
-    where ${materials.fileId} = ${files.id} and (${managesActivity(userId)}
+    where ${materials.fileId} = ${files.id} and ${activities.hiddenBy} is null and (${managesActivity(userId)}
       or exists (select 1 from ${registrations} where ${registrations.activityId} = ${activities.id}
         and ${registrations.userId} = ${userId} and ${registrations.status} = 'confirmed')))`;
 }

@@ -65,11 +65,12 @@ export async function sweepFiles(context: Context): Promise<void> {
 
 /**
  * Removes all that a user uploaded, with the records that hold it. The bytes do not come back on
- * a rollback: in an account's deletion, pass the transaction as `db` just before the user's row goes.
+ * a rollback, so they go last: after `alongside`, which is the rest of the caller's transaction.
  */
-export async function removeFilesOf({ db, config }: Store, userId: string): Promise<void> {
+export async function removeFilesOf({ db, config }: Store, userId: string, alongside?: () => Promise<unknown>): Promise<void> {
   const removed = await db.delete(files).where(eq(files.ownerId, userId)).returning();
   const urls = removed.map(({ id }) => thumbnailUrl(id));
   await db.update(organizations).set({ logoUrl: null }).where(inArray(organizations.logoUrl, urls));
+  await alongside?.();
   await rm(folderOf(config, userId), { recursive: true, force: true });
 }

@@ -1,8 +1,8 @@
 import { id, instant, Refusal, type Page, type PageQuery } from '@dive/core/contract';
 import { MAX_MATERIALS, type Material, type NewMaterial } from '@dive/core/manage';
-import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, not, sql, type SQL } from 'drizzle-orm';
 import * as z from 'zod';
-import { requireManaged } from '../activities/access';
+import { isHidden, requireManaged } from '../activities/access';
 import { releaseFile, requireOwnFile } from '../files';
 import { files } from '../files/tables';
 import { notify } from '../notifications/notify';
@@ -21,7 +21,7 @@ export async function listMaterials(
   activityId: string,
   { cursor, limit }: PageQuery,
 ): Promise<Page<Material>> {
-  const isOwnSeat = and(isConfirmedFor(activityId), eq(registrations.userId, viewerId));
+  const isOwnSeat = and(isConfirmedFor(activityId), eq(registrations.userId, viewerId), not(isHidden(sql`${activityId}`)));
   if ((await db.$count(registrations, isOwnSeat)) === 0)
     await requireManaged(db, activityId, viewerId);
   const after = readCursor(cursor, z.tuple([instant, id]));

@@ -38,11 +38,14 @@ const upload = async () =>
   (await createClient(() => server.url, author.token).post('/files', fileForm(PNG))).body.id;
 
 test(
-  'a reported activity is shown, then hidden everywhere, and its divers are told',
+  'a reported activity is shown, then hidden everywhere with notice, and comes back whole',
   SLOW,
   async () => {
     const { id, startAt } = await author.publish({ title: 'Zorblat \u001b[2J dive' });
     await reader.post(`/activities/${id}/registrations`, {});
+    await reader.post(`/activities/${id}/posts`, { body: 'Who drives?' });
+    const fileId = await upload();
+    await author.post(`/activities/${id}/materials`, { fileId, title: 'Plan' });
     await reader.post('/reports', { targetType: 'activity', targetId: id, reason: 'unsafe' });
     await reader.post('/reports', { targetType: 'user', targetId: author.id, reason: 'spam' });
     const listed = await run('reports');
@@ -68,14 +71,21 @@ test(
       expect(view).not.toBe(before[index]);
       expect(view).not.toMatch(new RegExp(`Zorblat|${id}|"count":1`));
     }
-    for (const path of ['', '/calendar.ics', '/posts'])
-      expect(
-        (await createClient(() => server.url, author.token).get(`/activities/${id}${path}`)).status,
-      ).toBe(404);
+    const [asAuthor, asReader] = [author, reader].map(({ token }) =>
+      createClient(() => server.url, token),
+    );
+    for (const path of ['', '/calendar.ics', '/posts', '/materials', '/participants.csv'])
+      for (const client of [asAuthor, asReader])
+        expect((await client.get(`/activities/${id}${path}`)).status, path).toBe(404);
+    expect((await asReader.get(`/files/${fileId}`)).status).toBe(403);
+    expect((await asReader.post(`/activities/${id}/registrations`, {})).status).toBe(404);
+    expect((await asAuthor.patch(`/activities/${id}`, { status: 'published' })).status).toBe(404);
+    expect((await asAuthor.delete(`/activities/${id}`)).status).toBe(404);
+    expect((await author.get('/me/activities?list=drafts')).items).toEqual([]);
     expect(await (await fetch(address)).text()).not.toContain('Zorblat');
     expect((await reader.get('/notifications')).items).toMatchObject([
       {
-        kind: 'activity_removed',
+        kind: 'activity_hidden',
         details: { startOn: expect.stringContaining(startAt.slice(0, 4)) },
       },
     ]);
@@ -84,6 +94,13 @@ test(
     expect(open).not.toContain(id);
     await run('close-report', /^report (\S+)/.exec(open)[1]);
     expect(await run('reports')).toContain('No report is open');
+
+    expect(await run('hidden-activities')).toContain(id);
+    await run('unhide-activity', address);
+    expect(await views()).toEqual(before);
+    expect((await reader.get(`/activities/${id}/posts`)).items[0].body).toBe('Who drives?');
+    expect((await asReader.get(`/files/${fileId}`)).status).toBe(200);
+    expect((await reader.get('/notifications')).items[0].kind).toBe('activity_restored');
   },
 );
 
@@ -121,13 +138,19 @@ test("a profile's text and picture, a post and a site's content are hidden", SLO
 });
 
 test('a suspension keeps an account out, and a link lets a locked-out diver in', SLOW, async () => {
-  const { username, id, get } = await signUpDiver(server.url);
+  const { username, id, get, publish } = await signUpDiver(server.url);
+  const [dive, offending] = [await publish(), await publish()];
   await run('suspend', username);
+  await expect(reader.post(`/activities/${dive.id}/registrations`, {})).rejects.toThrow('not_found');
+  expect(JSON.stringify(await reader.get('/activities'))).not.toContain(dive.id);
+  await run('hide', 'activity', offending.id, '--yes');
   await expect(reader.get(`/users/${username}`)).rejects.toThrow('not_found');
   const signIn = await guest.post('/auth/password', { email: username, password: PASSWORD });
   expect(signIn.body.error.code).toBe('account_suspended');
   await run('unsuspend', username);
   await expect(get('/me')).rejects.toThrow('sign_in_required');
+  expect((await guest.get(`/activities/${dive.id}`)).body.status).toBe('published');
+  expect((await guest.get(`/activities/${offending.id}`)).status).toBe(404);
 
   const [link] = (await run('sign-in-link', username)).split('\n');
   expect(link).toContain(`${server.url}/sign-in?code=`);

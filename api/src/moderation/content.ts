@@ -1,21 +1,18 @@
-import { ACTIVE_STATUSES } from '@dive/core/activities';
 import { fileIdIn } from '@dive/core/files';
-import { and, eq, inArray, ne, sql } from 'drizzle-orm';
+import { and, eq, not, sql } from 'drizzle-orm';
 import { userSearchText } from '../accounts/search-text';
 import { readUser } from '../accounts/service';
 import { users } from '../accounts/tables';
-import { organizerIds } from '../activities/access';
+import { isUnpublished } from '../activities/access';
 import { activities } from '../activities/tables';
-import { forgetWords } from '../discover/forget-words';
 import { erasePost } from '../discussions/erase';
 import { posts } from '../discussions/tables';
 import { releaseFile } from '../files/removal';
-import { notify } from '../notifications/notify';
 import type { Context } from '../platform/context';
 import { found, type Db } from '../platform/database';
 import { certifications, equipment } from '../profile/tables';
-import { registrations } from '../registrations/tables';
 import { siteConditions, sitePhotos } from '../sites/tables';
+import { hideActivity } from './activities';
 import { closeReports } from './reports';
 import { reports } from './tables';
 
@@ -50,21 +47,6 @@ async function hideProfile(tx: Db, id: string): Promise<string | null> {
   return fileIdIn(avatarUrl);
 }
 
-/** The row goes, so that no list, count or preview has a flag to overlook. */
-async function hideActivity(tx: Db, id: string): Promise<void> {
-  const activity = found(
-    await tx.select().from(activities).where(eq(activities.id, id)).for('update'),
-  );
-  const divers = await tx
-    .select({ id: registrations.userId })
-    .from(registrations)
-    .where(and(eq(registrations.activityId, id), inArray(registrations.status, ACTIVE_STATUSES)));
-  const told = new Set([...divers.map((diver) => diver.id), ...(await organizerIds(tx, activity))]);
-  await tx.delete(activities).where(eq(activities.id, id));
-  await forgetWords(tx, activity.searchText);
-  await notify(tx, [...told], { kind: 'activity_removed', details: { startOn: activity.startOn } });
-}
-
 export const CONTENT = {
   profile: {
     effect:
@@ -80,7 +62,7 @@ export const CONTENT = {
     hide: hideProfile,
   },
   activity: {
-    effect: 'deletes it with its registrations and discussion, and tells its divers and organizers',
+    effect: 'takes it out of sight, and tells its divers and organizers',
     read: (db, id) =>
       db
         .select({
@@ -88,7 +70,7 @@ export const CONTENT = {
           text: sql<string>`${activities.title} || ': ' || ${activities.description}`,
         })
         .from(activities)
-        .where(and(eq(activities.id, id), ne(activities.status, 'draft'))),
+        .where(and(eq(activities.id, id), not(isUnpublished))),
     hide: hideActivity,
   },
   post: {

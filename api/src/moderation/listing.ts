@@ -1,5 +1,6 @@
-import { desc, eq, isNull } from 'drizzle-orm';
+import { desc, eq, isNotNull, isNull } from 'drizzle-orm';
 import { users } from '../accounts/tables';
+import { activities } from '../activities/tables';
 import type { Db } from '../platform/database';
 import { siteConditions, sitePhotos } from '../sites/tables';
 import { CONTENT, type ContentType } from './content';
@@ -45,6 +46,15 @@ export async function* describeOpenReports(db: Db): AsyncGenerator<string> {
       (await describeContent(db, type, targetId)) ?? `${type} ${targetId} no longer exists`,
     ].join('\n  ');
   }
+}
+
+export async function* describeHiddenActivities(db: Db): AsyncGenerator<string> {
+  const hidden = await db
+    .select({ id: activities.id })
+    .from(activities)
+    .where(isNotNull(activities.hiddenBy))
+    .orderBy(activities.startAt);
+  for (const { id } of hidden) yield (await describeContent(db, 'activity', id)) ?? '';
 }
 
 /** Photos, then conditions, newest first. */

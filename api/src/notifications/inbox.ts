@@ -9,6 +9,7 @@ import { and, desc, eq, inArray, isNull, lte, notInArray, sql, type SQL } from '
 import * as z from 'zod';
 import { personColumns } from '../accounts/columns';
 import { users } from '../accounts/tables';
+import { isHidden } from '../activities/access';
 import { activities } from '../activities/tables';
 import { blockedBetween, hiddenFrom } from '../friends/conditions';
 import { organizations } from '../organizations/tables';
@@ -26,9 +27,10 @@ const isImpersonal = notInArray(notifications.kind, PERSONAL_KINDS);
 
 /** For a query that joins the actor as `users`. */
 const isShown = sql`(${isImpersonal} or (${users.suspendedAt} is null
-  and not ${blockedBetween(notifications.userId, notifications.actorId)}))`;
+  and not ${blockedBetween(notifications.userId, notifications.actorId)}))
+  and not ${isHidden(notifications.activityId)}`;
 
-/** Newest first, with their subjects, and without those that a block hides. */
+/** Newest first, with their subjects, and without those that a block or the operator hides. */
 export function selectNotifications(
   db: Db,
   where: SQL | undefined,

@@ -2,6 +2,7 @@ import { Refusal } from '@dive/core/contract';
 import { fileIdIn, thumbnailUrl } from '@dive/core/files';
 import type { NewOrganization, OrganizationChanges } from '@dive/core/organizations';
 import { and, eq, gt } from 'drizzle-orm';
+import { isUnpublished } from '../activities/access';
 import { activities } from '../activities/tables';
 import { releaseFile, requireOwnFile } from '../files';
 import type { Context } from '../platform/context';
@@ -80,7 +81,7 @@ export async function deleteOrganization(
     // The stronger lock also waits for an activity that is being published right now.
     await tx.select().from(organizations).where(eq(organizations.id, id)).for('update');
     const isIts = eq(activities.orgId, id);
-    await tx.delete(activities).where(and(isIts, eq(activities.status, 'draft')));
+    await tx.delete(activities).where(and(isIts, isUnpublished));
     const upcoming = await tx.$count(
       activities,
       and(isIts, eq(activities.status, 'published'), gt(activities.endAt, context.now())),

@@ -13,23 +13,23 @@ function noticeOf(before: ActivityRow, after: ActivityRow): Notice | undefined {
   return { kind: 'activity_changed', activityId, details: { changed, placeName: after.placeName } };
 }
 
-/** Tells confirmed, pending and waitlisted divers of a change to the dates, place or status. */
+/** The confirmed, pending and waitlisted divers. */
+export async function activeDiverIds(tx: Db, activityId: string): Promise<string[]> {
+  const divers = await tx
+    .select({ id: registrations.userId })
+    .from(registrations)
+    .where(
+      and(eq(registrations.activityId, activityId), inArray(registrations.status, ACTIVE_STATUSES)),
+    );
+  return divers.map(({ id }) => id);
+}
+
+/** Tells its divers of a change to the dates, place or status. */
 export async function announceChange(
   tx: Db,
   before: ActivityRow,
   after: ActivityRow,
 ): Promise<void> {
   const notice = noticeOf(before, after);
-  if (!notice) return;
-  const divers = await tx
-    .select({ userId: registrations.userId })
-    .from(registrations)
-    .where(
-      and(eq(registrations.activityId, after.id), inArray(registrations.status, ACTIVE_STATUSES)),
-    );
-  await notify(
-    tx,
-    divers.map(({ userId }) => userId),
-    notice,
-  );
+  if (notice) await notify(tx, await activeDiverIds(tx, after.id), notice);
 }

@@ -1,7 +1,7 @@
 import type { ActivityCard, RegistrationStatus } from '@dive/core/activities';
 import { id, type Page, type PageQuery } from '@dive/core/contract';
 import type { MyList } from '@dive/core/registrations';
-import { and, eq, gt, inArray, lte, ne, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNull, lte, ne, or, sql, type SQL } from 'drizzle-orm';
 import * as z from 'zod';
 import { managesActivity } from '../activities/access';
 import { cardColumns, toCard } from '../activities/cards';
@@ -52,6 +52,7 @@ export async function listMyActivities(
     .where(
       and(
         conditionOf(list, userId, now),
+        isNull(activities.hiddenBy),
         after && sql`(${place}, ${activities.id}) > (${after[0]}::float8, ${after[1]}::uuid)`,
       ),
     )

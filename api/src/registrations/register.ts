@@ -99,7 +99,8 @@ export function register(
         .select({ id: registrations.id, status: registrations.status })
         .from(registrations)
         .where(and(eq(registrations.activityId, activityId), eq(registrations.userId, userId)));
-      if (earlier && isActive(earlier.status) && activity.status !== 'cancelled') return earlier.id;
+      const isOff = activity.status === 'cancelled' || activity.hiddenBy !== null;
+      if (earlier && isActive(earlier.status) && !isOff) return earlier.id;
       requireOpen(activity, now());
       if (earlier?.status === 'rejected') throw new Refusal(409, 'registration_rejected');
       if (earlier) await detachAll(tx, earlier.id);

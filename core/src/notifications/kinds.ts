@@ -12,7 +12,8 @@ export type NotificationPref = (typeof NOTIFICATION_PREFS)[number];
 export const PREF_OF_KIND = {
   activity_changed: 'changeToActivity',
   activity_cancelled: 'changeToActivity',
-  activity_removed: 'changeToActivity',
+  activity_hidden: 'changeToActivity',
+  activity_restored: 'changeToActivity',
   material_added: 'changeToActivity',
   registration_received: 'registrationUpdates',
   registration_withdrawn: 'registrationUpdates',
@@ -46,6 +47,6 @@ export interface NotificationDetails {
   equipmentId?: string;
   equipmentName?: string;
   dueOn?: string;
-  /** The day of an activity that no longer exists. */
+  /** The day of an activity that is hidden, and so cannot be named. */
   startOn?: string;
 }

@@ -35,7 +35,7 @@ export function sentenceOf({ kind, actor, activity, organization, details }: Not
 /** The address of the screen that a notification is about. */
 export function addressOf({ kind, actor, activity, organization, details }: Notification): string {
   if (kind === 'message' && actor) return `/chat/${actor.username}`;
-  if (kind === 'activity_removed') return '/my-activities';
+  if (kind === 'activity_hidden') return '/my-activities';
   if (kind === 'service_due')
     return details.equipmentId ? `/equipment/${details.equipmentId}` : '/profile';
   if (kind === 'trip_overlap') return `/community?section=partners&trip=${details.tripId ?? ''}`;
