@@ -70,7 +70,7 @@ test('two strangers go from overlapping trips to friends, partners and a pair on
   await expect(shown(his, /^Mia invited you$/)).toBeVisible();
   await expect(shown(his, '1 friend going').first()).toBeVisible();
   await his.getByRole('link', { name: dive.title }).first().click();
-  await expect(shown(his, 'Mia invited you. No seat is held until you register.')).toBeVisible();
+  await expect(shown(his, 'Mia invited you. No spot is held until you register.')).toBeVisible();
   await expect(shown(his, 'Mia is going')).toBeVisible();
   await register(his);
   await button(his, 'Pair up with Mia').click();

@@ -1,11 +1,10 @@
 import { readFileSync } from 'node:fs';
-import { radians } from '@dive/core/geo';
+import { KM_A_DEGREE, radians } from '@dive/core/geo';
 import type { GeometryCollection, MultiLineString, MultiPolygon, Polygon } from 'geojson';
 import { mesh } from 'topojson-client';
 
 type Ring = number[][];
 
-const KM_PER_DEGREE = 111.2;
 
 function readData<Data>(file: string): Data {
   return JSON.parse(readFileSync(new URL(import.meta.resolve(file)), 'utf8')) as Data;
@@ -24,7 +23,7 @@ function squareKm(ring: Ring): number {
     const [[lonA = 0, latA = 0] = [], [lonB = 0, latB = 0] = []] = [ring[at - 1], ring[at]];
     doubled += (lonB - lonA) * (Math.sin(radians(latA)) + Math.sin(radians(latB)));
   }
-  return (Math.abs(doubled / 2) * KM_PER_DEGREE ** 2) / radians(1);
+  return (Math.abs(doubled / 2) * KM_A_DEGREE ** 2) / radians(1);
 }
 
 /** OpenStreetMap's coastline (ODbL). */

@@ -1,5 +1,5 @@
 import { LINK_MINUTES } from '@dive/core/accounts';
-import { MINUTE_MS } from '@dive/core/time';
+import { addMs, MINUTE_MS } from '@dive/core/time';
 import { and, eq, gt, lte, or } from 'drizzle-orm';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/database';
@@ -12,7 +12,7 @@ export type Proof = typeof proofs.$inferSelect;
 export type Proven = Partial<Omit<Proof, 'codeHash' | 'expiresAt'>>;
 
 export function linkExpiry(now: string): string {
-  return new Date(Date.parse(now) + LINK_MINUTES * MINUTE_MS).toISOString();
+  return addMs(now, LINK_MINUTES * MINUTE_MS);
 }
 
 export async function storeProof({ db, now }: Store, code: string, proven: Proven): Promise<void> {

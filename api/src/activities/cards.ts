@@ -1,4 +1,4 @@
-import type { ActivityCard, Organizer } from '@dive/core/activities';
+import { freeSpotsOf, type ActivityCard, type Organizer } from '@dive/core/activities';
 import { sql, type SQL } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import { organizations } from '../organizations/tables';
@@ -50,6 +50,6 @@ export function toCard<Row extends CardRow>(row: Row, now: string): Row & Activi
   // In place: copying twenty rows with a spread takes longer than parsing and writing their JSON.
   return Object.assign(row, {
     status: currentStatus(row, now),
-    freeSpots: row.capacity - row.confirmedCount - row.pendingCount,
+    freeSpots: freeSpotsOf(row),
   });
 }

@@ -1,9 +1,8 @@
 import type { ActivityCard } from '@dive/core/activities';
-import { id, instant, type Page, type PageQuery } from '@dive/core/contract';
-import { and, eq, gt, sql, type SQL } from 'drizzle-orm';
-import * as z from 'zod';
+import type { Page, PageQuery } from '@dive/core/contract';
+import { and, eq, gt, type SQL } from 'drizzle-orm';
 import type { Context } from '../platform/context';
-import { readCursor, toPage } from '../platform/database';
+import { pastCursor, toPage } from '../platform/database';
 import { cardColumns, toCard } from './cards';
 import { personalise } from './personalise';
 import { activities } from './tables';
@@ -16,7 +15,6 @@ export async function listComing(
   { cursor, limit }: PageQuery,
 ): Promise<Page<ActivityCard>> {
   const now = context.now();
-  const after = readCursor(cursor, z.tuple([instant, id]));
   const rows = await context.db
     .select(cardColumns)
     .from(activities)
@@ -25,7 +23,7 @@ export async function listComing(
         condition,
         eq(activities.status, 'published'),
         gt(activities.endAt, now),
-        after && sql`(${activities.startAt}, ${activities.id}) > (${after[0]}, ${after[1]})`,
+        pastCursor(cursor, [activities.startAt, activities.id]),
       ),
     )
     .orderBy(activities.startAt, activities.id)

@@ -37,7 +37,7 @@ const lane = `case when type = 'site' then ${SITE_LANE} ${LANE_DAYS.map(
 ).join(' ')} end`;
 
 /** A cell and a lane in one number. With no size, the cell is the whole world. */
-export function shelfSql(size: CellSize | undefined): string {
+function shelfSql(size: CellSize | undefined): string {
   return size ? `(${cellKeySql(size)} * ${LANES} + ${lane})` : `(${lane})`;
 }
 

@@ -5,7 +5,7 @@ import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import * as z from 'zod';
 import { personColumns } from '../accounts/columns';
 import { users } from '../accounts/tables';
-import { isActive } from '../friends/public-columns';
+import { isUnsuspended } from '../friends/public-columns';
 import { blocks } from '../friends/tables';
 import { readCursor, toPage, type Db } from '../platform/database';
 import type { Reading, Target } from './access';
@@ -27,7 +27,7 @@ export function isReadable(
     ? sql`true`
     : sql`${author} not in (select bar.blocked_id from ${blocks} bar where bar.blocker_id = ${viewerId}
         union all select bar.blocker_id from ${blocks} bar where bar.blocked_id = ${viewerId})`;
-  return sql`(not ${post}.deleted and (${author} is null or (${isActive(author)} and ${isUnblocked})))`;
+  return sql`(not ${post}.deleted and (${author} is null or (${isUnsuspended(author)} and ${isUnblocked})))`;
 }
 
 export async function selectPosts(

@@ -1,7 +1,8 @@
+import { ACTIVE_STATUSES } from '@dive/core/activities';
 import { Refusal } from '@dive/core/contract';
 import { PDF, thumbnailUrl } from '@dive/core/files';
-import { DAY_MS } from '@dive/core/time';
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { addMs, DAY_MS } from '@dive/core/time';
+import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import { managesActivity } from '../activities/access';
 import { activities } from '../activities/tables';
@@ -26,8 +27,8 @@ const isSitePhoto = sql`exists (select 1 from ${sitePhotos}
 
 /** True where the user may now read the registration's documents as its activity's organizer. */
 export function seesDocuments(userId: string, now: string): SQL<boolean> {
-  const endedAfter = new Date(Date.parse(now) - DOCUMENT_ACCESS_DAYS * DAY_MS).toISOString();
-  return sql`(${registrations.status} in ('pending', 'confirmed', 'waitlisted')
+  const endedAfter = addMs(now, -DOCUMENT_ACCESS_DAYS * DAY_MS);
+  return sql`(${inArray(registrations.status, ACTIVE_STATUSES)}
     and ${activities.status} <> 'cancelled' and ${activities.endAt} > ${endedAfter}
     and ${managesActivity(userId)})`;
 }

@@ -10,7 +10,7 @@ import { sweepFiles } from './removal';
 import { storeFile } from './store';
 
 export { requireOwnFile, seesDocuments } from './access';
-export { releaseFile, removeFilesOf } from './removal';
+export { releaseFile } from './removal';
 export { storeFile } from './store';
 
 export function filesFeature(context: Context): Feature {

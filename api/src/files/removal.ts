@@ -1,6 +1,6 @@
 import { rm } from 'node:fs/promises';
 import { thumbnailUrl } from '@dive/core/files';
-import { DAY_MS } from '@dive/core/time';
+import { addMs, DAY_MS } from '@dive/core/time';
 import { and, eq, inArray, lt, not, sql, type SQL } from 'drizzle-orm';
 import { materials } from '../manage/tables';
 import { organizations } from '../organizations/tables';
@@ -59,7 +59,7 @@ export async function releaseFile(store: Store, fileId: string | null): Promise<
 
 /** Removes what was uploaded over a day ago and is attached to nothing. */
 export async function sweepFiles(context: Context): Promise<void> {
-  const isOld = lt(files.createdAt, new Date(Date.parse(context.now()) - DAY_MS).toISOString());
+  const isOld = lt(files.createdAt, addMs(context.now(), -DAY_MS));
   while ((await removeUnattached(context, isOld)) === BATCH);
 }
 

@@ -17,7 +17,7 @@ import { asker, friendIdsOf, isPair, type UserRef } from './conditions';
 import { isAmong, requireVisible } from './lookup';
 import { nameHolds, nameValues, nameWords } from './name-match';
 import { afterName, BY_NAME, nameKey, readNameCursor, toNamePage } from './paging';
-import { diverColumns, isActive, tieStanding } from './public-columns';
+import { diverColumns, isUnsuspended, tieStanding } from './public-columns';
 import { friendships } from './tables';
 
 type Tie = Omit<Friendship, 'diver'>;
@@ -28,7 +28,7 @@ const ties = sql`(select * from (
       from ${friendships} tie where tie.requester_id = ${asker}
     union all select ${tieStanding(asker)}, tie.requester_id
       from ${friendships} tie where tie.addressee_id = ${asker}) sides
-  where ${isActive(sql`sides.id`)})`;
+  where ${isUnsuspended(sql`sides.id`)})`;
 
 function tieColumn(viewerId: UserRef): SQL<Tie> {
   return sql`(select json_build_object('id', tie.id, 'requesterId', tie.requester_id,

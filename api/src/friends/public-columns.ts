@@ -33,13 +33,13 @@ export const publicFacts = {
 };
 
 /** The account with that id is not suspended. It reads the few that are, not the account. */
-export function isActive(userId: SQL): SQL<boolean> {
+export function isUnsuspended(userId: SQL): SQL<boolean> {
   return sql`${userId} not in (select gone.id from ${users} gone where gone.suspended_at is not null)`;
 }
 
 /** A subquery of the viewer's friends whose accounts are not suspended. */
 export function activeFriendIdsOf(viewerId: UserRef): SQL {
-  return sql`(select friend.id from ${friendIdsOf(viewerId)} friend where ${isActive(sql`friend.id`)})`;
+  return sql`(select friend.id from ${friendIdsOf(viewerId)} friend where ${isUnsuspended(sql`friend.id`)})`;
 }
 
 /** For a query on `users`. As a filter, the viewer's friends are hashed once for all rows. */

@@ -1,19 +1,15 @@
-import { id, instant, Refusal, type Page, type PageQuery } from '@dive/core/contract';
+import { Refusal, type Page, type PageQuery } from '@dive/core/contract';
 import { MAX_MATERIALS, type Material, type NewMaterial } from '@dive/core/manage';
-import { and, eq, getTableColumns, not, sql, type SQL } from 'drizzle-orm';
-import * as z from 'zod';
+import { and, eq, getTableColumns, not, sql } from 'drizzle-orm';
 import { isHidden, requireManaged } from '../activities/access';
 import { releaseFile, requireOwnFile } from '../files';
 import { files } from '../files/tables';
 import { notify } from '../notifications/notify';
 import type { Context } from '../platform/context';
-import { found, readCursor, toPage, type Db } from '../platform/database';
+import { found, pastCursor, toPage, type Db } from '../platform/database';
+import { confirmedOn } from '../registrations/conditions';
 import { registrations } from '../registrations/tables';
 import { materials } from './tables';
-
-function isConfirmedFor(activityId: string): SQL | undefined {
-  return and(eq(registrations.activityId, activityId), eq(registrations.status, 'confirmed'));
-}
 
 export async function listMaterials(
   db: Db,
@@ -21,10 +17,9 @@ export async function listMaterials(
   activityId: string,
   { cursor, limit }: PageQuery,
 ): Promise<Page<Material>> {
-  const isOwnSeat = and(isConfirmedFor(activityId), eq(registrations.userId, viewerId), not(isHidden(sql`${activityId}`)));
+  const isOwnSeat = and(confirmedOn(activityId), eq(registrations.userId, viewerId), not(isHidden(sql`${activityId}`)));
   if ((await db.$count(registrations, isOwnSeat)) === 0)
     await requireManaged(db, activityId, viewerId);
-  const after = readCursor(cursor, z.tuple([instant, id]));
   const rows = await db
     .select({ ...getTableColumns(materials), file: getTableColumns(files) })
     .from(materials)
@@ -32,7 +27,7 @@ export async function listMaterials(
     .where(
       and(
         eq(materials.activityId, activityId),
-        after && sql`(${materials.createdAt}, ${materials.id}) > (${after[0]}, ${after[1]})`,
+        pastCursor(cursor, [materials.createdAt, materials.id]),
       ),
     )
     .orderBy(materials.createdAt, materials.id)
@@ -60,7 +55,7 @@ export function addMaterial(
     const confirmed = await tx
       .select({ id: registrations.userId })
       .from(registrations)
-      .where(isConfirmedFor(activityId));
+      .where(confirmedOn(activityId));
     const others = confirmed.map((diver) => diver.id).filter((diverId) => diverId !== userId);
     await notify(tx, others, { kind: 'material_added', activityId });
     return { ...added, file };

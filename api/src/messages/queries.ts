@@ -1,4 +1,4 @@
-import { id, instant, type Page, type PageQuery } from '@dive/core/contract';
+import type { Page, PageQuery } from '@dive/core/contract';
 import type { Conversation, Message, Peer } from '@dive/core/messages';
 import { and, desc, eq, isNull, lt, ne, sql, type SQL } from 'drizzle-orm';
 import * as z from 'zod';
@@ -6,7 +6,7 @@ import { personColumns } from '../accounts/columns';
 import { users } from '../accounts/tables';
 import { activities } from '../activities/tables';
 import { areFriends, hiddenFrom, visibleTo, type UserRef } from '../friends/conditions';
-import { found, readCursor, toPage, type Db } from '../platform/database';
+import { found, pastCursor, readCursor, toPage, type Db } from '../platform/database';
 import { conversations, messages, presences } from './tables';
 
 const messageColumns = {
@@ -101,7 +101,6 @@ export async function listConversations(
   viewerId: string,
   { cursor, limit }: PageQuery,
 ): Promise<Page<Conversation>> {
-  const after = readCursor(cursor, z.tuple([instant, id]));
   const { userId, peerId, lastAt, lastSeq } = conversations;
   const rows = await db
     .select({
@@ -119,7 +118,7 @@ export async function listConversations(
       and(
         eq(userId, viewerId),
         visibleTo(viewerId),
-        after && sql`(${lastAt}, ${peerId}) < (${after[0]}, ${after[1]})`,
+        pastCursor(cursor, [lastAt, peerId], 'desc'),
       ),
     )
     .orderBy(desc(lastAt), desc(peerId))

@@ -1,4 +1,4 @@
-import { id, instant, type Page, type PageQuery } from '@dive/core/contract';
+import type { Page, PageQuery } from '@dive/core/contract';
 import {
   PREF_OF_KIND,
   type Notification,
@@ -6,14 +6,13 @@ import {
   type ReadSelection,
 } from '@dive/core/notifications';
 import { and, desc, eq, inArray, isNull, lte, notInArray, sql, type SQL } from 'drizzle-orm';
-import * as z from 'zod';
 import { personColumns } from '../accounts/columns';
 import { users } from '../accounts/tables';
 import { isHidden } from '../activities/access';
 import { activities } from '../activities/tables';
 import { blockedBetween, hiddenFrom } from '../friends/conditions';
 import { organizations } from '../organizations/tables';
-import { readCursor, toPage, type Db } from '../platform/database';
+import { pastCursor, toPage, type Db } from '../platform/database';
 import { notifications } from './tables';
 
 // A block hides what one diver does towards another, but never news of a booking.
@@ -62,10 +61,9 @@ export async function listInbox(
   userId: string,
   { cursor, limit }: PageQuery,
 ): Promise<Page<Notification>> {
-  const after = readCursor(cursor, z.tuple([instant, id]));
   const where = and(
     eq(notifications.userId, userId),
-    after && sql`(${notifications.createdAt}, ${notifications.id}) < (${after[0]}, ${after[1]})`,
+    pastCursor(cursor, [notifications.createdAt, notifications.id], 'desc'),
   );
   return toPage(await selectNotifications(db, where, limit + 1), limit, (last) => [
     last.createdAt,

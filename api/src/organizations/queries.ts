@@ -1,4 +1,4 @@
-import { id, instant, type Page, type PageQuery } from '@dive/core/contract';
+import { id, type Page, type PageQuery } from '@dive/core/contract';
 import type { Member, Organization, OrganizationCard } from '@dive/core/organizations';
 import { and, eq, like, ne, sql, type SQL } from 'drizzle-orm';
 import * as z from 'zod';
@@ -6,7 +6,7 @@ import { personColumns } from '../accounts/columns';
 import { users } from '../accounts/tables';
 import { visibleTo } from '../friends/conditions';
 import { nameWords } from '../friends/name-match';
-import { found, readCursor, toPage, type Db } from '../platform/database';
+import { found, pastCursor, readCursor, toPage, type Db } from '../platform/database';
 import { readRole, requireMember, requireOwner, roleOf } from './access';
 import { organizations, orgInvitations, orgMembers } from './tables';
 
@@ -85,13 +85,12 @@ async function listDivers(
   which: SQL | undefined,
   { cursor, limit }: PageQuery,
 ): Promise<Page<Member>> {
-  const after = readCursor(cursor, z.tuple([instant, id]));
   const rows = await db
     .select({ ...personColumns, role: table.role, createdAt: table.createdAt })
     .from(table)
     .innerJoin(users, eq(users.id, table.userId))
     .where(
-      and(which, after && sql`(${table.createdAt}, ${table.userId}) > (${after[0]}, ${after[1]})`),
+      and(which, pastCursor(cursor, [table.createdAt, table.userId])),
     )
     .orderBy(table.createdAt, table.userId)
     .limit(limit + 1);

@@ -1,4 +1,4 @@
-import { phaseOf } from '@dive/core/activities';
+import { isOver, phaseOf } from '@dive/core/activities';
 import { Refusal, type Page, type PageQuery } from '@dive/core/contract';
 import type { BuddyCandidate, Pairing } from '@dive/core/partners';
 import { and, eq, inArray, ne, sql, type SQL } from 'drizzle-orm';
@@ -11,6 +11,7 @@ import { diverColumns } from '../friends/public-columns';
 import { notify } from '../notifications/notify';
 import type { Context } from '../platform/context';
 import { found, toPage, type Db } from '../platform/database';
+import { confirmedOn } from '../registrations/conditions';
 import { registrations } from '../registrations/tables';
 import { participantBuddy } from './columns';
 import { between, dropPairs, dropProposals, involving, tellPairEnded } from './parting';
@@ -20,10 +21,6 @@ import { buddyPairs, pairProposals } from './tables';
 export interface Seat {
   activityId: string;
   userId: string;
-}
-
-function confirmedOn(activityId: string): SQL | undefined {
-  return and(eq(registrations.activityId, activityId), eq(registrations.status, 'confirmed'));
 }
 
 export async function readPairing(db: Db, { activityId, userId }: Seat): Promise<Pairing> {
@@ -50,7 +47,7 @@ async function lockPairing(tx: Db, seat: Seat, now: string): Promise<Pairing> {
       .for('no key update'),
   );
   const pairing = await readPairing(tx, seat);
-  if (['cancelled', 'finished'].includes(phaseOf(activity, now)))
+  if (isOver(phaseOf(activity, now)))
     throw new Refusal(409, 'activity_closed');
   return pairing;
 }

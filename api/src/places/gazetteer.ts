@@ -6,7 +6,7 @@ import { packagePath } from '../platform/paths';
 import { extentAround } from './boxes';
 import { textAt, type Texts } from './texts';
 
-export const GAZETTEER_FILE = 'dist/places/gazetteer.bin';
+const GAZETTEER_FILE = 'dist/places/gazetteer.bin';
 
 /** What holds a place: "Texas, United States". */
 export interface Area {

@@ -1,11 +1,10 @@
 // What certifications, equipment and documents have in common.
-import { id, instant, Refusal, type Page, type PageQuery } from '@dive/core/contract';
+import { Refusal, type Page, type PageQuery } from '@dive/core/contract';
 import { MAX_PROFILE_ITEMS } from '@dive/core/profile';
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq, type SQL } from 'drizzle-orm';
 import type { PgColumn, PgSelect } from 'drizzle-orm/pg-core';
-import * as z from 'zod';
 import { users } from '../accounts/tables';
-import { readCursor, toPage, type Db } from '../platform/database';
+import { pastCursor, toPage, type Db } from '../platform/database';
 import type { certifications, documents, equipment } from './tables';
 
 type ItemTable = typeof certifications | typeof equipment | typeof documents;
@@ -36,8 +35,7 @@ export async function pageOfItems<Query extends PgSelect>(
   userId: string,
   { cursor, limit }: PageQuery,
 ): Promise<Page<Awaited<Query>[number]>> {
-  const after = readCursor(cursor, z.tuple([instant, id]));
-  const isLater = after && sql`(${table.createdAt}, ${table.id}) > (${after[0]}, ${after[1]})`;
+  const isLater = pastCursor(cursor, [table.createdAt, table.id]);
   const rows = await query
     .where(and(eq(ownerOf(table), userId), isLater))
     .orderBy(table.createdAt, table.id)

@@ -1,4 +1,4 @@
-import { isActive, phaseOf, type RegistrationStatus } from '@dive/core/activities';
+import { freeSpotsOf, isActive, isOver, phaseOf, type RegistrationStatus } from '@dive/core/activities';
 import { Refusal } from '@dive/core/contract';
 import type { RegistrationChanges } from '@dive/core/registrations';
 import { eq } from 'drizzle-orm';
@@ -9,7 +9,7 @@ import type { Context } from '../platform/context';
 import { found, type Db } from '../platform/database';
 import { attach, checkAttachments } from './attachments';
 import { rememberShowGoing } from './register';
-import { freeSeats, lockDiver, tellOrganizers, withSeats } from './seats';
+import { lockDiver, tellOrganizers, withSeats } from './seats';
 import { registrations, type RegistrationRow } from './tables';
 
 type Decision = Exclude<RegistrationStatus, 'cancelled'>;
@@ -52,9 +52,9 @@ function outcomeOf(decision: Decision, from: RegistrationStatus, hasFreeSeat: bo
 async function decide(held: Held, decision: Decision): Promise<void> {
   const { tx, activity, registration, now } = held;
   if (decision === registration.status) return;
-  if (['cancelled', 'finished'].includes(phaseOf(activity, now)))
+  if (isOver(phaseOf(activity, now)))
     throw new Refusal(409, 'activity_closed');
-  const status = outcomeOf(decision, registration.status, freeSeats(activity) > 0);
+  const status = outcomeOf(decision, registration.status, freeSpotsOf(activity) > 0);
   await store(held, { status });
   await notify(tx, [registration.userId], {
     kind: `registration_${status}`,

@@ -1,4 +1,4 @@
-import { isActive, phaseOf, plan } from '@dive/core/activities';
+import { freeSpotsOf, isActive, phaseOf, plan } from '@dive/core/activities';
 import { Refusal } from '@dive/core/contract';
 import { seatStatus, unmetRequirements, type NewRegistration } from '@dive/core/registrations';
 import { and, eq, sql } from 'drizzle-orm';
@@ -8,7 +8,7 @@ import type { Context } from '../platform/context';
 import { found, type Db } from '../platform/database';
 import { attach, checkAttachments, detachAll } from './attachments';
 import { highestCard } from './qualifications';
-import { freeSeats, lockDiver, tellOrganizers, withSeats } from './seats';
+import { lockDiver, tellOrganizers, withSeats } from './seats';
 import { registrations } from './tables';
 
 export function requireOpen(activity: ActivityRow, now: string): void {
@@ -58,7 +58,7 @@ async function admit(
 
   const entry = {
     status:
-      freeSeats(activity) > 0 ? seatStatus(activity, { ...profile, documents }) : 'waitlisted',
+      freeSpotsOf(activity) > 0 ? seatStatus(activity, { ...profile, documents }) : 'waitlisted',
     note: input.note,
     showGoing: input.showGoing ?? false,
     bookedPlan: plan.parse(activity),

@@ -1,4 +1,4 @@
-import { ACTIVE_STATUSES } from '@dive/core/activities';
+import { ACTIVE_STATUSES, freeSpotsOf } from '@dive/core/activities';
 import { seatStatus } from '@dive/core/registrations';
 import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import { users } from '../accounts/tables';
@@ -11,10 +11,6 @@ import { attachedDocuments, highestCard, loggedDives } from './qualifications';
 import { registrations, type RegistrationRow } from './tables';
 
 type Clock = () => string;
-
-export function freeSeats({ capacity, confirmedCount, pendingCount }: ActivityRow): number {
-  return capacity - confirmedCount - pendingCount;
-}
 
 /** What a registered diver is judged on. Select these from `registrations`. */
 export const judgedColumns = {
@@ -49,7 +45,7 @@ async function promote(tx: Db, activity: ActivityRow): Promise<void> {
     .from(registrations)
     .where(and(eq(registrations.activityId, activityId), eq(registrations.status, 'waitlisted')))
     .orderBy(registrations.ticket)
-    .limit(freeSeats(activity));
+    .limit(freeSpotsOf(activity));
 
   for (const status of ['confirmed', 'pending'] as const) {
     const divers = oldest.filter((diver) => seatStatus(activity, diver) === status);
@@ -93,7 +89,7 @@ export async function withSeats<Result>(
   const activity = await recount(tx, activityId);
   await partFromLeavers(tx, activity, now());
   const takesDivers = activity.status === 'published' && now() < activity.startAt;
-  if (takesDivers && activity.waitlistCount > 0 && freeSeats(activity) > 0) {
+  if (takesDivers && activity.waitlistCount > 0 && freeSpotsOf(activity) > 0) {
     await promote(tx, activity);
     await recount(tx, activityId);
   }

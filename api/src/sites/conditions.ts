@@ -1,6 +1,6 @@
 import { day, id, instant, Refusal, type Page, type PageQuery } from '@dive/core/contract';
 import type { NewCondition, Readings, SiteCondition } from '@dive/core/sites';
-import { dayIn } from '@dive/core/time';
+import { dayIn, latestDay } from '@dive/core/time';
 import { and, desc, eq, getTableColumns, isNotNull, isNull, or, sql, type SQL } from 'drizzle-orm';
 import * as z from 'zod';
 import { personColumns } from '../accounts/columns';
@@ -11,9 +11,6 @@ import type { Context } from '../platform/context';
 import { found, readCursor, toPage, type Db } from '../platform/database';
 import { requireSite } from './access';
 import { siteConditions as log } from './tables';
-
-/** A diver who is home again may be a day ahead of the site. No date is later than this zone's. */
-const EARLIEST_ZONE = 'Pacific/Kiritimati';
 
 function readLog(
   db: Db,
@@ -61,7 +58,7 @@ export async function addCondition(
 ): Promise<SiteCondition> {
   const site = await requireSite(db, siteId);
   const observedOn = given.observedOn ?? dayIn(now(), timeZoneAt(site));
-  if (observedOn > dayIn(now(), EARLIEST_ZONE)) {
+  if (observedOn > latestDay(now())) {
     throw new Refusal(422, 'observed_in_future', { field: 'observedOn' });
   }
   const added = found(

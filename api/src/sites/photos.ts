@@ -1,13 +1,12 @@
-import { id, instant, Refusal, type Page, type PageQuery } from '@dive/core/contract';
+import { Refusal, type Page, type PageQuery } from '@dive/core/contract';
 import type { NewSitePhoto, SitePhoto } from '@dive/core/sites';
-import { and, desc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
-import * as z from 'zod';
+import { and, desc, eq, getTableColumns, type SQL } from 'drizzle-orm';
 import { personColumns } from '../accounts/columns';
 import { users } from '../accounts/tables';
 import { releaseFile, requireOwnFile } from '../files';
 import { visibleTo } from '../friends/conditions';
 import type { Context } from '../platform/context';
-import { found, readCursor, toPage, type Db } from '../platform/database';
+import { found, pastCursor, toPage, type Db } from '../platform/database';
 import { requireSite } from './access';
 import { sitePhotos as photos } from './tables';
 
@@ -27,8 +26,7 @@ export async function listPhotos(
   viewerId: string | null,
   { cursor, limit }: PageQuery,
 ): Promise<Page<SitePhoto>> {
-  const before = readCursor(cursor, z.tuple([instant, id]));
-  const older = before && sql`(${photos.createdAt}, ${photos.id}) < ${before}`;
+  const older = pastCursor(cursor, [photos.createdAt, photos.id], 'desc');
   const shown = and(eq(photos.siteId, siteId), visibleTo(viewerId), older);
   const rows = await readPhotos(db, limit + 1, shown);
   if (rows.length === 0) await requireSite(db, siteId);

@@ -12,7 +12,7 @@ function fitsBcrypt(value: string): boolean {
 }
 
 export const email = z.string().trim().toLowerCase().max(254).pipe(z.email());
-export const password = z.string().min(8).refine(fitsBcrypt, problem('password_too_long'));
+const password = z.string().min(8).refine(fitsBcrypt, problem('password_too_long'));
 export const displayName = text(60, 1);
 export const username = z
   .string()

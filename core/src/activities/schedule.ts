@@ -16,6 +16,9 @@ export function phaseOf(
   return regDeadline && now > regDeadline ? 'closed' : 'open';
 }
 
+/** Whether its registrations and pairs can no longer change. */
+export const isOver = (phase: Phase): boolean => phase === 'cancelled' || phase === 'finished';
+
 /** The last calendar day at the place. One that ends at midnight does not reach into the next. */
 export function lastDayOf({ endAt, timeZone }: Pick<Plan, 'endAt' | 'timeZone'>): string {
   return dayIn(new Date(Date.parse(endAt) - 1), timeZone);

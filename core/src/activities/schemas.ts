@@ -11,7 +11,7 @@ export const ACTIVITY_STATUSES = ['draft', 'published', 'cancelled', 'finished']
 export type ActivityStatus = (typeof ACTIVITY_STATUSES)[number];
 export const REGISTRATION_MODES = ['auto', 'approval'] as const;
 
-export const MAX_ACTIVITY_DAYS = 366;
+const MAX_ACTIVITY_DAYS = 366;
 
 const fields = z.object({
   type: z.enum(ACTIVITY_TYPES),

@@ -70,3 +70,9 @@ export const registration = z
   })
   .meta({ id: 'Registration' });
 export type Registration = z.output<typeof registration>;
+
+export function freeSpotsOf(
+  activity: Record<'capacity' | 'confirmedCount' | 'pendingCount', number>,
+): number {
+  return activity.capacity - activity.confirmedCount - activity.pendingCount;
+}

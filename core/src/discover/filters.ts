@@ -8,7 +8,7 @@ export const SORTS = ['soonest', 'nearest'] as const;
 export type Sort = (typeof SORTS)[number];
 
 /** Just over half of the way round the Earth. */
-export const MAX_RADIUS_KM = 20_040;
+const MAX_RADIUS_KM = 20_040;
 export const MAX_SEARCH_LENGTH = 200;
 
 const numbersIn = (list: string): number[] =>

@@ -9,7 +9,7 @@ export const fractionOf = (percent: number): Fraction => exact(percent).div(100)
 /** Absolute pressure, at 10 m to the bar. */
 export const barAt = (depthM: Fraction): Fraction => depthM.div(10).add(1);
 
-export const depthAt = (bar: Fraction): Fraction => bar.sub(1).mul(10);
+const depthAt = (bar: Fraction): Fraction => bar.sub(1).mul(10);
 
 /** The depth at which a mix reaches that ppO2. */
 export const depthOfPpO2 = (ppO2: Fraction, fO2: Fraction): Fraction => depthAt(ppO2.div(fO2));

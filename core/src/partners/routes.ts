@@ -73,7 +73,7 @@ export const invitationRoutes = {
   send: route({
     method: 'post',
     path: '/activities/:id/invitations',
-    summary: 'Invite a friend. It holds no seat, and sending twice invites once',
+    summary: 'Invite a friend. It holds no spot, and sending twice invites once',
     access: 'user',
     params: idParams,
     body: byUsername,

@@ -6,7 +6,7 @@ import { diver } from '../friends';
 import { daysBetween } from '../time';
 
 export const MAX_TRIPS = 20;
-export const MAX_TRIP_DAYS = 366;
+const MAX_TRIP_DAYS = 366;
 
 export const tripFields = z.object({
   placeName: text(200, 1),

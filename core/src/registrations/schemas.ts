@@ -4,7 +4,7 @@ import { qualifications, registration, REGISTRATION_STATUSES, standing } from '.
 import { id, problem, text } from '../contract';
 import { DOCUMENT_KINDS } from '../profile';
 
-export const MAX_NOTE_LENGTH = 2000;
+const MAX_NOTE_LENGTH = 2000;
 
 const attachments = z
   .array(z.object({ kind: z.enum(DOCUMENT_KINDS), fileId: id }))

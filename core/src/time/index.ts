@@ -47,7 +47,7 @@ export function dayIn(instant: string | Date, zone: string): string {
 }
 
 export function shiftDay(day: string, days: number): string {
-  return new Date(Date.parse(day) + days * DAY_MS).toISOString().slice(0, 10);
+  return addMs(day, days * DAY_MS).slice(0, 10);
 }
 
 export function daysBetween(from: string, to: string): number {
@@ -66,3 +66,10 @@ function isTimeZone(name: string): boolean {
 }
 
 export const timeZone = z.string().trim().max(64).refine(isTimeZone, problem('unknown_time_zone'));
+
+/** The latest date that it is anywhere: "today" for a diver whose zone is not known. */
+export const latestDay = (now: string): string => dayIn(now, 'Pacific/Kiritimati');
+
+export function addMs(instant: string, ms: number): string {
+  return new Date(Date.parse(instant) + ms).toISOString();
+}

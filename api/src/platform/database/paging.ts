@@ -1,5 +1,6 @@
-import { Refusal, type Page } from '@dive/core/contract';
-import type * as z from 'zod';
+import { id, instant, Refusal, type Page } from '@dive/core/contract';
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import * as z from 'zod';
 
 /** The sort key that a cursor carries, checked by `shape`, since anyone can forge one. */
 export function readCursor<Key>(
@@ -12,6 +13,16 @@ export function readCursor<Key>(
   } catch {
     throw new Refusal(422, 'bad_cursor', { field: 'cursor' });
   }
+}
+
+/** The rows past a cursor, in a list that is ordered by an instant and then an id. */
+export function pastCursor(
+  cursor: string | undefined,
+  columns: [instant: SQLWrapper, id: SQLWrapper],
+  order: 'asc' | 'desc' = 'asc',
+): SQL | undefined {
+  const key = readCursor(cursor, z.tuple([instant, id]));
+  return key && (order === 'asc' ? sql`${columns} > ${key}` : sql`${columns} < ${key}`);
 }
 
 /** Makes a page from `limit + 1` rows; the extra row only tells that more follow. */

@@ -49,7 +49,7 @@ export function searchPlace(where: Where): void {
   lookIn(where);
 }
 
-export function searchText(text: string): void {
+export function searchWords(text: string): void {
   if (text) remember({ where: null, text });
   changeSearch({ text });
 }

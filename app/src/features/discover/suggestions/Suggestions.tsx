@@ -9,7 +9,7 @@ import { TYPE_ICONS } from '@/features/activities/look';
 import { errorMessage } from '@/lib/api';
 import { formatDay } from '@/lib/dates';
 import { useIsOnline } from '@/stores/connection';
-import { changeSearch, searchPlace, searchText, whereOf } from '../changes';
+import { changeSearch, searchPlace, searchWords, whereOf } from '../changes';
 import { wordDates } from '../date-choice';
 import { recentLabel, useMemory } from '../memory';
 import { searchNearMe } from '../near-me';
@@ -58,7 +58,7 @@ function Starters({ choose }: { choose: Choose }): ReactNode {
             tone="muted"
             title={recentLabel(recent)}
             onPress={choose(() =>
-              recent.where ? searchPlace(recent.where) : searchText(recent.text),
+              recent.where ? searchPlace(recent.where) : searchWords(recent.text),
             )}
           />
         ))}
@@ -136,7 +136,7 @@ function Matches({ typed, choose }: { typed: string; choose: Choose }): ReactNod
         icon="search"
         tone="muted"
         title={t('discover.search.forText', { text: typed })}
-        onPress={choose(() => searchText(typed))}
+        onPress={choose(() => searchWords(typed))}
       />
     </>
   );

@@ -3,7 +3,7 @@ import type { Place } from '@dive/core/places';
 import { queryClient, routeQuery, useRouteQuery } from '@/lib/api';
 import { useDebounced } from '@/lib/use-debounced';
 import { isOnline, useConnection } from '@/stores/connection';
-import { changeSearch, searchPlace, searchText, whereOf } from '../changes';
+import { changeSearch, searchPlace, searchWords, whereOf } from '../changes';
 import type { DateChoice } from '../date-choice';
 import { splitDates } from '../date-phrase';
 import { useStoredSearch } from '../search';
@@ -62,5 +62,5 @@ export async function submit(typed: string): Promise<void> {
   const place = found?.places[0];
   if (dates) changeSearch({ dates });
   if (place && (isNamed(place, text) || found.activities.length === 0)) searchPlace(whereOf(place));
-  else searchText(text);
+  else searchWords(text);
 }
