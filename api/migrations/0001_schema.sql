@@ -89,11 +89,14 @@ CREATE TABLE "activities" (
 	"reg_deadline" timestamp (3) with time zone,
 	"cancel_reason" text DEFAULT '' NOT NULL,
 	"revision" integer DEFAULT 0 NOT NULL,
+	"hidden_by" text,
+	"status_before_hiding" text,
 	"publisher_user_id" uuid,
 	"org_id" uuid,
 	"created_at" timestamp (3) with time zone DEFAULT clock_timestamp() NOT NULL,
 	CONSTRAINT "activities_end_after_start" CHECK ("activities"."end_at" > "activities"."start_at"),
-	CONSTRAINT "activities_never_overbooked" CHECK ("activities"."confirmed_count" + "activities"."pending_count" <= "activities"."capacity")
+	CONSTRAINT "activities_never_overbooked" CHECK ("activities"."confirmed_count" + "activities"."pending_count" <= "activities"."capacity"),
+	CONSTRAINT "activities_hidden_as_draft" CHECK ("activities"."hidden_by" is null or "activities"."status" = 'draft')
 );
 --> statement-breakpoint
 CREATE TABLE "known_words" (
@@ -507,6 +510,7 @@ CREATE INDEX "users_search" ON "users" USING gin ((' ' || "search_text") gin_trg
 CREATE INDEX "users_names" ON "users" USING btree ("id","search_text");--> statement-breakpoint
 CREATE INDEX "users_by_name" ON "users" USING btree ((left("search_text", 60) collate "C"),"id","search_text");--> statement-breakpoint
 CREATE INDEX "users_suspended" ON "users" USING btree ("id") WHERE "users"."suspended_at" is not null;--> statement-breakpoint
+CREATE INDEX "activities_hidden" ON "activities" USING btree ("id") WHERE "activities"."hidden_by" is not null;--> statement-breakpoint
 CREATE INDEX "activities_publisher_user_id_start_at_index" ON "activities" USING btree ("publisher_user_id","start_at");--> statement-breakpoint
 CREATE INDEX "activities_org_id_start_at_index" ON "activities" USING btree ("org_id","start_at");--> statement-breakpoint
 CREATE INDEX "activities_site_id_start_at_index" ON "activities" USING btree ("site_id","start_at");--> statement-breakpoint

@@ -5,7 +5,6 @@ import { mesh } from 'topojson-client';
 
 type Ring = number[][];
 
-
 function readData<Data>(file: string): Data {
   return JSON.parse(readFileSync(new URL(import.meta.resolve(file)), 'utf8')) as Data;
 }

@@ -29,8 +29,8 @@ export const isUnpublished = sql`(${activities.status} = 'draft' and ${activitie
 
 /** For a query on another table, with its column that names an activity. */
 export function isHidden(activityId: SQLWrapper): SQL<boolean> {
-  return sql`exists (select from ${activities} hidden
-    where hidden.id = ${activityId} and hidden.hidden_by is not null)`;
+  return sql`((${activityId} in (select hidden.id from ${activities} hidden
+    where hidden.hidden_by is not null)) is true)`;
 }
 
 /** Reads an activity for one of its organizers. With `lock`, others wait until `db` commits. */

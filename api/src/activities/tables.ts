@@ -66,7 +66,13 @@ export const activities = pgTable(
       'activities_never_overbooked',
       sql`${table.confirmedCount} + ${table.pendingCount} <= ${table.capacity}`,
     ),
-    check('activities_hidden_as_draft', sql`${table.hiddenBy} is null or ${table.status} = 'draft'`),
+    check(
+      'activities_hidden_as_draft',
+      sql`${table.hiddenBy} is null or ${table.status} = 'draft'`,
+    ),
+    index('activities_hidden')
+      .on(table.id)
+      .where(sql`${table.hiddenBy} is not null`),
     index().on(table.publisherUserId, table.startAt),
     index().on(table.orgId, table.startAt),
     index().on(table.siteId, table.startAt),

@@ -2,7 +2,12 @@ import { Argument, type Command } from 'commander';
 import { eq } from 'drizzle-orm';
 import { unhideActivity } from '../moderation/activities';
 import { CONTENT, hideContent, type ContentType } from '../moderation/content';
-import { describeContent, describeHiddenActivities, describeOpenReports, describeSiteContent } from '../moderation/listing';
+import {
+  describeContent,
+  describeHiddenActivities,
+  describeOpenReports,
+  describeSiteContent,
+} from '../moderation/listing';
 import { closeReports } from '../moderation/reports';
 import { reports } from '../moderation/tables';
 import { OperatorError } from '../platform/config';

@@ -67,7 +67,11 @@ export async function sweepFiles(context: Context): Promise<void> {
  * Removes all that a user uploaded, with the records that hold it. The bytes do not come back on
  * a rollback, so they go last: after `alongside`, which is the rest of the caller's transaction.
  */
-export async function removeFilesOf({ db, config }: Store, userId: string, alongside?: () => Promise<unknown>): Promise<void> {
+export async function removeFilesOf(
+  { db, config }: Store,
+  userId: string,
+  alongside?: () => Promise<unknown>,
+): Promise<void> {
   const removed = await db.delete(files).where(eq(files.ownerId, userId)).returning();
   const urls = removed.map(({ id }) => thumbnailUrl(id));
   await db.update(organizations).set({ logoUrl: null }).where(inArray(organizations.logoUrl, urls));

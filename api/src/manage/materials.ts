@@ -17,7 +17,11 @@ export async function listMaterials(
   activityId: string,
   { cursor, limit }: PageQuery,
 ): Promise<Page<Material>> {
-  const isOwnSeat = and(confirmedOn(activityId), eq(registrations.userId, viewerId), not(isHidden(sql`${activityId}`)));
+  const isOwnSeat = and(
+    confirmedOn(activityId),
+    eq(registrations.userId, viewerId),
+    not(isHidden(sql`${activityId}::uuid`)),
+  );
   if ((await db.$count(registrations, isOwnSeat)) === 0)
     await requireManaged(db, activityId, viewerId);
   const rows = await db

@@ -115,11 +115,7 @@ export async function listConversations(
     .innerJoin(messages, and(isBetween(userId, peerId), eq(messages.seq, lastSeq)))
     .leftJoin(activities, sharedActivity)
     .where(
-      and(
-        eq(userId, viewerId),
-        visibleTo(viewerId),
-        pastCursor(cursor, [lastAt, peerId], 'desc'),
-      ),
+      and(eq(userId, viewerId), visibleTo(viewerId), pastCursor(cursor, [lastAt, peerId], 'desc')),
     )
     .orderBy(desc(lastAt), desc(peerId))
     .limit(limit + 1);

@@ -141,7 +141,9 @@ test('a suspension keeps an account out, and a link lets a locked-out diver in',
   const { username, id, get, publish } = await signUpDiver(server.url);
   const [dive, offending] = [await publish(), await publish()];
   await run('suspend', username);
-  await expect(reader.post(`/activities/${dive.id}/registrations`, {})).rejects.toThrow('not_found');
+  await expect(reader.post(`/activities/${dive.id}/registrations`, {})).rejects.toThrow(
+    'not_found',
+  );
   expect(JSON.stringify(await reader.get('/activities'))).not.toContain(dive.id);
   await run('hide', 'activity', offending.id, '--yes');
   await expect(reader.get(`/users/${username}`)).rejects.toThrow('not_found');

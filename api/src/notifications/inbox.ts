@@ -73,7 +73,8 @@ export async function listInbox(
 
 export async function countUnread(db: Db, userId: string): Promise<number> {
   // As `isShown`, without a look-up for each of what may be thousands.
-  const isCounted = sql`(${isImpersonal} or (${notifications.actorId} in ${hiddenFrom(userId)}) is not true)`;
+  const isCounted = sql`(${isImpersonal} or (${notifications.actorId} in ${hiddenFrom(userId)}) is not true)
+    and not ${isHidden(notifications.activityId)}`;
   const [unread] = await db
     .select({ count: sql<number>`count(*)::int` })
     .from(notifications)

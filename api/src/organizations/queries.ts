@@ -89,9 +89,7 @@ async function listDivers(
     .select({ ...personColumns, role: table.role, createdAt: table.createdAt })
     .from(table)
     .innerJoin(users, eq(users.id, table.userId))
-    .where(
-      and(which, pastCursor(cursor, [table.createdAt, table.userId])),
-    )
+    .where(and(which, pastCursor(cursor, [table.createdAt, table.userId])))
     .orderBy(table.createdAt, table.userId)
     .limit(limit + 1);
   return toPage(rows, limit, (row) => [row.createdAt, row.id]);

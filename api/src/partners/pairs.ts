@@ -47,8 +47,7 @@ async function lockPairing(tx: Db, seat: Seat, now: string): Promise<Pairing> {
       .for('no key update'),
   );
   const pairing = await readPairing(tx, seat);
-  if (isOver(phaseOf(activity, now)))
-    throw new Refusal(409, 'activity_closed');
+  if (isOver(phaseOf(activity, now))) throw new Refusal(409, 'activity_closed');
   return pairing;
 }
 

@@ -1,4 +1,10 @@
-import { freeSpotsOf, isActive, isOver, phaseOf, type RegistrationStatus } from '@dive/core/activities';
+import {
+  freeSpotsOf,
+  isActive,
+  isOver,
+  phaseOf,
+  type RegistrationStatus,
+} from '@dive/core/activities';
 import { Refusal } from '@dive/core/contract';
 import type { RegistrationChanges } from '@dive/core/registrations';
 import { eq } from 'drizzle-orm';
@@ -52,8 +58,7 @@ function outcomeOf(decision: Decision, from: RegistrationStatus, hasFreeSeat: bo
 async function decide(held: Held, decision: Decision): Promise<void> {
   const { tx, activity, registration, now } = held;
   if (decision === registration.status) return;
-  if (isOver(phaseOf(activity, now)))
-    throw new Refusal(409, 'activity_closed');
+  if (isOver(phaseOf(activity, now))) throw new Refusal(409, 'activity_closed');
   const status = outcomeOf(decision, registration.status, freeSpotsOf(activity) > 0);
   await store(held, { status });
   await notify(tx, [registration.userId], {
