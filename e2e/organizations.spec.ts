@@ -114,6 +114,25 @@ test('a course runs from founding the club to exporting its list', async ({
   await expect(shown(editor, 'Only its organizers can manage an activity.')).toBeVisible();
 });
 
+test('a link to a reply shows it, however long its thread', async ({ page, newDiver }) => {
+  const sam = await newDiver('Sam');
+  const { id } = await sam.publish();
+  const say = (body: string, parentId?: string) =>
+    sam.post(`/activities/${id}/posts`, { body, parentId });
+  const question = await say('Who needs a cylinder?');
+  await Promise.all(Array.from({ length: 45 }, () => say('Me.', question.id)));
+  const reply = await say('That makes 45.', question.id);
+
+  await signIn(page, sam);
+  await page.goto(`/activity/${id}/discussion?post=${reply.id}`);
+  await expect(shown(page, reply.body)).toBeInViewport();
+  await button(page, 'Show the whole discussion').click();
+  await field(page, 'Your post').fill('See you there.');
+  await button(page, 'Post').click();
+  await expect(field(page, 'Your post')).toBeEmpty();
+  await expect(shown(page, 'See you there.')).toBeInViewport();
+});
+
 test.describe('a booked diver', () => {
   test.use({ serviceWorkers: 'allow' });
 

@@ -1,7 +1,7 @@
 import { ACTIVE_STATUSES } from '@dive/core/activities';
 import { id as uuid, instant, Refusal, type Page, type PageQuery } from '@dive/core/contract';
 import type { Invitation, SentInvitation } from '@dive/core/partners';
-import { and, eq, gt, inArray, isNull, notExists, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNull, notExists, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import * as z from 'zod';
 import { personColumns } from '../accounts/columns';
 import { users } from '../accounts/tables';
@@ -17,6 +17,15 @@ import { found, readCursor, toPage, type Db } from '../platform/database';
 import { requireOpen } from '../registrations/register';
 import { registrations } from '../registrations/tables';
 import { invitations } from './tables';
+
+/** A registration that leaves an invitation nothing to offer. */
+function answers(activityId: string | SQLWrapper, userId: string): SQL | undefined {
+  return and(
+    eq(registrations.activityId, activityId),
+    eq(registrations.userId, userId),
+    inArray(registrations.status, [...ACTIVE_STATUSES, 'rejected']),
+  );
+}
 
 /** The reply is the same whether or not the friend has registered, which is theirs to show. */
 export async function invite(
@@ -46,6 +55,7 @@ export async function invite(
         ),
       );
     if (earlier) return earlier;
+    if ((await tx.$count(registrations, answers(activityId, inviteeId))) === 0)
     await notify(tx, [inviteeId], { kind: 'activity_invitation', actorId: inviterId, activityId });
     return found(
       await tx.insert(invitations).values({ activityId, inviterId, inviteeId }).returning(),
@@ -70,16 +80,7 @@ export async function listReceived(
   const { db } = context;
   const now = context.now();
   const after = readCursor(cursor, z.tuple([instant, uuid]));
-  const myRegistration = db
-    .select()
-    .from(registrations)
-    .where(
-      and(
-        eq(registrations.activityId, activities.id),
-        eq(registrations.userId, viewerId),
-        inArray(registrations.status, [...ACTIVE_STATUSES, 'rejected']),
-      ),
-    );
+  const myRegistration = db.select().from(registrations).where(answers(activities.id, viewerId));
   const rows = await db
     .select({ ...cardColumns, invitationId: invitations.id, inviter: personColumns })
     .from(invitations)

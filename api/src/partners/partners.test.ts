@@ -233,6 +233,16 @@ describe('invitations', () => {
     expect(await itemsOf(me, `/invitations/sent?inviteeId=${mia.id}`)).toHaveLength(1);
   });
 
+  test('a friend who has registered is not rung, and the sender cannot tell', async () => {
+    const [me, mia] = await divers(server, 2);
+    await befriend(me, mia);
+    const dive = await publish(server, me);
+    await register(mia, dive);
+    const sent = await me.post(`/activities/${dive.id}/invitations`, { username: mia.username });
+    expect(sent.status).toBe(201);
+    expect(await noticesOf(mia, 'activity_invitation')).toEqual([]);
+  });
+
   test('one ends with registering, a cancellation or a block', async () => {
     const [me, mia] = await divers(server, 2);
     await befriend(me, mia);

@@ -13,12 +13,13 @@ import {
   SignedInOnly,
 } from '@/components';
 import { ReportSheet } from '@/features/moderation/ReportSheet';
-import { call, hasStatus, useAction, usePagedQuery } from '@/lib/api';
+import { call, hasStatus, pagedKey, useAction, usePagedQuery } from '@/lib/api';
 import { useWriteForm } from '@/lib/use-write-form';
 import { confirm } from '@/stores/confirmation';
 import { useUserId } from '@/stores/session';
 import { Composer } from './Composer';
 import { PostCard, type PostAction } from './PostCard';
+import { showAdded, showDeleted } from './shown-posts';
 import { useReveal } from './use-reveal';
 
 const PAGE_SIZE = 40;
@@ -34,11 +35,9 @@ function Discussion({ targetType }: { targetType: TargetType }): ReactNode {
   const threadOf = address.post || undefined;
   const routes = ROUTES[targetType];
   const refreshes = [routes.list, activityRoutes.organizer];
-  const paged = usePagedQuery(
-    routes.list,
-    { params, query: { threadOf, limit: PAGE_SIZE } },
-    { staleTime: 0 },
-  );
+  const input = { params, query: { threadOf, limit: PAGE_SIZE } };
+  const key = pagedKey(routes.list, input);
+  const paged = usePagedQuery(routes.list, input, { staleTime: 0 });
   const [written, setWritten] = useState<string>();
   const markedId = written ?? threadOf;
   const list = useReveal(paged, markedId);
@@ -52,7 +51,8 @@ function Discussion({ targetType }: { targetType: TargetType }): ReactNode {
     write: ({ body }, signal) =>
       call(routes.post, { params, body: { body, parentId: parent?.id } }, { signal }),
     refreshes,
-    onDone({ id, parentId, body }): void {
+    onDone(post): void {
+      const { id, parentId, body } = post;
       // What was typed while the post was on its way stays in the box.
       const typed = form.getValues('body').trimStart();
       const unsent = typed.startsWith(body) ? typed.slice(body.length).trimStart() : typed;
@@ -61,11 +61,13 @@ function Discussion({ targetType }: { targetType: TargetType }): ReactNode {
       setParent(null);
       setWritten(id);
       if (threadOf && !parentId) showAll();
+      else showAdded(key, post);
     },
   });
   const remove = useAction({
     write: (id: string) => call(discussionRoutes.remove, { params: { id } }),
     refreshes,
+    onDone: (_, id) => showDeleted(key, id),
   });
 
   async function act(action: PostAction, post: Post): Promise<void> {

@@ -21,7 +21,10 @@ export function useReveal({ items, query }: Paged<Post>, postId: string | undefi
     if (!postId || revealed.current === postId || !isDrawn) return;
     if (index >= 0) {
       revealed.current = postId;
-      void ref.current?.scrollToIndex({ index, viewPosition: 0.5 });
+      const scroll = async (): Promise<void> =>
+        ref.current?.scrollToIndex({ index, viewPosition: 0.5 });
+      // The first try stops short where the list has only just grown.
+      void scroll().then(scroll);
     } else if (mayLookFurther) void fetchNextPage();
   }, [postId, index, isDrawn, mayLookFurther, fetchNextPage]);
 

@@ -53,6 +53,28 @@ test('a card in Community follows my registration', async () => {
   expect(await screen.findByText('6 of 8 spots left')).toBeOnTheScreen();
 });
 
+test('Discover stops counting a friend whom I remove', async () => {
+  const [me, mia] = await Promise.all([newDiver(), newDiver('Mia')]);
+  await befriend(me, mia);
+  const dive = await me.publish();
+  await mia.post(`/activities/${dive.id}/registrations`, { showGoing: true });
+
+  await openApp(`/?q=${dive.title.split(' ').at(-1)}`, me);
+  await screen.findByText('1 friend going');
+  await press(new RegExp(dive.title), 'link');
+  await press(/Mia is going/);
+  await press(new RegExp(`@${mia.username}`));
+  await press('More options');
+  await press(/Remove friend/);
+  await screen.findByText('Remove Mia from your friends?');
+  await press('Remove friend');
+  await screen.findByRole('button', { name: 'Add friend' });
+  await press('Back');
+  await press('Back');
+  await screen.findByRole('link', { name: new RegExp(dive.title) });
+  await waitFor(() => expect(screen.queryByText('1 friend going')).toBeNull());
+});
+
 test('an answer shows at once, and rolls back with a message when it cannot be sent', async () => {
   const [me, kai] = await Promise.all([newDiver(), newDiver('Kai')]);
   await kai.post('/friendships', { username: me.username });

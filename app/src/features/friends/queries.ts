@@ -1,4 +1,3 @@
-import { activityRoutes } from '@dive/core/activities';
 import { discoverRoutes } from '@dive/core/discover';
 import { diverRoutes, friendRoutes, type FriendCounts } from '@dive/core/friends';
 import { invitationRoutes, partnerRoutes } from '@dive/core/partners';
@@ -15,9 +14,8 @@ export const FRIEND_READS = [
   ...Object.values(diverRoutes),
 ];
 
-/** The replies that say which friends are going to an activity. */
+/** Discover's cards and its filter tell where friends are going. */
 export const GOING_READS = [
-  activityRoutes.get,
   discoverRoutes.list,
   discoverRoutes.count,
   discoverRoutes.map,

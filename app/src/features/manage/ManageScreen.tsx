@@ -4,9 +4,9 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
-  Button,
   COLUMN,
   EmptyState,
+  IconButton,
   QueryFallback,
   Screen,
   Segmented,
@@ -77,9 +77,7 @@ export function ManageScreen(): ReactNode {
   }
 
   const edit = activity?.canManage && ['draft', 'published'].includes(activity.status) && (
-    <Button
-      compact
-      variant="outline"
+    <IconButton
       icon="edit-2"
       label={t('common.edit')}
       onPress={() => router.push(`/activity/${id}/edit`)}

@@ -1,4 +1,4 @@
-import { act } from '@testing-library/react-native';
+import { act, fireEvent } from '@testing-library/react-native';
 import { shareAsync } from 'expo-sharing';
 import { signOut } from '@/features/accounts/session';
 import { PNG } from '../../../../api/test/files';
@@ -24,7 +24,8 @@ test('an organizer removes a diver, undoes that, and shares the list', async () 
   await mia.post(`/activities/${id}/registrations`, { note: 'Size M' });
   await sam.patch(`/activities/${id}`, { minDives: 20 });
 
-  await openApp(`/activity/${id}/manage`, sam);
+  await openApp('/notifications', sam);
+  await press(/Mia/);
   expect(await screen.findByText('Does not meet: 20 logged dives')).toBeOnTheScreen();
   expect(screen.getByText('Unpaired')).toBeOnTheScreen();
   await press('Remove: Mia');
@@ -87,8 +88,9 @@ test('a reply’s notification opens its thread, and what is typed during a post
   expect(await screen.findByText('Bring a torch.')).toBeOnTheScreen();
 
   await type('Your post', 'Thanks.');
-  await press('Post');
-  await type('Your post', 'Thanks. And weights?');
+  // With nothing awaited between them, the typing comes before the server's answer.
+  fireEvent.press(screen.getByRole('button', { name: 'Post' }));
+  fireEvent.changeText(screen.getByLabelText('Your post'), 'Thanks. And weights?');
   expect(await screen.findByDisplayValue('And weights?')).toBeOnTheScreen();
 });
 

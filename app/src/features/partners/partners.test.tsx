@@ -62,9 +62,14 @@ test('a friend is invited from their profile, and we pair up on the dive', async
   const dive = await organizer.publish();
   const at = `/activities/${dive.id}`;
   await me.post(`${at}/registrations`, {});
+  const shared = await organizer.publish();
+  for (const diver of [me, mia])
+    await diver.post(`/activities/${shared.id}/registrations`, { showGoing: true });
 
   await openApp(`/diver/${mia.username}`, me);
   await press('Invite to a dive');
+  await screen.findByText('Going');
+  expect(screen.queryByRole('button', { name: `Invite: ${shared.title}` })).toBeNull();
   await press(`Invite: ${dive.title}`);
   expect(await screen.findByText('Invited')).toBeOnTheScreen();
   await waitFor(async () => expect((await mia.get('/invitations')).items).toHaveLength(1));

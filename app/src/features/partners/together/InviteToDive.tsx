@@ -1,6 +1,7 @@
 import type { Person } from '@dive/core/accounts';
 import { phaseOf } from '@dive/core/activities';
 import { discoverRoutes } from '@dive/core/discover';
+import { diverRoutes } from '@dive/core/friends';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryFallback, Row, SearchField, Text } from '@/components';
@@ -25,6 +26,10 @@ export function InviteToDive({ friend }: { friend: Person }): ReactNode {
     useMyActivities('organized'),
   ];
   const found = usePagedQuery(discoverRoutes.list, { query: { q } }, { enabled: !!q });
+  const theirs = usePagedQuery(diverRoutes.going, {
+    params: { username: friend.username },
+    query: { limit: 100 },
+  }).items;
 
   const lists = q ? [found] : mine;
   const waiting = lists.find(({ query }) => !query.data);
@@ -49,7 +54,13 @@ export function InviteToDive({ friend }: { friend: Person }): ReactNode {
           icon="calendar"
           title={title}
           caption={`${formatInstant(startAt, timeZone)} · ${placeName}`}
-          trailing={control({ activityId: id, friend }, title)}
+          trailing={
+            theirs.some((activity) => activity.id === id) ? (
+              <Text variant="caption">{t('partners.invite.going')}</Text>
+            ) : (
+              control({ activityId: id, friend }, title)
+            )
+          }
         />
       ))}
       {unfinished && <ShowMore query={unfinished.query} />}
