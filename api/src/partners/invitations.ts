@@ -1,7 +1,17 @@
 import { ACTIVE_STATUSES } from '@dive/core/activities';
 import { id as uuid, instant, Refusal, type Page, type PageQuery } from '@dive/core/contract';
 import type { Invitation, SentInvitation } from '@dive/core/partners';
-import { and, eq, gt, inArray, isNull, notExists, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import {
+  and,
+  eq,
+  gt,
+  inArray,
+  isNull,
+  notExists,
+  sql,
+  type SQL,
+  type SQLWrapper,
+} from 'drizzle-orm';
 import * as z from 'zod';
 import { personColumns } from '../accounts/columns';
 import { users } from '../accounts/tables';
@@ -56,7 +66,11 @@ export async function invite(
       );
     if (earlier) return earlier;
     if ((await tx.$count(registrations, answers(activityId, inviteeId))) === 0)
-    await notify(tx, [inviteeId], { kind: 'activity_invitation', actorId: inviterId, activityId });
+      await notify(tx, [inviteeId], {
+        kind: 'activity_invitation',
+        actorId: inviterId,
+        activityId,
+      });
     return found(
       await tx.insert(invitations).values({ activityId, inviterId, inviteeId }).returning(),
     );

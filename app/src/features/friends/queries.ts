@@ -15,11 +15,7 @@ export const FRIEND_READS = [
 ];
 
 /** Discover's cards and its filter tell where friends are going. */
-export const GOING_READS = [
-  discoverRoutes.list,
-  discoverRoutes.count,
-  discoverRoutes.map,
-];
+export const GOING_READS = [discoverRoutes.list, discoverRoutes.count, discoverRoutes.map];
 
 export function useFriendCounts(): FriendCounts | undefined {
   return useRouteQuery(friendRoutes.counts, {}, { offline: true }).data;
