@@ -27,6 +27,8 @@ export default defineConfig(
       'import/internal-regex': '^@/',
     },
     rules: {
+      // dist/ is not there before the first build.
+      'import/no-unresolved': ['error', { ignore: ['/dist/server/'] }],
       'import/no-cycle': ['error', { ignoreExternal: true }],
       // The compiler checks these, and much faster.
       'import/namespace': 'off',
