@@ -1,5 +1,5 @@
-import { and, eq, gt, isNull, or, sql } from 'drizzle-orm';
-import { isUnpublished } from '../activities/access';
+import { and, eq, gt, or, sql } from 'drizzle-orm';
+import { isPersonalOf, isUnpublished } from '../activities/access';
 import { activities } from '../activities/tables';
 import { removeFilesOf } from '../files/removal';
 import { reports } from '../moderation/tables';
@@ -29,7 +29,7 @@ async function lockActivitiesOf(tx: Db, userId: string): Promise<void> {
 }
 
 async function withdrawActivitiesOf(tx: Db, userId: string, now: string): Promise<void> {
-  const isPersonal = and(eq(activities.publisherUserId, userId), isNull(activities.orgId));
+  const isPersonal = isPersonalOf(userId);
   await tx.delete(activities).where(and(isPersonal, isUnpublished));
   const cancelled = await tx
     .update(activities)

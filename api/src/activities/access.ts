@@ -1,5 +1,5 @@
 import { Refusal } from '@dive/core/contract';
-import { and, eq, ne, sql, type Placeholder, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, isNull, ne, sql, type Placeholder, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { orgMembers } from '../organizations/tables';
 import { found, type Db } from '../platform/database';
 import { activities, type ActivityRow } from './tables';
@@ -22,6 +22,11 @@ export function managesActivity(userId: UserId): SQL<boolean> {
   return sql`case when ${activities}.hidden_by is not null then false
     when ${orgId} is null then coalesce(${activities.publisherUserId} = ${userId}, false)
     else ${represents(userId, orgId)} end`;
+}
+
+/** What a diver published in their own name, and not as an organization. */
+export function isPersonalOf(userId: string): SQL | undefined {
+  return and(eq(activities.publisherUserId, userId), isNull(activities.orgId));
 }
 
 /** Drafts that go with their owner. A hidden activity stays, with its divers' registrations. */

@@ -5,6 +5,7 @@ import { countPosts } from '../discussions/queries';
 import { orgMembers } from '../organizations/tables';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/database';
+import { isPersonalOf } from './access';
 import { cardColumns, toCard } from './cards';
 import { readActivity } from './detail';
 import { personalise } from './personalise';
@@ -54,7 +55,7 @@ export async function readOrganizerRecord(
   const isTheirs =
     organizer.kind === 'organization'
       ? eq(activities.orgId, organizer.id)
-      : and(eq(activities.publisherUserId, organizer.id), isNull(activities.orgId));
+      : isPersonalOf(organizer.id);
   const tookPlace = and(
     inArray(activities.status, ['published', 'finished']),
     lte(activities.startAt, now),

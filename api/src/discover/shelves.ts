@@ -1,4 +1,4 @@
-import { DAY_MS } from '@dive/core/time';
+import { DAY_MS, HOUR_MS } from '@dive/core/time';
 import { sql, type SQL } from 'drizzle-orm';
 import { given, unseen, type Values } from '../platform/database/statements';
 import { reachOf } from './area';
@@ -21,7 +21,7 @@ export function coverOf({ area }: Criteria, cellLimit: number): Cover {
 const ACTIVITY_LANES = LANE_DAYS.map((_, lane) => lane);
 
 // A local day is at most this far from the same day in UTC.
-const ZONE_MS = 15 * 3_600_000;
+const ZONE_MS = 15 * HOUR_MS;
 
 /** The values that `onShelf` and `listingsIn` need beside the criteria's. Activities that start before `notBefore` are passed over. */
 export function shelfValues(

@@ -1,6 +1,7 @@
 import type { ActivityCard } from '@dive/core/activities';
 import type { Page, PageQuery } from '@dive/core/contract';
-import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, sql, type SQL } from 'drizzle-orm';
+import { isPersonalOf } from '../activities/access';
 import { listComing } from '../activities/coming';
 import { activities } from '../activities/tables';
 import type { Context } from '../platform/context';
@@ -42,6 +43,6 @@ export async function listOrganizing(
   page: PageQuery,
 ): Promise<Page<ActivityCard>> {
   const diver = await requireVisible(context.db, username, viewerId);
-  const isOwn = and(eq(activities.publisherUserId, diver.id), isNull(activities.orgId));
+  const isOwn = isPersonalOf(diver.id);
   return listComing(context, viewerId, isOwn, page);
 }

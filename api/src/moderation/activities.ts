@@ -1,13 +1,13 @@
-import { and, eq, gt, isNotNull, isNull, ne, sql, type SQL } from 'drizzle-orm';
-import { organizerIds } from '../activities/access';
+import { and, eq, gt, isNotNull, ne, sql, type SQL } from 'drizzle-orm';
+import { isPersonalOf, organizerIds } from '../activities/access';
 import { activities, type ActivityRow } from '../activities/tables';
 import { forgetWords } from '../discover/forget-words';
 import { notify } from '../notifications/notify';
+import type { Clock } from '../platform/context';
 import type { Db } from '../platform/database';
 import { activeDiverIds } from '../registrations/announce';
 import { withSeats } from '../registrations/seats';
 
-type Clock = () => string;
 type HiddenBy = NonNullable<ActivityRow['hiddenBy']>;
 
 function lockAll(tx: Db, which: SQL | undefined): Promise<ActivityRow[]> {
@@ -67,9 +67,6 @@ async function restoreAll(tx: Db, which: SQL | undefined, now: Clock): Promise<n
   return hidden.length;
 }
 
-const personalOf = (userId: string): SQL | undefined =>
-  and(eq(activities.publisherUserId, userId), isNull(activities.orgId));
-
 /** One that a suspension has hidden already will now outlast that suspension. */
 export async function hideActivity(tx: Db, id: string): Promise<void> {
   const isThis = eq(activities.id, id);
@@ -88,9 +85,9 @@ export async function unhideActivity(tx: Db, id: string, now: Clock): Promise<bo
 /** Hides a suspended diver's own activities that have not ended, and tells how many. */
 export function hideActivitiesOf(tx: Db, userId: string, now: Clock): Promise<number> {
   const isListed = and(eq(activities.status, 'published'), gt(activities.endAt, now()));
-  return hideAll(tx, and(personalOf(userId), isListed), 'suspension');
+  return hideAll(tx, and(isPersonalOf(userId), isListed), 'suspension');
 }
 
 export function unhideActivitiesOf(tx: Db, userId: string, now: Clock): Promise<number> {
-  return restoreAll(tx, and(personalOf(userId), eq(activities.hiddenBy, 'suspension')), now);
+  return restoreAll(tx, and(isPersonalOf(userId), eq(activities.hiddenBy, 'suspension')), now);
 }

@@ -6,13 +6,16 @@ import type { Endpoint } from './http/endpoint';
 import type { Job } from './jobs';
 import type { Log } from './log';
 
+/** Gives the current instant, as ISO 8601 text. */
+export type Clock = () => string;
+
 /** What every service is given. */
 export interface Context {
   config: Config;
   db: Db;
   log: Log;
-  /** The current instant, as ISO 8601 text. Tests move it. */
-  now(): string;
+  /** Tests move it. */
+  now: Clock;
 }
 
 /** What one feature adds to the server. */

@@ -6,11 +6,11 @@ import { organizerIds } from '../activities/access';
 import { activities, type ActivityRow } from '../activities/tables';
 import { notify } from '../notifications/notify';
 import { partFromLeavers } from '../partners/parting';
+import type { Clock } from '../platform/context';
 import { found, type Db } from '../platform/database';
 import { attachedDocuments, highestCard, loggedDives } from './qualifications';
 import { registrations, type RegistrationRow } from './tables';
 
-type Clock = () => string;
 
 /** What a registered diver is judged on. Select these from `registrations`. */
 export const judgedColumns = {

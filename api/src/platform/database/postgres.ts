@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@dive/core/time';
 import { DrizzleQueryError } from 'drizzle-orm';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
@@ -26,7 +27,7 @@ export async function openPostgres(url: string, log: Log): Promise<Database> {
     connectionString: url,
     connectionTimeoutMillis: 30_000,
     // A new connection must prepare its statements again, which a quiet server would do all day.
-    idleTimeoutMillis: 4 * 60_000,
+    idleTimeoutMillis: 4 * MINUTE_MS,
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
     options: '-c timezone=UTC -c jit=off',

@@ -1,4 +1,5 @@
 import { Refusal } from '@dive/core/contract';
+import { MINUTE_MS } from '@dive/core/time';
 import type { Request } from 'express';
 import { ipKeyGenerator, MemoryStore, type Options } from 'express-rate-limit';
 
@@ -18,12 +19,12 @@ export function createLimiter({
   minutes: number;
 }): Limiter {
   const store = new MemoryStore();
-  store.init({ windowMs: minutes * 60_000 } as Options);
+  store.init({ windowMs: minutes * MINUTE_MS } as Options);
   return {
     async take(key) {
       const { totalHits, resetTime } = await store.increment(key);
       if (totalHits <= attempts) return;
-      const wait = Math.ceil((Number(resetTime) - Date.now()) / 60_000);
+      const wait = Math.ceil((Number(resetTime) - Date.now()) / MINUTE_MS);
       throw new Refusal(429, 'too_many_requests', { values: { minutes: wait } });
     },
     giveBack: (key) => store.decrement(key),

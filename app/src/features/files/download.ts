@@ -1,7 +1,8 @@
 import type { Route, RouteInput } from '@dive/core/contract';
 import { call } from '@/lib/api';
+import { MINUTE_MS } from '@dive/core/time';
 
-const DOWNLOAD_TIMEOUT_MS = 5 * 60_000;
+const DOWNLOAD_TIMEOUT_MS = 5 * MINUTE_MS;
 
 export interface Download {
   name: string;

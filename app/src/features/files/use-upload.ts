@@ -1,4 +1,5 @@
 import { fileRoutes, type StoredFile } from '@dive/core/files';
+import { MINUTE_MS } from '@dive/core/time';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { call, needsSignIn, queryClient, routeKey } from '@/lib/api';
 import { useSession } from '@/stores/session';
@@ -6,7 +7,7 @@ import { discard, toForm } from './device-files';
 import type { LocalFile } from './local-file';
 
 // Enough for 10 MB over one bar of signal.
-const UPLOAD_TIMEOUT_MS = 10 * 60_000;
+const UPLOAD_TIMEOUT_MS = 10 * MINUTE_MS;
 
 export interface Upload {
   /** From 0 to 1 while bytes are being sent. */
