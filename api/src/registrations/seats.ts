@@ -11,7 +11,6 @@ import { found, type Db } from '../platform/database';
 import { attachedDocuments, highestCard, loggedDives } from './qualifications';
 import { registrations, type RegistrationRow } from './tables';
 
-
 /** What a registered diver is judged on. Select these from `registrations`. */
 export const judgedColumns = {
   card: highestCard(sql`${registrations}.user_id`),
