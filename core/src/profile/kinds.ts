@@ -9,7 +9,6 @@ export const EQUIPMENT_KINDS = [
   'suit',
   'other',
 ] as const;
-export type EquipmentKind = (typeof EQUIPMENT_KINDS)[number];
 
 export const RANKS = [1, 2, 3, 4, 5, 6] as const;
 export type Rank = (typeof RANKS)[number];

@@ -3,7 +3,6 @@ import { person } from '../accounts';
 import { day, dayOut, id, instantOut, latitude, longitude, problem, text } from '../contract';
 
 export const CURRENTS = ['none', 'weak', 'moderate', 'strong'] as const;
-export type Current = (typeof CURRENTS)[number];
 
 export const MAX_SITE_NAME = 200;
 export const MAX_SITE_DEPTH_M = 500;

@@ -6,7 +6,6 @@ import { i18n } from '@/lib/i18n';
 
 /** Kept by name, so that "Next 7 days" still means that after a restart. */
 export const DATE_PRESETS = ['weekend', 'next7', 'next30'] as const;
-export type DatePreset = (typeof DATE_PRESETS)[number];
 
 const dayRange = z.object({ from: day, to: day }).refine(({ from, to }) => from <= to);
 export type DayRange = z.output<typeof dayRange>;
