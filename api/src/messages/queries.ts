@@ -1,6 +1,6 @@
 import type { Page, PageQuery } from '@dive/core/contract';
 import type { Conversation, Message, Peer } from '@dive/core/messages';
-import { and, desc, eq, isNull, lt, ne, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNull, lt, ne, sql, type SQL } from 'drizzle-orm';
 import * as z from 'zod';
 import { personColumns } from '../accounts/columns';
 import { users } from '../accounts/tables';
@@ -102,6 +102,19 @@ export async function listConversations(
   { cursor, limit }: PageQuery,
 ): Promise<Page<Conversation>> {
   const { userId, peerId, lastAt, lastSeq } = conversations;
+  // Chosen first, or the planner joins every conversation before it sorts.
+  const page = db
+    .select({ peerId })
+    .from(conversations)
+    .where(
+      and(
+        eq(userId, viewerId),
+        sql`${peerId} not in ${hiddenFrom(viewerId)}`,
+        pastCursor(cursor, [lastAt, peerId], 'desc'),
+      ),
+    )
+    .orderBy(desc(lastAt), desc(peerId))
+    .limit(limit + 1);
   const rows = await db
     .select({
       peer: peerColumns(viewerId),
@@ -114,11 +127,8 @@ export async function listConversations(
     .innerJoin(users, eq(users.id, peerId))
     .innerJoin(messages, and(isBetween(userId, peerId), eq(messages.seq, lastSeq)))
     .leftJoin(activities, sharedActivity)
-    .where(
-      and(eq(userId, viewerId), visibleTo(viewerId), pastCursor(cursor, [lastAt, peerId], 'desc')),
-    )
-    .orderBy(desc(lastAt), desc(peerId))
-    .limit(limit + 1);
+    .where(and(eq(userId, viewerId), inArray(peerId, page)))
+    .orderBy(desc(lastAt), desc(peerId));
   return toPage(
     rows.map(({ last, activity, ...rest }) => ({ ...rest, lastMessage: { ...last, activity } })),
     limit,
