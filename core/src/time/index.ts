@@ -54,18 +54,27 @@ export function daysBetween(from: string, to: string): number {
   return (Date.parse(to) - Date.parse(from)) / DAY_MS;
 }
 
-function isTimeZone(name: string): boolean {
+function engineName(zone: string): string {
   try {
-    // Newer engines also take bare offsets, which know nothing of summer time.
-    return /^[A-Za-z]/.test(
-      new Intl.DateTimeFormat('en', { timeZone: name }).resolvedOptions().timeZone,
-    );
+    return new Intl.DateTimeFormat('en', { timeZone: zone }).resolvedOptions().timeZone;
   } catch {
-    return false;
+    return '';
   }
 }
 
-export const timeZone = z.string().trim().max(64).refine(isTimeZone, problem('unknown_time_zone'));
+/** Mends the letter case only: an engine may swap a zone's name for an older one. */
+function inProperCase(zone: string): string {
+  const known = engineName(zone);
+  return known.toLowerCase() === zone.toLowerCase() ? known : zone;
+}
+
+export const timeZone = z
+  .string()
+  .trim()
+  .max(64)
+  .overwrite(inProperCase)
+  // Newer engines also take bare offsets, which know nothing of summer time.
+  .refine((zone) => /^[A-Za-z]/.test(engineName(zone)), problem('unknown_time_zone'));
 
 /** The latest date that it is anywhere: "today" for a diver whose zone is not known. */
 export const latestDay = (now: string): string => dayIn(now, 'Pacific/Kiritimati');

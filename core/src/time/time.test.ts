@@ -36,3 +36,8 @@ test('a zone is an IANA name', () => {
   );
   expect(accepted).toEqual([true, true, false, false]);
 });
+
+test('a zone is stored in its proper case, under the name given', () => {
+  expect(timeZone.parse(' africa/CAIRO')).toBe('Africa/Cairo');
+  expect(timeZone.parse('Asia/Kolkata')).toBe('Asia/Kolkata');
+});
