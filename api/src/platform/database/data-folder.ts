@@ -1,5 +1,16 @@
-import { existsSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
+import {
+  appendFileSync,
+  existsSync,
+  mkdirSync,
+  readdirSync,
+  readFileSync,
+  renameSync,
+  rmSync,
+  writeFileSync,
+} from 'node:fs';
 import { join } from 'node:path';
+import { extract } from 'tar';
+import { packagePath } from '../paths';
 import { openEmbedded } from './embedded';
 import { lockDataFolder } from './folder-lock';
 import { latestSchemaVersion, refuseNewerSchema } from './migrate';
@@ -18,7 +29,16 @@ function claimVersion(dataDir: string): void {
 async function createDatabase(folder: string): Promise<void> {
   const unfinished = `${folder}.new`;
   rmSync(unfinished, { recursive: true, force: true });
-  await (await openEmbedded(unfinished)).close();
+  mkdirSync(unfinished, { mode: 0o700 });
+  await extract({
+    file: packagePath('dist/database/empty.tgz'),
+    cwd: unfinished,
+    preserveOwner: false,
+  });
+  // Else a power cut could keep the first commits and lose the files that they rest on.
+  for (const entry of readdirSync(unfinished, { recursive: true, withFileTypes: true })) {
+    if (entry.isFile()) appendFileSync(join(entry.parentPath, entry.name), '', { flush: true });
+  }
   renameSync(unfinished, folder);
 }
 
