@@ -9,6 +9,9 @@ export function packagePath(relative: string): string {
   return fileURLToPath(new URL(relative, root));
 }
 
+/** What a new embedded database starts from. */
+export const EMPTY_CLUSTER = packagePath('dist/database/empty.tgz');
+
 /** How to start the thread whose source is `api/src/<name>.worker.ts`. */
 export function workerEntry(name: string): { filename: string; execArgv: string[] } {
   return isBuilt

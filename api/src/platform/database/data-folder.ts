@@ -10,7 +10,7 @@ import {
 } from 'node:fs';
 import { join } from 'node:path';
 import { extract } from 'tar';
-import { packagePath } from '../paths';
+import { EMPTY_CLUSTER } from '../paths';
 import { openEmbedded } from './embedded';
 import { lockDataFolder } from './folder-lock';
 import { latestSchemaVersion, refuseNewerSchema } from './migrate';
@@ -30,11 +30,7 @@ async function createDatabase(folder: string): Promise<void> {
   const unfinished = `${folder}.new`;
   rmSync(unfinished, { recursive: true, force: true });
   mkdirSync(unfinished, { mode: 0o700 });
-  await extract({
-    file: packagePath('dist/database/empty.tgz'),
-    cwd: unfinished,
-    preserveOwner: false,
-  });
+  await extract({ file: EMPTY_CLUSTER, cwd: unfinished, preserveOwner: false });
   // Else a power cut could keep the first commits and lose the files that they rest on.
   for (const entry of readdirSync(unfinished, { recursive: true, withFileTypes: true })) {
     if (entry.isFile()) appendFileSync(join(entry.parentPath, entry.name), '', { flush: true });
