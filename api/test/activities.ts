@@ -1,4 +1,4 @@
-import { expect } from 'vitest';
+import { created } from './replies';
 import type { Diver, TestServer } from './server';
 
 export const DAHAB = { lat: 28.4984, lon: 34.5207, placeName: 'Dahab, Egypt' };
@@ -16,8 +16,5 @@ export function activityInput(server: TestServer, values: object = {}) {
   };
 }
 
-export async function publish(server: TestServer, organizer: Diver, values: object = {}) {
-  const reply = await organizer.post('/activities', activityInput(server, values));
-  expect(reply, JSON.stringify(reply.body)).toMatchObject({ status: 201 });
-  return reply.body;
-}
+export const publish = (server: TestServer, organizer: Diver, values: object = {}) =>
+  created(organizer.post('/activities', activityInput(server, values)));

@@ -28,3 +28,11 @@ export function fileForm(bytes: Uint8Array, name = 'file') {
   form.append('file', new Blob([new Uint8Array(bytes)]), name);
   return form;
 }
+
+/** Gives the file's id. It takes the API tests' divers and the remote ones. */
+export async function upload(diver, bytes: Uint8Array = PDF, name?: string): Promise<string> {
+  const reply = await diver.post('/files', fileForm(bytes, name));
+  const { id } = reply.body ?? reply;
+  if (!id) throw new Error(`The upload was refused: ${JSON.stringify(reply.body)}`);
+  return id;
+}

@@ -1,6 +1,9 @@
-/** Makes two divers friends over HTTP. It takes the API tests' divers and the remote ones. */
+// These take the API tests' divers and the remote ones.
+export const ask = (from, to) => from.post('/friendships', { username: to.username });
+export const block = (from, to) => from.post('/blocks', { username: to.username });
+
 export async function befriend(a, b) {
-  await a.post('/friendships', { username: b.username });
-  const reply = await b.post('/friendships', { username: a.username });
+  await ask(a, b);
+  const reply = await ask(b, a);
   return reply.body ?? reply;
 }

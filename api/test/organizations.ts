@@ -1,10 +1,10 @@
 import { expect } from 'vitest';
+import { created } from './replies';
 import type { Diver } from './server';
 
 export async function found(owner: Diver, values: object = {}) {
-  const reply = await owner.post('/organizations', { name: 'Dahab Divers', ...values });
-  expect(reply, JSON.stringify(reply.body)).toMatchObject({ status: 201 });
-  return { ...reply.body, path: `/organizations/${reply.body.id}` };
+  const club = await created(owner.post('/organizations', { name: 'Dahab Divers', ...values }));
+  return { ...club, path: `/organizations/${club.id}` };
 }
 
 export async function appoint(club: { path: string }, owner: Diver, diver: Diver, role: string) {

@@ -1,15 +1,29 @@
-import { expect } from 'vitest';
 import { files } from '../src/files/tables';
 import { certifications, documents } from '../src/profile/tables';
+import { publish } from './activities';
+import { created } from './replies';
 import type { Diver, TestServer } from './server';
 
 export const divers = (server: TestServer, count: number) =>
   Promise.all(Array.from({ length: count }, () => server.diver()));
 
-export async function register(diver: Diver, activity: { id: string }, body: object = {}) {
-  const reply = await diver.post(`/activities/${activity.id}/registrations`, body);
-  expect(reply, JSON.stringify(reply.body)).toMatchObject({ status: 201 });
-  return reply.body;
+export const register = (diver: Diver, activity: { id: string }, body: object = {}) =>
+  created(diver.post(`/activities/${activity.id}/registrations`, body));
+
+/** One after the other, which is their order on the waitlist. */
+export async function registerAll(people: Diver[], activity: { id: string }) {
+  const made = [];
+  for (const diver of people) made.push(await register(diver, activity));
+  return made;
+}
+
+/** A published activity, and that many divers who have not registered yet. */
+export async function activityAndDivers(server: TestServer, values: object, count: number) {
+  const organizer = await server.diver();
+  const activity = await publish(server, organizer, values);
+  const path = `/activities/${activity.id}`;
+  const standing = async (diver: Diver) => (await diver.get(path)).body.standing;
+  return { organizer, activity, path, standing, people: await divers(server, count) };
 }
 
 export const setStatus = (actor: Diver, registration: { id: string }, status: string) =>

@@ -2,11 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { eq } from 'drizzle-orm';
 import pg from 'pg';
 import { afterAll, beforeAll } from 'vitest';
 import { userSearchText } from '../src/accounts/search-text';
 import { startSession } from '../src/accounts/sessions';
 import { users } from '../src/accounts/tables';
+import { notifications } from '../src/notifications/tables';
 import { readConfig } from '../src/platform/config';
 import { startServer, type RunningServer } from '../src/server';
 import { createClient } from './client';
@@ -90,6 +92,17 @@ export function useServer(settings: Record<string, string> | (() => Record<strin
         .returning();
       const { token } = await startSession(running.context.db, user);
       return { ...user, token, ...createClient(() => running.url, token) };
+    },
+    suspend: ({ id }: { id: string }) =>
+      running.context.db.update(users).set({ suspendedAt: now() }).where(eq(users.id, id)),
+    /** The kinds of notification stored for a diver, oldest first, each with what changed. */
+    async inbox({ id }: { id: string }) {
+      const rows = await running.context.db
+        .select()
+        .from(notifications)
+        .where(eq(notifications.userId, id))
+        .orderBy(notifications.createdAt);
+      return rows.map(({ kind, details }) => [kind, ...(details.changed ?? [])].join(' '));
     },
   };
 }

@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { WebSocket } from 'ws';
+import type { TestServer } from './server';
 
 /** A socket as another client would open it. `frames` holds all that it has received. */
 export async function openSocket(serverUrl: string, path = '/api/socket') {
@@ -41,4 +42,10 @@ export async function connect(serverUrl: string, { token }: { token: string }) {
   client.send({ type: 'auth', token });
   await client.next('ready');
   return client;
+}
+
+/** A new diver with an open socket. */
+export async function online(server: TestServer) {
+  const diver = await server.diver();
+  return { ...diver, live: await connect(server.url, diver) };
 }

@@ -3,8 +3,9 @@ import { join } from 'node:path';
 import { sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { publish } from '../../test/activities';
-import { fileForm, PDF, PNG } from '../../test/files';
+import { PDF, PNG, upload } from '../../test/files';
 import { divers, register } from '../../test/registrations';
+import { made, refusal } from '../../test/replies';
 import { useServer, type Diver } from '../../test/server';
 import { connect } from '../../test/socket';
 import { storeProof } from './proofs';
@@ -12,14 +13,8 @@ import { oauthIdentities } from './tables';
 
 const server = useServer();
 
-async function made(reply: ReturnType<Diver['post']>) {
-  const { status, body } = await reply;
-  expect(status, JSON.stringify(body)).toBeLessThan(300);
-  return body;
-}
-
-const upload = async (diver: Diver, bytes: Buffer) =>
-  (await made(diver.post('/files', fileForm(bytes, `${diver.displayName} scan`)))).id;
+const uploadNamed = (diver: Diver, bytes: Buffer) =>
+  upload(diver, bytes, `${diver.displayName} scan`);
 
 /** Every row of every table that matches, as "table: row". */
 async function rowsMatching(pattern: RegExp) {
@@ -40,7 +35,7 @@ test("no row or file keeps the user's name, address or uploads, but for what oth
   const names = { username: 'zaqdiver', displayName: 'Łukasz Żaq', email: 'lz+dive@example.net' };
   const [leaver, friend] = [await server.diver(names), await server.diver()];
   const signed = 'Ask ŁUKASZ  żaq (@zaqdiver) at lz+dive@example.net.';
-  const [photo, paper] = [await upload(leaver, PNG), await upload(leaver, PDF)];
+  const [photo, paper] = [await uploadNamed(leaver, PNG), await uploadNamed(leaver, PDF)];
   await made(leaver.patch('/me', { bio: signed, avatarFileId: photo }));
   await made(leaver.post('/me/certifications', { agency: 'PADI', level: 'X', cardFileId: photo }));
   await made(leaver.post('/me/equipment', { name: signed, kind: 'bcd' }));
@@ -117,7 +112,7 @@ test("a sole owner is refused and loses nothing, and an organization's activitie
   const [owner, heir] = await divers(server, 2);
   const club = await made(owner.post('/organizations', { name: 'Wreck club' }));
   const trip = await publish(server, owner, { orgId: club.id });
-  const file = await upload(owner, PNG);
+  const file = await uploadNamed(owner, PNG);
   const refusal = await owner.delete('/me');
   expect(refusal.status).toBe(409);
   expect(refusal.body.error.message).toContain('Wreck club');

@@ -3,13 +3,14 @@ import { calculatePKCECodeChallenge, randomPKCECodeVerifier } from 'openid-clien
 import { afterAll, afterEach, describe, expect, test } from 'vitest';
 import { createClient } from '../../test/client';
 import { startMailbox } from '../../test/mail';
+import { PASSWORD } from '../../test/remote';
+import { refusal } from '../../test/replies';
 import { useServer } from '../../test/server';
 import { startLocalIssuer } from '../demo/issuer';
 import { readConfig } from '../platform/config';
 import { linkDelivery } from './links';
 import { proofs } from './tables';
 
-const PASSWORD = 'correct horse';
 const [mailbox, issuer] = await Promise.all([startMailbox(), startLocalIssuer()]);
 const server = useServer({
   PUBLIC_URL: 'https://dive.example.org',
@@ -26,7 +27,6 @@ const open = (code: string, answers = {}, client = guest) =>
   client.post('/auth/email-link', { code, ...answers });
 const withPassword = (email: string, password = PASSWORD) =>
   guest.post('/auth/password', { email, password });
-const refused = (status: number, code: string) => ({ status, body: { error: { code } } });
 const inMinutes = (minutes: number) => server.setClock(server.inDays(minutes / 1440));
 
 async function codeFor(email: string) {
@@ -76,14 +76,14 @@ describe('an e-mail link', () => {
     inMinutes(14);
     expect((await open(first)).status).toBe(200);
     inMinutes(1);
-    expect(await open(second)).toMatchObject(refused(401, 'link_invalid'));
+    expect(await open(second)).toMatchObject(refusal(401, 'link_invalid'));
   });
 
   test('is limited for one mailbox, and says when it could not be sent', async () => {
     const ask = (email?: string) => guest.post('/auth/email-link', { email });
     const replies = await Promise.all(Array.from({ length: 6 }, () => ask('often@example.com')));
     expect(replies.map(({ status }) => status).sort()).toEqual([200, 200, 200, 200, 200, 429]);
-    expect(await ask('bounce@example.com')).toMatchObject(refused(424, 'mail_failed'));
+    expect(await ask('bounce@example.com')).toMatchObject(refusal(424, 'mail_failed'));
     expect((await ask()).body.error.fields).toEqual({ email: 'This is required.' });
   });
 
@@ -100,8 +100,8 @@ describe('an e-mail link', () => {
   test('lets a newcomer choose names, and stays good while one is taken', async () => {
     await server.diver({ username: 'taken' });
     const code = await codeFor('named@example.com');
-    expect(await open(code, { ask: true })).toMatchObject(refused(409, 'account_needed'));
-    expect(await open(code, { username: 'taken' })).toMatchObject(refused(409, 'username_taken'));
+    expect(await open(code, { ask: true })).toMatchObject(refusal(409, 'account_needed'));
+    expect(await open(code, { username: 'taken' })).toMatchObject(refusal(409, 'username_taken'));
     const names = { username: 'free', displayName: 'Free Diver' };
     expect((await open(code, { ask: true, ...names })).body.user).toMatchObject(names);
   });
@@ -123,7 +123,7 @@ describe('an unproven address', () => {
     expect(guesses.map(({ status }) => status).sort()).toEqual([...Array(10).fill(401), 429]);
 
     const code = await codeFor(jo.email);
-    expect(await open(code, { ask: true })).toMatchObject(refused(409, 'address_unproven'));
+    expect(await open(code, { ask: true })).toMatchObject(refusal(409, 'address_unproven'));
     expect((await open(code, { password: PASSWORD })).body.user.id).toBe(jo.id);
   });
 
@@ -158,7 +158,7 @@ describe('OAuth', () => {
     const finish = await authorize({ sub: '1', email: 'Noor@example.com', email_verified: true });
     const { user } = (await finish()).body;
     expect(user.email).toBe('noor@example.com');
-    expect(await finish()).toMatchObject(refused(401, 'oauth_refused'));
+    expect(await finish()).toMatchObject(refusal(401, 'oauth_refused'));
     expect((await (await authorize({ sub: '1' }))()).body.user.id).toBe(user.id);
 
     const withoutVerifier = await authorize({ sub: '1' });
@@ -178,7 +178,7 @@ describe('OAuth', () => {
   test('asks before it takes an unproven address', async () => {
     const lee = await signUp('lee');
     const finish = await authorize({ sub: '4', email: lee.email, email_verified: true });
-    expect(await finish({ ask: true })).toMatchObject(refused(409, 'address_unproven'));
+    expect(await finish({ ask: true })).toMatchObject(refusal(409, 'address_unproven'));
     expect((await finish({ ask: true, password: PASSWORD })).body.user.id).toBe(lee.id);
   });
 
@@ -194,7 +194,7 @@ describe('a password change', () => {
     const elsewhere = as((await withPassword('sam')).body.token);
     const change = (currentPassword?: string) =>
       sam.put('/me/password', { currentPassword, password: 'battery staple' });
-    expect(await change()).toMatchObject(refused(403, 'wrong_current_password'));
+    expect(await change()).toMatchObject(refusal(403, 'wrong_current_password'));
     expect((await change(PASSWORD)).status).toBe(204);
     expect((await sam.get('/me')).status).toBe(200);
     expect((await elsewhere.get('/me')).status).toBe(401);

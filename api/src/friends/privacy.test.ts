@@ -1,6 +1,7 @@
 import { beforeAll, expect, test } from 'vitest';
 import { DAHAB, publish } from '../../test/activities';
 import { befriend } from '../../test/friends';
+import { made } from '../../test/replies';
 import { useServer, type Diver } from '../../test/server';
 
 const server = useServer();
@@ -37,12 +38,6 @@ let ids: string[];
 let cardId: string;
 const tripIds: string[] = [];
 const viewers: Record<string, Pick<Diver, 'get'>> = { guest: server.guest };
-
-async function made(reply: ReturnType<Diver['post']>) {
-  const { status, body } = await reply;
-  expect(status, JSON.stringify(body)).toBeLessThan(300);
-  return body;
-}
 
 beforeAll(async () => {
   owner = await server.diver({ username: 'owner', email: MARKS.email });

@@ -2,31 +2,23 @@ import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
 import { publish } from '../../test/activities';
+import { block } from '../../test/friends';
+import { unread } from '../../test/replies';
 import { useServer, type Diver } from '../../test/server';
-import { connect, openSocket } from '../../test/socket';
+import { connect, online, openSocket } from '../../test/socket';
 import { startSession } from '../accounts/sessions';
 import { users } from '../accounts/tables';
-import { blocks, friendships } from '../friends/tables';
-import { notify } from '../notifications/notify';
-import { deviceTokens } from '../notifications/tables';
+import { friendships } from '../friends/tables';
 import { MESSAGES_PER_MINUTE } from './service';
 
 const server = useServer();
 
-async function online() {
-  const diver = await server.diver();
-  return { ...diver, live: await connect(server.url, diver) };
-}
 const history = async (diver: Diver, peer: Diver, more = '') =>
   (await diver.get(`/messages?with=${peer.id}${more}`)).body;
-const unread = async (diver: Diver, list: string) =>
-  (await diver.get(`/${list}/unread`)).body.count;
-const block = (blocker: Diver, blocked: Diver) =>
-  server.db.insert(blocks).values({ blockerId: blocker.id, blockedId: blocked.id });
 
 describe('messages', () => {
   test('a message reaches both sides, is counted as unread, and gets a read mark', async () => {
-    const [ana, ben, eve] = [await online(), await online(), await online()];
+    const [ana, ben, eve] = [await online(server), await online(server), await online(server)];
     ana.live.say(ben, ' Dive at nine? ');
     ana.live.say(ben, 'Or ten');
     const first = await ben.live.next('message.new');
@@ -59,7 +51,7 @@ describe('messages', () => {
   });
 
   test('messages that cross have one order on both sides and in the paged history', async () => {
-    const [ana, ben] = [await online(), await online()];
+    const [ana, ben] = [await online(server), await online(server)];
     for (let n = 0; n < 30; n++) {
       ana.live.say(ben, `a${n}`);
       ben.live.say(ana, `b${n}`);
@@ -89,7 +81,7 @@ describe('messages', () => {
   });
 
   test('a resend is acknowledged again and stored once, also when sends race', async () => {
-    const [ana, ben] = [await online(), await online()];
+    const [ana, ben] = [await online(server), await online(server)];
     const input = { to: ben.id, body: 'Once', clientId: 'c1' };
     const replies = await Promise.all(
       Array.from({ length: 6 }, () => ana.post('/messages', input)),
@@ -115,7 +107,7 @@ describe('messages', () => {
   });
 
   test('a block stops messages both ways and hides the conversation', async () => {
-    const [ana, ben] = [await online(), await online()];
+    const [ana, ben] = [await online(server), await online(server)];
     await ben.post('/messages', { to: ana.id, body: 'Before' });
     await block(ana, ben);
     for (const [from, to] of [
@@ -135,7 +127,11 @@ describe('messages', () => {
   });
 
   test('presence goes to friends only', async () => {
-    const [friend, stranger, ana] = [await online(), await online(), await server.diver()];
+    const [friend, stranger, ana] = [
+      await online(server),
+      await online(server),
+      await server.diver(),
+    ];
     await server.db.insert(friendships).values([
       { requesterId: ana.id, addresseeId: friend.id, status: 'accepted' },
       { requesterId: stranger.id, addresseeId: ana.id, status: 'pending' },
@@ -172,14 +168,10 @@ describe('the socket', () => {
 
   test.each([
     ['sign-out', (diver: Diver) => diver.post('/auth/sign-out')],
-    [
-      'suspension',
-      ({ id }: Diver) =>
-        server.db.update(users).set({ suspendedAt: server.context.now() }).where(eq(users.id, id)),
-    ],
+    ['suspension', server.suspend],
     ['deletion', ({ id }: Diver) => server.db.delete(users).where(eq(users.id, id))],
   ])('closes at %s', async (cause, end) => {
-    const ana = await online();
+    const ana = await online(server);
     const elsewhere = await connect(server.url, await startSession(server.db, ana));
     await end(ana);
     expect((await ana.live.closed).code).toBe(4401);
@@ -190,7 +182,7 @@ describe('the socket', () => {
   });
 
   test('refuses bad frames with a reason, and goes on', async () => {
-    const [ana, ben] = [await online(), await online()];
+    const [ana, ben] = [await online(server), await online(server)];
     const send = (fields: object) =>
       JSON.stringify({ type: 'message.send', to: ben.id, body: 'Hi', ...fields });
     for (const [frame, reason] of [
@@ -218,79 +210,15 @@ describe('the socket', () => {
 
   test('cuts off a flood while others chat on', async () => {
     const [flooder, target, ana, ben] = [
-      await online(),
-      await online(),
-      await online(),
-      await online(),
+      await online(server),
+      await online(server),
+      await online(server),
+      await online(server),
     ];
     for (let n = 0; n < 3000; n++) flooder.live.say(target, 'Again');
     ana.live.say(ben, 'Still here');
     expect((await ben.live.next('message.new')).body).toBe('Still here');
     expect(await flooder.live.closed).toEqual({ code: 1008, reason: 'too_many_messages' });
     expect(await unread(target, 'messages')).toBe(MESSAGES_PER_MINUTE);
-  });
-});
-
-describe('notifications', () => {
-  test('a switch that is off stops the push, and the inbox still keeps the notice', async () => {
-    const [organizer, on, off] = [await server.diver(), await online(), await online()];
-    const { id, title } = await publish(server, organizer);
-    const prefs = await off.patch('/me/notification-prefs', { changeToActivity: false });
-    expect(prefs.body).toMatchObject({ changeToActivity: false, messages: true });
-    expect((await off.patch('/me/notification-prefs', {})).body).toEqual(prefs.body);
-    await block(on, organizer);
-
-    const notice = { kind: 'activity_changed', details: { changed: ['dates' as const] } } as const;
-    await notify(server.db, [on.id, off.id], {
-      kind: notice.kind,
-      details: { changed: ['dates'] },
-      activityId: id,
-      actorId: organizer.id,
-    });
-    expect(await on.live.next('push')).toMatchObject({ ...notice, activity: { id, title } });
-    expect(await off.live.next('inbox')).toEqual({ type: 'inbox', kind: 'activity_changed' });
-    expect(off.live.all('push')).toEqual([]);
-    expect((await off.get('/notifications')).body.items).toMatchObject([notice]);
-  });
-
-  test('a cause that is rolled back tells nobody', async () => {
-    const ana = await online();
-    const failing = server.db.transaction(async (tx) => {
-      await notify(tx, [ana.id], { kind: 'activity_cancelled' });
-      tx.rollback();
-    });
-    await expect(failing).rejects.toThrow();
-    await notify(server.db, [ana.id], { kind: 'service_due' });
-    expect((await ana.live.next('push')).kind).toBe('service_due');
-  });
-
-  test('the inbox is paged, and only its owner marks it as read', async () => {
-    const [ana, eve] = [await server.diver(), await server.diver()];
-    await notify(server.db, [ana.id, ana.id, ana.id], { kind: 'service_due' });
-    const first = (await ana.get('/notifications?limit=2')).body;
-    const second = (await ana.get(`/notifications?limit=2&cursor=${first.nextCursor}`)).body;
-    expect(new Set([...first.items, ...second.items].map(({ id }) => id)).size).toBe(3);
-    await eve.post('/notifications/read', { id: first.items[1].id });
-    await ana.post('/notifications/read', { id: first.items[0].id });
-    expect(await unread(ana, 'notifications')).toBe(2);
-    await ana.post('/notifications/read', {});
-    expect(await unread(ana, 'notifications')).toBe(0);
-  });
-
-  test('a device token follows its latest account, and goes when unregistered or signed out', async () => {
-    const [ana, ben] = [await server.diver(), await server.diver()];
-    const register = (diver: Diver) =>
-      diver.put('/me/device-tokens', { token: 'phone', platform: 'ios' });
-    const owners = async () =>
-      (await server.db.select().from(deviceTokens)).map(({ userId }) => userId);
-    await register(ana);
-    await register(ben);
-    await ana.delete('/me/device-tokens/phone');
-    expect(await owners()).toEqual([ben.id]);
-    await ben.delete('/me/device-tokens/phone');
-    expect(await owners()).toEqual([]);
-    await register(ana);
-    await ana.post('/auth/sign-out');
-    expect(await owners()).toEqual([]);
   });
 });

@@ -3,7 +3,7 @@ import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { createClient } from '../../test/client';
-import { fileForm, PNG } from '../../test/files';
+import { PNG, upload } from '../../test/files';
 import { runCommand, serveProcess } from '../../test/process';
 import { PASSWORD, signUpDiver, type RemoteDiver } from '../../test/remote';
 import { emptyInstance } from '../../test/server';
@@ -34,9 +34,6 @@ async function run(...args: string[]) {
   return output;
 }
 
-const upload = async () =>
-  (await createClient(() => server.url, author.token).post('/files', fileForm(PNG))).body.id;
-
 test(
   'a reported activity is shown, then hidden everywhere with notice, and comes back whole',
   SLOW,
@@ -44,7 +41,7 @@ test(
     const { id, startAt } = await author.publish({ title: 'Zorblat \u001b[2J dive' });
     await reader.post(`/activities/${id}/registrations`, {});
     await reader.post(`/activities/${id}/posts`, { body: 'Who drives?' });
-    const fileId = await upload();
+    const fileId = await upload(author, PNG);
     await author.post(`/activities/${id}/materials`, { fileId, title: 'Plan' });
     await reader.post('/reports', { targetType: 'activity', targetId: id, reason: 'unsafe' });
     await reader.post('/reports', { targetType: 'user', targetId: author.id, reason: 'spam' });
@@ -105,7 +102,7 @@ test(
 );
 
 test("a profile's text and picture, a post and a site's content are hidden", SLOW, async () => {
-  const [avatar, picture] = [await upload(), await upload()];
+  const [avatar, picture] = [await upload(author, PNG), await upload(author, PNG)];
   await author.patch('/me', { bio: 'Rude bio', avatarFileId: avatar });
   const thread = `/activities/${(await reader.publish()).id}/posts`;
   const post = await author.post(thread, { body: 'Rude post' });

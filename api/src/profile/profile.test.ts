@@ -1,7 +1,7 @@
 import { MAX_PROFILE_ITEMS } from '@dive/core/profile';
 import { eq } from 'drizzle-orm';
 import { afterEach, expect, test } from 'vitest';
-import { fileForm, PDF, PNG } from '../../test/files';
+import { PDF, PNG, upload } from '../../test/files';
 import { useServer } from '../../test/server';
 import { users } from '../accounts/tables';
 import { notifications } from '../notifications/tables';
@@ -10,8 +10,6 @@ import { equipment } from './tables';
 
 const server = useServer();
 afterEach(() => server.setClock());
-
-const upload = async (diver, bytes) => (await diver.post('/files', fileForm(bytes))).body.id;
 
 test('a change touches only its own fields, and everything starts private', async () => {
   const diver = await server.diver();

@@ -2,6 +2,7 @@ import sharp from 'sharp';
 import { afterEach, beforeAll, describe, expect, test } from 'vitest';
 import { eq } from 'drizzle-orm';
 import { publish } from '../../test/activities';
+import { created, everyPage } from '../../test/replies';
 import { useServer, type Diver } from '../../test/server';
 import { users } from '../accounts/tables';
 import { blocks } from '../friends/tables';
@@ -16,31 +17,10 @@ beforeAll(async () => {
 });
 afterEach(() => server.setClock());
 
-async function addSite(values: object = {}) {
-  const reply = await mia.post('/sites', {
-    name: `Site ${++siteCount}`,
-    lat: 28.5,
-    lon: 34.5,
-    ...values,
-  });
-  expect(reply.status).toBe(201);
-  return reply.body;
-}
-
-async function everyPage(path: string, diver = server.guest) {
-  const items = [];
-  let cursor = '';
-  do {
-    const { body } = await diver.get(
-      `${path}${path.includes('?') ? '&' : '?'}limit=2&cursor=${cursor}`,
-    );
-    items.push(...body.items);
-    cursor = body.nextCursor;
-  } while (cursor);
-  return items;
-}
-
-const namesAt = async (path: string) => (await everyPage(path)).map(({ name }) => name);
+const addSite = (values: object = {}) =>
+  created(mia.post('/sites', { name: `Site ${++siteCount}`, lat: 28.5, lon: 34.5, ...values }));
+const namesAt = async (path: string) =>
+  (await everyPage(server.guest, path)).map(({ name }) => name);
 
 describe('sites', () => {
   test('are found by bounds, across 180° too, and by words in any case or accent', async () => {
@@ -100,7 +80,9 @@ describe('sites', () => {
     await at('Draft', 7, { status: 'draft' });
     await at('Elsewhere', 7, { siteId: null });
     server.setClock(server.inDays(5));
-    const titles = (await everyPage(`/sites/${siteId}/activities`)).map(({ title }) => title);
+    const titles = (await everyPage(server.guest, `/sites/${siteId}/activities`)).map(
+      ({ title }) => title,
+    );
     expect(titles).toEqual(['Under way', 'Next', 'Later']);
   });
 });
@@ -117,7 +99,7 @@ describe('the conditions log', () => {
       note: 'c',
     });
     await sam.post(log, { observedOn: '2020-03-03', note: 'a' });
-    expect((await everyPage(log)).map(({ note }) => note)).toEqual(['a', 'b', 'c']);
+    expect((await everyPage(server.guest, log)).map(({ note }) => note)).toEqual(['a', 'b', 'c']);
     expect((await server.guest.get(`/sites/${id}`)).body).toMatchObject({
       near: expect.stringMatching(/Dahab/),
       latest: { observedOn: '2020-03-02', visibilityM: 0, waterTempC: -1.5, current: null },
@@ -145,9 +127,9 @@ describe('the conditions log', () => {
     expect((await mia.delete(`/site-conditions/${own.id}`)).status).toBe(204);
 
     await server.db.insert(blocks).values({ blockerId: leaver.id, blockedId: mia.id });
-    expect(await everyPage(log, mia)).toEqual([]);
+    expect(await everyPage(mia, log)).toEqual([]);
     await server.db.delete(users).where(eq(users.id, leaver.id));
-    expect(await everyPage(log)).toMatchObject([{ note: 'Theirs', author: null }]);
+    expect(await everyPage(server.guest, log)).toMatchObject([{ note: 'Theirs', author: null }]);
   });
 });
 
@@ -168,7 +150,7 @@ describe('photos', () => {
 
     await mia.post(photos, { fileId });
     const { body: photo } = await mia.post(photos, { fileId, caption: 'The arch' });
-    expect(await everyPage(photos)).toMatchObject([
+    expect(await everyPage(server.guest, photos)).toMatchObject([
       { caption: 'The arch', author: { id: mia.id } },
     ]);
     expect(await thumbnail()).toBe(200);

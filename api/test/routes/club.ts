@@ -1,8 +1,8 @@
-import { expect } from 'vitest';
 import { activityInput, DAHAB } from '../activities';
-import { fileForm, PDF, PNG } from '../files';
+import { PNG, upload } from '../files';
 import { befriend } from '../friends';
 import { FIXED_USER } from '../remote';
+import { made } from '../replies';
 import type { TestServer } from '../server';
 
 export const ROLES = [
@@ -26,11 +26,7 @@ export const PRIVATE = {
   serial: 'SERIAL-5519',
 };
 
-async function made(sent: Promise<{ status: number; body }>) {
-  const { status, body } = await sent;
-  expect(status, JSON.stringify(body)).toBeLessThan(300);
-  return body.id as string;
-}
+const idOf = async (reply: Parameters<typeof made>[0]): Promise<string> => (await made(reply)).id;
 
 /**
  * A club whose full course was published by an editor who has since been removed. The confirmed
@@ -39,7 +35,7 @@ async function made(sent: Promise<{ status: number; body }>) {
 export async function foundClub(server: TestServer) {
   async function join(username: string, values = {}) {
     const diver = await server.diver({ username, ...values });
-    return { ...diver, photo: await made(diver.post('/files', fileForm(PNG))) };
+    return { ...diver, photo: await upload(diver, PNG) };
   }
   const { email, homeLat, cardNumber, serial } = PRIVATE;
   const confirmed = await join('confirmed', { email, homeLat, homeLon: 0 });
@@ -49,47 +45,46 @@ export async function foundClub(server: TestServer) {
         .split(' ')
         .map((username) => join(username)),
     );
-  await made(server.guest.post('/auth/sign-up', FIXED_USER));
+  await idOf(server.guest.post('/auth/sign-up', FIXED_USER));
 
-  const club = await made(owner.post('/organizations', { name: 'Reef Club' }));
-  const emptyClub = await made(owner.post('/organizations', { name: 'Quiet Club' }));
-  await made(member.post(`/organizations/${club}/members`));
+  const club = await idOf(owner.post('/organizations', { name: 'Reef Club' }));
+  const emptyClub = await idOf(owner.post('/organizations', { name: 'Quiet Club' }));
+  await idOf(member.post(`/organizations/${club}/members`));
   for (const { username } of [editor, removed, invited])
-    await made(owner.post(`/organizations/${club}/invitations`, { username }));
+    await idOf(owner.post(`/organizations/${club}/invitations`, { username }));
   for (const diver of [editor, removed])
-    await made(diver.post(`/organizations/${club}/invitations/accept`));
-  await made(owner.post(`/organizations/${emptyClub}/invitations`, { username: 'stranger' }));
+    await idOf(diver.post(`/organizations/${club}/invitations/accept`));
+  await idOf(owner.post(`/organizations/${emptyClub}/invitations`, { username: 'stranger' }));
 
-  const site = await made(confirmed.post('/sites', { name: 'Canyon', ...DAHAB }));
+  const site = await idOf(confirmed.post('/sites', { name: 'Canyon', ...DAHAB }));
   const plan = activityInput(server, {
     orgId: club,
     siteId: site,
     regMode: 'approval',
     capacity: 3,
   });
-  const course = await made(removed.post('/activities', plan));
-  const draft = await made(removed.post('/activities', { ...plan, status: 'draft' }));
-  const ownDive = await made(owner.post('/activities', activityInput(server)));
+  const course = await idOf(removed.post('/activities', plan));
+  const draft = await idOf(removed.post('/activities', { ...plan, status: 'draft' }));
+  const ownDive = await idOf(owner.post('/activities', activityInput(server)));
 
-  const upload = (diver = confirmed) => made(diver.post('/files', fileForm(PDF)));
   const [medical, handout, cardFile] = [
     await upload(confirmed),
     await upload(editor),
-    await upload(),
+    await upload(confirmed),
   ];
   const register = (diver, body = {}) =>
-    made(diver.post(`/activities/${course}/registrations`, body));
+    idOf(diver.post(`/activities/${course}/registrations`, body));
   const seat = await register(confirmed, { documents: [{ kind: 'medical', fileId: medical }] });
   for (const id of [seat, await register(friend, { showGoing: true })])
-    await made(removed.patch(`/registrations/${id}`, { status: 'confirmed' }));
+    await idOf(removed.patch(`/registrations/${id}`, { status: 'confirmed' }));
   const application = await register(pending);
   await register(waitlisted);
-  await made(owner.delete(`/organizations/${club}/members/${removed.id}`));
+  await idOf(owner.delete(`/organizations/${club}/members/${removed.id}`));
 
   await befriend(confirmed, friend);
-  await made(confirmed.post(`/activities/${course}/pairs`, { username: 'friend' }));
-  await made(friend.post('/messages', { to: confirmed.id, body: 'See you there' }));
-  const mine = (path: string, body: object) => made(confirmed.post(path, body));
+  await idOf(confirmed.post(`/activities/${course}/pairs`, { username: 'friend' }));
+  await idOf(friend.post('/messages', { to: confirmed.id, body: 'See you there' }));
+  const mine = (path: string, body: object) => idOf(confirmed.post(path, body));
   const [startOn, endOn] = [9, 12].map((days) => server.inDays(days).slice(0, 10));
 
   const names: Record<string, string> = {
@@ -113,13 +108,13 @@ export async function foundClub(server: TestServer) {
     memberId: member.id,
     editorId: editor.id,
     invitedId: invited.id,
-    sitePhotoFile: await made(confirmed.post('/files', fileForm(PNG))),
-    material: await made(
+    sitePhotoFile: await upload(confirmed, PNG),
+    material: await idOf(
       editor.post(`/activities/${course}/materials`, { fileId: handout, title: 'Plan' }),
     ),
-    clubPost: await made(member.post(`/organizations/${club}/posts`, { body: 'Pool night?' })),
-    request: await made(invited.post('/friendships', { username: 'confirmed' })),
-    invitation: await made(
+    clubPost: await idOf(member.post(`/organizations/${club}/posts`, { body: 'Pool night?' })),
+    request: await idOf(invited.post('/friendships', { username: 'confirmed' })),
+    invitation: await idOf(
       friend.post(`/activities/${ownDive}/invitations`, { username: 'confirmed' }),
     ),
     post: await mine(`/activities/${course}/posts`, { body: 'Is there nitrox?' }),
