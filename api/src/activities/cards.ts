@@ -1,4 +1,4 @@
-import { freeSpotsOf, type ActivityCard, type Organizer } from '@dive/core/activities';
+import type { Organizer } from '@dive/core/activities';
 import { sql, type SQL } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import { organizations } from '../organizations/tables';
@@ -28,6 +28,7 @@ export const cardColumns = {
   confirmedCount: activities.confirmedCount,
   pendingCount: activities.pendingCount,
   waitlistCount: activities.waitlistCount,
+  freeSpots: sql<number>`${activities}.capacity - ${activities}.confirmed_count - ${activities}.pending_count`,
   minCertRank: activities.minCertRank,
   minDives: activities.minDives,
   requiredDocKinds: activities.requiredDocKinds,
@@ -35,8 +36,6 @@ export const cardColumns = {
   regDeadline: activities.regDeadline,
   organizer,
 };
-
-export type CardRow = Omit<ActivityCard, 'freeSpots'>;
 
 /** An activity is finished from its end, without waiting for the job that stores it so. */
 export function currentStatus(
@@ -46,10 +45,10 @@ export function currentStatus(
   return row.status === 'published' && row.endAt <= now ? 'finished' : row.status;
 }
 
-export function toCard<Row extends CardRow>(row: Row, now: string): Row & ActivityCard {
+export function toCard<Row extends Pick<ActivityRow, 'status' | 'endAt'>>(
+  row: Row,
+  now: string,
+): Row {
   // In place: copying twenty rows with a spread takes longer than parsing and writing their JSON.
-  return Object.assign(row, {
-    status: currentStatus(row, now),
-    freeSpots: freeSpotsOf(row),
-  });
+  return Object.assign(row, { status: currentStatus(row, now) });
 }

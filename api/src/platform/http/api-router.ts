@@ -1,7 +1,7 @@
 import { Refusal, type Route } from '@dive/core/contract';
 import express, { Router, type Request, type RequestHandler } from 'express';
 import * as z from 'zod';
-import type { Endpoint, Viewer } from './endpoint';
+import { WrittenReply, type Endpoint, type Viewer } from './endpoint';
 import { JSON_BODY_LIMIT } from './errors';
 import { validated } from './validate';
 
@@ -47,7 +47,9 @@ function serve({ route: declared, handle }: Endpoint, authenticate: Authenticate
     if (!route.response) return void response.status(204).end();
 
     // Written directly: `json()` would also hash every reply for an ETag that no client reuses.
-    const json = Buffer.from(JSON.stringify(route.response.parse(reply)));
+    const json = Buffer.from(
+      reply instanceof WrittenReply ? reply.json : JSON.stringify(route.response.parse(reply)),
+    );
     response.writeHead(route.status ?? 200, {
       'Content-Type': 'application/json; charset=utf-8',
       'Content-Length': json.length,
@@ -59,14 +61,22 @@ function serve({ route: declared, handle }: Endpoint, authenticate: Authenticate
 
 const parameterCount = ({ route }: Endpoint): number => route.path.split(':').length;
 
-export function apiRouter(endpoints: Endpoint[], authenticate: Authenticate): Router {
-  const router = Router();
+const sectionOf = (path: string): string | undefined => path.split('/', 2)[1]?.toLowerCase();
+
+/** Express tries a router's routes one by one, so each first segment of a path has a router of its own. */
+export function apiRouter(endpoints: Endpoint[], authenticate: Authenticate): RequestHandler {
+  const routers = new Map<string | undefined, Router>();
   // Whatever its declared type: a body that went unread would make a PATCH succeed and change nothing.
   const readJson = express.json({ limit: JSON_BODY_LIMIT, type: () => true });
   // So that /activities/count is tried before /activities/:id.
   for (const one of endpoints.toSorted((a, b) => parameterCount(a) - parameterCount(b))) {
     const { method, path, body } = one.route;
+    const router = routers.get(sectionOf(path)) ?? Router();
+    routers.set(sectionOf(path), router);
     router[method](path, body ? [readJson] : [], serve(one, authenticate));
   }
-  return router;
+  return (request, response, next) => {
+    const router = routers.get(sectionOf(request.path));
+    return router ? router(request, response, next) : next();
+  };
 }

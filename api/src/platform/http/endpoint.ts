@@ -14,6 +14,11 @@ export type Call<R extends Route> = RouteRequest<R> & {
   response: Response;
 };
 
+/** A reply that is JSON already. No schema trims it, so it must hold just what the route declares. */
+export class WrittenReply {
+  constructor(readonly json: string) {}
+}
+
 export interface Endpoint {
   route: Route;
   handle(call: Call<Route>): unknown;
@@ -22,7 +27,7 @@ export interface Endpoint {
 /** Joins a route declared in core to its handler. */
 export function endpoint<R extends Route>(
   route: R,
-  handle: (call: Call<R>) => Promise<RouteReply<R>> | RouteReply<R>,
+  handle: (call: Call<R>) => Promise<RouteReply<R> | WrittenReply> | RouteReply<R>,
 ): Endpoint {
   return { route, handle: handle as Endpoint['handle'] };
 }
