@@ -5,6 +5,9 @@ import { nearestPlace } from '../places/towns';
 import { searchText } from '../platform/search-text';
 import type { ActivityRow } from './tables';
 
+// Discover keeps it in B-tree entries, which hold 2,704 bytes, and one emoji can spell out to 50 letters.
+const MAX_SEARCH_TEXT = 2000;
+
 type Source = Pick<
   ActivityRow,
   'title' | 'placeName' | 'startAt' | 'endAt' | 'timeZone' | 'lat' | 'lon'
@@ -18,7 +21,7 @@ export function derivedColumns(
   return {
     startOn: dayIn(startAt, timeZone),
     endOn: lastDayOf({ endAt, timeZone }),
-    searchText: searchText(`${title} ${placeName}`),
+    searchText: searchText(`${title} ${placeName}`).slice(0, MAX_SEARCH_TEXT),
     country: nearestPlace(source, OFFSHORE_KM)?.country ?? null,
   };
 }

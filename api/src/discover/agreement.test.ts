@@ -4,7 +4,8 @@ import { shiftDay } from '@dive/core/time';
 import { eq } from 'drizzle-orm';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { useServer } from '../../test/server';
+import { giveCard, giveFile } from '../../test/registrations';
+import { useServer, type Diver } from '../../test/server';
 import { derivedColumns } from '../activities/derived';
 import { finishEndedActivities } from '../activities/editing';
 import { activities } from '../activities/tables';
@@ -14,7 +15,10 @@ import { foldChanges } from './tallies';
 const server = useServer();
 const START = '2031-03-01';
 const HOUR_MS = 3_600_000;
+const MEDICAL_ENDS = '2031-04-15';
 const TYPES = ['dive', 'event', 'course'] as const;
+/** Has a card of rank 2 and a medical. */
+let diver: Diver;
 
 const clamp = (lat: number) => Math.max(-90, Math.min(90, lat));
 const wrap = (lon: number) => (Math.abs(lon) <= 180 ? lon : ((lon + 540) % 360) - 180);
@@ -47,13 +51,15 @@ const activity = fc
     hours: fc.constantFrom(1, 3, 24, 30, 49, 215, 241, 900, 8784),
     confirmedCount: between(0, 1),
     pendingCount: between(0, 1),
+    minCertRank: fc.constantFrom(null, 2, 3),
+    requiredDocKinds: fc.constantFrom([], [], ['medical'], ['insurance']),
   })
   .map(({ position, startHour, hours, ...rest }) => {
     const at = (hour: number) => new Date(Date.parse(START) + hour * HOUR_MS).toISOString();
     const dates = { startAt: at(startHour), endAt: at(startHour + hours) };
     const title = startHour % 90 === 0 && startHour > 1000 ? 'Manta rays' : rest.title;
     const row = { ...rest, title, ...position, ...dates, placeName: 'Coast', capacity: 2 };
-    return { ...row, ...derivedColumns(row) };
+    return { ...row, ...derivedColumns(row), country: [null, 'EG', 'FJ'][(startHour + 100) % 3] };
   });
 
 const bounds = fc
@@ -75,6 +81,8 @@ const search = fc.record({
   spots: sometimes(fc.constant(true)),
   dates: fc.tuple(between(-3, 100), fc.constantFrom(0, 1, 7, 31, 70), between(0, 4)),
   q: sometimes(fc.constantFrom('wreck', 'night wr', 'coast', 'manta'), 5),
+  country: sometimes(fc.constantFrom('EG', 'FJ'), 4),
+  qualify: sometimes(fc.constant(true), 4),
 });
 
 function filtersOf({ view, isBounded, dates: [first, length, which], sort, ...rest }) {
@@ -86,7 +94,7 @@ function filtersOf({ view, isBounded, dates: [first, length, which], sort, ...re
   };
 }
 
-function bruteForce(rows, { bounds, near, radiusKm, type, spots, from, to, q }) {
+function bruteForce(rows, { bounds, near, radiusKm, type, spots, from, to, q, country, qualify }) {
   const hasWord = (row, word) => ` ${row.searchText}`.includes(word.length < 3 ? ` ${word}` : word);
   return rows.filter(
     (row) =>
@@ -98,6 +106,10 @@ function bruteForce(rows, { bounds, near, radiusKm, type, spots, from, to, q }) 
       (!spots || row.confirmedCount + row.pendingCount < row.capacity) &&
       (!from || row.endOn >= from) &&
       (!to || row.startOn <= to) &&
+      (!country || row.country === country) &&
+      (!qualify ||
+        (row.minCertRank !== 3 &&
+          row.requiredDocKinds.every((kind) => kind === 'medical' && row.endOn <= MEDICAL_ENDS))) &&
       (!q || q.split(' ').every((word) => hasWord(row, word))),
   );
 }
@@ -105,7 +117,7 @@ function bruteForce(rows, { bounds, near, radiusKm, type, spots, from, to, q }) 
 async function get(path: string, { near, ...rest }) {
   const given = Object.entries({ ...rest, near: `${near.lat},${near.lon}` });
   const query = given.map(([name, value]) => `${name}=${value ?? ''}`).join('&');
-  const reply = await server.guest.get(`${path}?${query}`);
+  const reply = await (rest.qualify ? diver : server.guest).get(`${path}?${query}`);
   expect(reply.status, JSON.stringify(reply.body)).toBe(200);
   return reply.body;
 }
@@ -169,13 +181,19 @@ async function expectAgreement(seed: number) {
 /** Moves, redates, fills, frees, cancels, publishes or deletes about a quarter of the activities. */
 async function changeSome(seed: number) {
   const rows = await server.db.select().from(activities).orderBy(activities.createdAt).limit(400);
-  const changes = fc.sample(fc.tuple(between(0, 399), between(0, 4), activity), {
+  const changes = fc.sample(fc.tuple(between(0, 399), between(0, 5), activity), {
     seed,
     numRuns: 120,
   });
   for (const [place, kind, other] of changes) {
-    const { lat, lon, status, confirmedCount, pendingCount } = other;
-    const change = [{ lat, lon }, { status }, { confirmedCount, pendingCount }, other][kind];
+    const { lat, lon, country, status, confirmedCount, pendingCount, minCertRank } = other;
+    const change = [
+      { lat, lon, country },
+      { status },
+      { confirmedCount, pendingCount },
+      { minCertRank },
+      other,
+    ][kind];
     const which = eq(activities.id, rows[place].id);
     if (change) await server.db.update(activities).set(change).where(which);
     else await server.db.delete(activities).where(which);
@@ -183,6 +201,9 @@ async function changeSome(seed: number) {
 }
 
 test('list, count and map agree with a brute-force filter, through every kind of change', async () => {
+  diver = await server.diver();
+  await giveCard(server, diver, 2);
+  await giveFile(server, diver, { kind: 'medical', expiresOn: MEDICAL_ENDS });
   server.setClock(`${START}T00:10:00Z`);
   await server.db.insert(activities).values(fc.sample(activity, { seed: 1, numRuns: 500 }));
   const places = fc.sample(position, { seed: 2, numRuns: 80 });

@@ -60,7 +60,7 @@ export function countActivities(
   filters: Filters,
 ): Promise<number> {
   const criteria = criteriaOf(filters, viewerId, now());
-  if (criteria.extra.length > 0) return countRows(db, criteria, coverOf(criteria, 12));
+  if (!criteria.isTallied) return countRows(db, criteria, coverOf(criteria, 30));
   const reach = reachOf(filters);
   const size = finestSize(reach, 100) ?? CELL_SIZES[0];
   return countCells(db, criteria, size, cellsTouching(reach, size));

@@ -15,8 +15,14 @@ export interface Criteria {
   area: Area;
   /** For the placeholders in `matches` and `extra`. Unset filters have values that pass everything. */
   values: { categories: number; fromDay: number; toDay: number; now: string };
-  /** Conditions that neither the shelves' indexes nor the tallies can answer. */
+  /** The conditions of the rarer filters that are set. */
   extra: SQL[];
+  /** Names them, in the name of a prepared statement. Null if no plan serves every viewer. */
+  shape: string | null;
+  /** Whether the tallies can answer all of them. */
+  isTallied: boolean;
+  /** Whether one of them has an index of its own, which may beat the shelves of a large area. */
+  hasOwnIndex: boolean;
   /** Of `q`: none, one, or two for any more. */
   wordCount: number;
 }
@@ -37,13 +43,14 @@ function categoriesOf({ type, spots }: Filters): number {
 const snapped = (degrees = 0): number => (Math.abs(degrees) < 1e-30 ? 0 : degrees);
 
 export function criteriaOf(filters: Filters, viewerId: string | null, now: string): Criteria {
-  const { near, radiusKm, from, to, q } = filters;
+  const { near, radiusKm, from, to, q, country, qualify, friendsGoing } = filters;
+  if ((qualify || friendsGoing) && !viewerId) throw new Refusal(401, 'sign_in_required');
   const [west, south, east, north] = filters.bounds ?? reachOf(filters);
   const words = q ? wordsOf(q) : [];
   const values = {
     now,
     viewerId,
-    country: filters.country,
+    country: country ?? null,
     categories: categoriesOf(filters),
     fromDay: from ? Date.parse(from) / DAY_MS : FIRST_DAY,
     toDay: to ? Date.parse(to) / DAY_MS : LAST_DAY,
@@ -61,13 +68,23 @@ export function criteriaOf(filters: Filters, viewerId: string | null, now: strin
         : Math.sin(radiusKm / EARTH_RADIUS_KM / 2) ** 2,
     ...(q && wordValues(words)),
   };
+  const wordCount = Math.min(words.length, 2);
   const extra: SQL[] = [];
-  if (filters.qualify) extra.push(PERSONAL.qualify);
-  if (filters.friendsGoing) extra.push(PERSONAL.friendsGoing);
-  if (extra.length > 0 && !viewerId) throw new Refusal(401, 'sign_in_required');
-  if (filters.country) extra.push(sql`country = ${given('country', 'text')}`);
-  if (q) extra.push(hasWords(words.length, given));
-  return { area: filters, values, extra, wordCount: Math.min(words.length, 2) };
+  if (country) extra.push(inCountry);
+  if (qualify) extra.push(PERSONAL.qualify);
+  if (friendsGoing) extra.push(PERSONAL.friendsGoing);
+  if (q) extra.push(hasWords(wordCount, given));
+  return {
+    area: filters,
+    values,
+    extra,
+    shape: friendsGoing
+      ? null
+      : `${wordCount}${country ? '_country' : ''}${qualify ? '_qualify' : ''}`,
+    isTallied: !q && !qualify && !friendsGoing,
+    hasOwnIndex: Boolean(q || country),
+    wordCount,
+  };
 }
 
 export function siteCriteria(bounds: Area['bounds'], now: string): Criteria {
@@ -82,6 +99,7 @@ export const haversine = sql`(sin(radians(lat - ${number('lat')}) / 2) ^ 2
   + cos(radians(lat)) * ${number('cosLat')} * sin(radians(lon - ${number('lon')}) / 2) ^ 2)`;
 
 export const inCategories = sql`category & ${given('categories', 'int2')} <> 0`;
+export const inCountry = sql`country = ${given('country', 'text')}`;
 export const onDays = sql`end_day >= ${given('fromDay', 'int')} and start_day <= ${given('toDay', 'int')}`;
 
 /**

@@ -2,7 +2,7 @@ import type { ListQuery } from '@dive/core/discover';
 import { sql, type SQL } from 'drizzle-orm';
 import { given, unseen, type Values } from '../platform/database/statements';
 import { haversine, inCategories, matches, type Criteria } from './criteria';
-import { coverOf, eachShelf, listingsIn, onShelf, shapeOf, shelfValues } from './shelves';
+import { allOf, coverOf, eachShelf, listingsIn, onShelf, shapeOf, shelfValues } from './shelves';
 import { isActivity, shelfColumn, unitVectorSql } from './tables';
 import { hasWords, nextFew } from './words';
 
@@ -19,16 +19,14 @@ const afterCursor = (far: SQL): SQL =>
 
 const EQUALLY_FAR = sql`0::float8`;
 
-const allOf = (conditions: SQL[]): SQL => sql.join(conditions, sql` and `);
-
 /** Merges the first rows of a few shelves, each of which is already in order. */
-function soonest(query: ListQuery, criteria: Criteria, rows: SQL, afterStart: string): Plan {
+function soonest(criteria: Criteria, rows: SQL, afterStart: string): Plan {
   const { extra, wordCount } = criteria;
   const cover = coverOf(criteria, 8);
   const rest = [afterCursor(EQUALLY_FAR), ...extra];
   const fromShelves =
     (): SQL => sql`select ${EQUALLY_FAR} as far, start_at, id from ${eachShelf}, lateral (
-    select start_at, id ${onShelf(cover)} and coalesce(${allOf(rest)}, false)
+    select start_at, id ${onShelf(cover, rest)}
     order by start_at, id limit ${rows}) first_rows`;
   // A rare word would leave the shelves to be read to their ends, so it goes by the trigram index.
   const byWords = (): SQL => sql`with word as materialized (
@@ -37,16 +35,16 @@ function soonest(query: ListQuery, criteria: Criteria, rows: SQL, afterStart: st
     select ${EQUALLY_FAR}, start_at, id from listings where (select is_rare from word)
       and ${isActivity} and ${hasWords(wordCount)} and coalesce(${allOf([matches, ...rest])}, false)`;
   return {
-    shape: `soonest_${shelfColumn(cover.size)}_${wordCount}_${query.qualify ? 'qualify' : 'all'}`,
+    shape: `soonest_${shelfColumn(cover.size)}_${criteria.shape}`,
     values: shelfValues(criteria, cover, Date.parse(afterStart) - 1),
     candidates: wordCount > 0 ? byWords : fromShelves,
   };
 }
 
 /** A country's listings have an index of their own, in order of start. */
-function soonestInCountry({ extra }: Criteria, rows: SQL): Plan {
+function soonestInCountry({ extra, shape, wordCount }: Criteria, rows: SQL): Plan {
   return {
-    shape: null,
+    shape: wordCount > 0 ? null : `soonest_in_country_${shape}`,
     values: {},
     candidates: () => sql`select ${EQUALLY_FAR} as far, start_at, id from listings
       where ${allOf([isActivity, matches, afterCursor(EQUALLY_FAR), ...extra])}
@@ -79,7 +77,7 @@ function nearestOutwards(criteria: Criteria, rows: SQL): Plan {
       order by 1 fetch first ${rows} rows with ties`;
   }
   return {
-    shape: criteria.extra.length > 0 ? null : 'nearest_outwards',
+    shape: `nearest_outwards_${criteria.shape}`,
     values: {},
     candidates,
   };
@@ -88,7 +86,7 @@ function nearestOutwards(criteria: Criteria, rows: SQL): Plan {
 export function planFor(query: ListQuery, criteria: Criteria, rows: SQL, afterStart: string): Plan {
   if (query.friendsGoing) return everyMatch(query, criteria);
   if (query.sort === 'soonest' && query.country) return soonestInCountry(criteria, rows);
-  if (query.sort === 'soonest') return soonest(query, criteria, rows, afterStart);
+  if (query.sort === 'soonest') return soonest(criteria, rows, afterStart);
   const isNarrow = query.bounds || query.country || query.to || query.q;
   return isNarrow ? everyMatch(query, criteria) : nearestOutwards(criteria, rows);
 }

@@ -1,16 +1,30 @@
+import { DOCUMENT_KINDS } from '@dive/core/profile';
 import { sql } from 'drizzle-orm';
 import { users } from '../accounts/tables';
-import { activities } from '../activities/tables';
 import { friendIdsOf } from '../friends/conditions';
 import { given } from '../platform/database/statements';
-import { qualifies } from '../registrations/qualifications';
+import { certifications, documents } from '../profile/tables';
+import { loggedDives } from '../registrations/qualifications';
 import { registrations } from '../registrations/tables';
+import { documentBit } from './tables';
 
 const viewer = given('viewerId', 'uuid');
 
+/** The SQL twin of `unmetRequirements`. No subquery names the listing, so each runs once, not once a row. */
+const requirements = [
+  sql`coalesce(min_cert_rank, 0) <=
+    (select coalesce(max(c.rank), 0) from ${certifications} c where c.user_id = ${viewer})`,
+  sql`coalesce(min_dives, 0) <= coalesce(${loggedDives(viewer)}, 0)`,
+  ...DOCUMENT_KINDS.map(
+    (kind) => sql`(document_bits & ${sql.raw(`${documentBit(kind)}`)} = 0 or end_day <=
+      (select max(coalesce(d.expires_on, '9999-12-31')) - date '1970-01-01'
+        from ${documents} d where d.owner_id = ${viewer} and d.kind = ${sql.raw(`'${kind}'`)}))`,
+  ),
+];
+
 /** The conditions on `listings` that depend on who asks, by the name of their filter. */
 export const PERSONAL = {
-  qualify: sql`exists (select from ${activities} where ${activities.id} = listings.id and ${qualifies(viewer)})`,
+  qualify: sql`(${sql.join(requirements, sql` and `)})`,
   friendsGoing: sql`listings.id in (select going.activity_id from ${registrations} going
     join ${users} friend on friend.id = going.user_id and friend.suspended_at is null
     where going.user_id in ${friendIdsOf(viewer)} and going.status = 'confirmed' and going.show_going)`,

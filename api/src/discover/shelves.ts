@@ -46,25 +46,34 @@ export function shelfValues(
 
 export const eachShelf = sql`unnest(${unseen('shelves', 'int[]')}) shelf`;
 
-/** The matching listings on one of `eachShelf`, as one range of one index. */
-export function onShelf({ size }: Cover): SQL {
+export const allOf = (conditions: SQL[]): SQL => sql.join(conditions, sql` and `);
+
+/** The listings on one of `eachShelf` that match and meet the conditions, as one range of one index. */
+export function onShelf({ size }: Cover, conditions: SQL[]): SQL {
   return sql`from listings where ${sql.raw(shelfColumn(size))} = shelf
     and start_at >= to_timestamp((${given('earliest', 'float8[]')})[shelf % ${sql.raw(`${LANES}`)} + 1])
-    and start_at < to_timestamp(${unseen('latest', 'float8')}) and ${matches}`;
+    and start_at < to_timestamp(${unseen('latest', 'float8')})
+    and coalesce(${allOf([matches, ...conditions])}, false)`;
 }
 
-/** The name that a statement on `listingsIn` is prepared under, if one plan serves every call. */
-export function shapeOf(purpose: string, { extra }: Criteria, { size }: Cover): string | null {
-  return extra.length > 0 ? null : `${purpose}_${shelfColumn(size)}`;
+/** In degrees. Shelves of larger cells may hold many more listings than a word's or a country's index. */
+const LARGEST_NARROW_CELL = 2;
+
+/** The name that a statement on `listingsIn` is prepared under. Null if the planner picks the index for each call. */
+export function shapeOf(purpose: string, criteria: Criteria, { size }: Cover): string | null {
+  const isWide = !size || size > LARGEST_NARROW_CELL;
+  if (criteria.shape === null || (criteria.hasOwnIndex && isWide)) return null;
+  return `${purpose}_${shelfColumn(size)}_${criteria.shape}`;
 }
 
-/** A subquery of the matching listings, in no order. With `extra`, the planner picks the index. */
-export function listingsIn({ extra }: Criteria, cover: Cover): SQL {
+/** A subquery of the matching listings, in no order. */
+export function listingsIn(criteria: Criteria, cover: Cover): SQL {
+  const { extra } = criteria;
   const columns = sql`id, start_at, lat, lon`;
-  if (extra.length === 0) {
-    return sql`(select shelved.* from ${eachShelf}, lateral (select ${columns} ${onShelf(cover)} offset 0) shelved) found`;
+  if (shapeOf('', criteria, cover)) {
+    return sql`(select shelved.* from ${eachShelf}, lateral (select ${columns} ${onShelf(cover, extra)} offset 0) shelved) found`;
   }
   const shelved = sql`${sql.raw(shelfColumn(cover.size))} = any (${given('shelves', 'int[]')})`;
   const conditions = [isActivity, matches, ...extra, ...(cover.size ? [shelved] : [])];
-  return sql`(select ${columns} from listings where ${sql.join(conditions, sql` and `)}) found`;
+  return sql`(select ${columns} from listings where ${allOf(conditions)}) found`;
 }

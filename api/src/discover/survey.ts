@@ -28,7 +28,7 @@ export async function survey(
   { bounds, size, exactUpTo }: { bounds: Bounds; size: number; exactUpTo: number },
 ): Promise<Group[]> {
   const talliedSize = CELL_SIZES.find((tallied) => tallied <= size);
-  if (!talliedSize || criteria.extra.length > 0 || criteria.area.radiusKm !== undefined) {
+  if (!talliedSize || !criteria.isTallied || criteria.area.radiusKm !== undefined) {
     return readGroups(db, criteria, coverOf(criteria, 30), size);
   }
   const tallied = await talliedGroups(

@@ -1,4 +1,5 @@
 import { ACTIVITY_TYPES, type ActivityType } from '@dive/core/activities';
+import { DOCUMENT_KINDS, type DocumentKind } from '@dive/core/profile';
 import { sql } from 'drizzle-orm';
 import {
   boolean,
@@ -32,6 +33,12 @@ const category = `case type ${ACTIVITY_TYPES.map(
   (type) => `when '${type}' then ${categoryOf(type, false)} << has_spots::int`,
 ).join(' ')} else ${SITE_CATEGORY} end`;
 
+export const documentBit = (kind: DocumentKind): number => 1 << DOCUMENT_KINDS.indexOf(kind);
+
+const documentBits = DOCUMENT_KINDS.map(
+  (kind) => `('${kind}' = any (required_doc_kinds))::int * ${documentBit(kind)}`,
+).join(' + ');
+
 const lane = `case when type = 'site' then ${SITE_LANE} ${LANE_DAYS.map(
   (days, place) => `when end_day - start_day <= ${days} then ${place}`,
 ).join(' ')} end`;
@@ -58,7 +65,7 @@ export const isSite = sql.raw(`category = ${SITE_CATEGORY}`);
 
 /**
  * What Discover searches: one narrow row for each published activity and each site. Triggers write
- * it. Its covering indexes on the shelves are in the migration, since Drizzle cannot declare them.
+ * it. Its covering indexes on the shelves are in the migrations, since Drizzle cannot declare them.
  */
 export const listings = pgTable(
   'listings',
@@ -76,6 +83,10 @@ export const listings = pgTable(
     /** The search text, after a space, so that the start of every word can be matched. */
     words: text().notNull(),
     country: text(),
+    minCertRank: smallint(),
+    minDives: smallint(),
+    requiredDocKinds: text({ enum: DOCUMENT_KINDS }).array().notNull().default([]),
+    documentBits: smallint().generatedAlwaysAs(sql.raw(documentBits)),
     category: smallint().generatedAlwaysAs(sql.raw(category)),
     point: cube().generatedAlwaysAs(sql.raw(unitVectorSql('lat', 'lon'))),
     shelf0: shelf(),
@@ -107,9 +118,10 @@ export const listingChanges = pgTable('listing_changes', {
   lon: doublePrecision().notNull(),
   startDay: integer().notNull(),
   endDay: integer().notNull(),
+  country: text(),
 });
 
-/** How many listings of a category a cell holds: for each period that they overlap, and in all. */
+/** How many listings of a category and country a cell holds: for each period that they overlap, and in all. */
 export const tallies = pgTable(
   'tallies',
   {
@@ -117,6 +129,8 @@ export const tallies = pgTable(
     cell: integer().notNull(),
     firstDay: integer().notNull(),
     category: smallint().notNull(),
+    /** Empty for sites, and on the open sea. */
+    country: text().notNull().default(''),
     total: integer().notNull(),
     latSum: doublePrecision().notNull(),
     lonSum: doublePrecision().notNull(),
@@ -130,7 +144,10 @@ export const tallies = pgTable(
     ended: integer().array(),
   },
   (table) => [
-    primaryKey({ columns: [table.size, table.cell, table.firstDay, table.category] }),
+    primaryKey({
+      name: 'tallies_pkey',
+      columns: [table.size, table.cell, table.firstDay, table.category, table.country],
+    }),
     index('tallies_emptied')
       .on(table.cell)
       .where(sql`total = 0`),

@@ -1,7 +1,7 @@
 import { sql, type SQL } from 'drizzle-orm';
 import { jsonRows, type Db } from '../platform/database';
 import { given, run, unseen } from '../platform/database/statements';
-import { FIRST_DAY, inCategories, LAST_DAY, onDays, type Criteria } from './criteria';
+import { FIRST_DAY, inCategories, inCountry, LAST_DAY, onDays, type Criteria } from './criteria';
 import { cellKey, cellKeySql, cellOfKey, CELL_SIZES, type Cell, type CellSize } from './grid';
 import { groupColumns, type Group } from './groups';
 import { listingChanges, SITE_CATEGORY } from './tables';
@@ -21,21 +21,21 @@ const addCounts = (column: string): string =>
   `${column} = (select array_agg(had + more) from unnest(tallies.${column}, excluded.${column}) pair (had, more))`;
 
 const FOLD = sql.raw(`with taken as (delete from listing_changes returning *)
-  insert into tallies (size, cell, first_day, category, total, lat_sum, lon_sum, west, south, east, north, begun, ended)
-  select size, cell, first_day, category, sum(weight), sum(lat * weight), sum(lon * weight),
+  insert into tallies (size, cell, first_day, category, country, total, lat_sum, lon_sum, west, south, east, north, begun, ended)
+  select size, cell, first_day, category, country, sum(weight), sum(lat * weight), sum(lon * weight),
     min(lon) filter (where weight > 0), min(lat) filter (where weight > 0),
     max(lon) filter (where weight > 0), max(lat) filter (where weight > 0),
     ${runningCounts('begins')}, ${runningCounts('ends')}
   from (
     select size, ${cellKeySql('size')} as cell, first_day, category, weight, lat, lon,
-      start_day - first_day as begins, end_day - first_day as ends
+      coalesce(country, '') as country, start_day - first_day as begins, end_day - first_day as ends
     from taken, unnest(array[${CELL_SIZES.join()}]::float8[]) size, lateral (
       select ${ALWAYS} as first_day union all
       select generate_series(start_day & -${PERIOD_DAYS}, end_day, ${PERIOD_DAYS}) where category <> ${SITE_CATEGORY}
     ) periods offset 0
   ) filed
-  group by size, cell, first_day, category
-  on conflict (size, cell, first_day, category) do update set total = tallies.total + excluded.total,
+  group by size, cell, first_day, category, country
+  on conflict (size, cell, first_day, category, country) do update set total = tallies.total + excluded.total,
     lat_sum = tallies.lat_sum + excluded.lat_sum, lon_sum = tallies.lon_sum + excluded.lon_sum,
     west = least(tallies.west, excluded.west), south = least(tallies.south, excluded.south),
     east = greatest(tallies.east, excluded.east), north = greatest(tallies.north, excluded.north),
@@ -51,6 +51,8 @@ export async function foldChanges(db: Db): Promise<void> {
   });
 }
 
+const inKinds = sql`${inCategories} and (${unseen('country', 'text')} is null or ${inCountry})`;
+
 function stored(isDated: boolean): SQL {
   const [from, to] = [unseen('fromDay', 'int'), unseen('toDay', 'int')];
   const days = sql.raw(`${PERIOD_DAYS}`);
@@ -61,7 +63,7 @@ function stored(isDated: boolean): SQL {
   return sql`select held.* from unnest(${unseen('cells', 'int[]')}) wanted, lateral (
     select cell, ${isDated ? count : sql`total`} as count, total, lat_sum, lon_sum, west, south, east, north
     from tallies where size = ${unseen('size', 'float8')} and cell = wanted
-      and ${isDated ? periods : sql.raw(`first_day = ${ALWAYS}`)} and coalesce(${inCategories}, false)
+      and ${isDated ? periods : sql.raw(`first_day = ${ALWAYS}`)} and coalesce(${inKinds}, false)
     offset 0) held`;
 }
 
@@ -72,15 +74,15 @@ const unstored = sql`select cell, weight, came::int, coalesce(came_lat, 0), coal
     select *, ${sql.raw(cellKeySql('size'))} as cell, weight > 0 as came,
       case when weight > 0 then lat end as came_lat, case when weight > 0 then lon end as came_lon
     from (select ${unseen('size', 'float8')} as size) grid, (
-      select weight, category, lat, lon, start_day, end_day from listing_changes union all
-      select -1, category, lat, lon, start_day, end_day from listings
+      select weight, category, lat, lon, start_day, end_day, country from listing_changes union all
+      select -1, category, lat, lon, start_day, end_day, country from listings
       where end_at > (select timestamptz '-infinity') and end_at <= ${unseen('now', 'timestamptz')}
     ) changes
   ) filed
-  where coalesce(${inCategories} and ${onDays} and cell = any (${given('cells', 'int[]')}), false)`;
+  where coalesce(${inKinds} and ${onDays} and cell = any (${given('cells', 'int[]')}), false)`;
 
 /**
- * The listings in whole cells, without reading them; `criteria`'s area and `extra` are not applied.
+ * The listings in whole cells, without reading them; only type, spots, dates and country are applied.
  * Each count is exact. The middle and the box may also reflect others in the cell.
  */
 export async function talliedGroups(

@@ -1,8 +1,6 @@
 import type { Qualifications, Registration } from '@dive/core/activities';
-import { DOCUMENT_KINDS } from '@dive/core/profile';
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { users } from '../accounts/tables';
-import { activities } from '../activities/tables';
 import { certifications, documents } from '../profile/tables';
 import { registrationDocuments } from './tables';
 
@@ -30,23 +28,4 @@ export function attachedDocuments(registrationId: Id): SQL<Registration['documen
       'expiresOn', (select case when count(*) = 0 then a.expires_on else min(d.expires_on) end
         from ${documents} d where d.file_id = a.file_id)) order by a.kind), '[]')
     from ${registrationDocuments} a where a.registration_id = ${registrationId})`;
-}
-
-/**
- * True for the `activities` whose every requirement the user's profile meets: the SQL twin of
- * `unmetRequirements`. No subquery names the activity, so each runs once, not once a row.
- */
-export function qualifies(userId: Id): SQL<boolean> {
-  const lines = [
-    sql`coalesce(${activities.minCertRank}, 0) <=
-      (select coalesce(max(c.rank), 0) from ${certifications} c where c.user_id = ${userId})`,
-    sql`coalesce(${activities.minDives}, 0) <= coalesce(${loggedDives(userId)}, 0)`,
-    ...DOCUMENT_KINDS.map((name) => {
-      const kind = sql.raw(`'${name}'`);
-      return sql`(${kind} <> all(${activities.requiredDocKinds}) or ${activities.endOn} <=
-        (select coalesce(max(coalesce(d.expires_on, 'infinity')), '-infinity')
-          from ${documents} d where d.owner_id = ${userId} and d.kind = ${kind}))`;
-    }),
-  ];
-  return sql`(${sql.join(lines, sql` and `)})`;
 }
