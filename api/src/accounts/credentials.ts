@@ -1,8 +1,8 @@
-import type { AccountStatus, PasswordChange } from '@dive/core/accounts';
+import type { AccountStatus, AddressChange, PasswordChange } from '@dive/core/accounts';
 import { Refusal } from '@dive/core/contract';
-import { eq } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
 import type { Context } from '../platform/context';
-import { found, type Db } from '../platform/database';
+import { brokenConstraint, found, type Db } from '../platform/database';
 import type { Viewer } from '../platform/http/endpoint';
 import { hashPassword, passwordMatches } from './passwords';
 import { dropProofsOf } from './proofs';
@@ -38,14 +38,37 @@ export async function revokeAccess(tx: Db, userId: string, keptSessionId?: strin
   await endSessionsOf(tx, userId, keptSessionId);
 }
 
+async function requirePassword(context: Context, viewer: Viewer, given: string): Promise<void> {
+  const status = await readStatus(context, viewer);
+  if (status.needsCurrentPassword && !(await passwordMatches(given, status.hash)))
+    throw new Refusal(403, 'wrong_current_password', { field: 'currentPassword' });
+}
+
+/** A confirmed address stays: a mistyped one in its place could lock its owner out. */
+export async function changeAddress(
+  context: Context,
+  viewer: Viewer,
+  { currentPassword, email }: AddressChange,
+): Promise<void> {
+  await requirePassword(context, viewer, currentPassword);
+  const changed = await context.db
+    .update(users)
+    .set({ email })
+    .where(and(eq(users.id, viewer.id), isNull(users.emailVerifiedAt)))
+    .returning({ id: users.id })
+    .catch((error: unknown) => {
+      if (brokenConstraint(error) !== 'users_email_unique') throw error;
+      throw new Refusal(409, 'address_in_use', { field: 'email' });
+    });
+  if (changed.length === 0) throw new Refusal(409, 'address_confirmed');
+}
+
 export async function changePassword(
   context: Context,
   viewer: Viewer,
   { currentPassword, password }: PasswordChange,
 ): Promise<void> {
-  const status = await readStatus(context, viewer);
-  if (status.needsCurrentPassword && !(await passwordMatches(currentPassword, status.hash)))
-    throw new Refusal(403, 'wrong_current_password', { field: 'currentPassword' });
+  await requirePassword(context, viewer, currentPassword);
   const hash = await hashPassword(password);
   await context.db.transaction(async (tx) => {
     await tx

@@ -4,7 +4,7 @@ import type { Request } from 'express';
 import type { Context, Feature } from '../platform/context';
 import { endpoint } from '../platform/http/endpoint';
 import { callerAddress, createLimiter } from '../platform/http/limiter';
-import { changePassword, readStatus, revokeAccess } from './credentials';
+import { changeAddress, changePassword, readStatus, revokeAccess } from './credentials';
 import { deleteAccount } from './deletion';
 import { linkDelivery, mailLink, type LinkPurpose } from './links';
 import { createIssuer } from './oauth';
@@ -85,6 +85,9 @@ export function accountsFeature(context: Context): Feature {
       endpoint(accountRoutes.status, ({ viewer }) => readStatus(context, viewer)),
       endpoint(accountRoutes.changePassword, ({ body, request, viewer }) =>
         limitingMisses(request, viewer.id, () => changePassword(context, viewer, body)),
+      ),
+      endpoint(accountRoutes.changeAddress, ({ body, request, viewer }) =>
+        limitingMisses(request, viewer.id, () => changeAddress(context, viewer, body)),
       ),
       endpoint(accountRoutes.remove, ({ viewer }) => deleteAccount(context, viewer.id)),
     ],

@@ -35,11 +35,10 @@ export async function spendProof(tx: Db, { codeHash }: Proof): Promise<boolean> 
   return (await tx.delete(proofs).where(eq(proofs.codeHash, codeHash)).returning()).length > 0;
 }
 
-/** Ends the links that lead to an account and have not been used. */
-export async function dropProofsOf(tx: Db, { id, email }: UserRow): Promise<void> {
-  await tx
-    .delete(proofs)
-    .where(or(eq(proofs.userId, id), email ? eq(proofs.email, email) : undefined));
+/** Ends the unused links that open an account. Those to an unproven address may be someone else's. */
+export async function dropProofsOf(tx: Db, { id, email, emailVerifiedAt }: UserRow): Promise<void> {
+  const toOwnAddress = email && emailVerifiedAt ? eq(proofs.email, email) : undefined;
+  await tx.delete(proofs).where(or(eq(proofs.userId, id), toOwnAddress));
 }
 
 export async function sweepProofs({ db, now }: Store): Promise<void> {

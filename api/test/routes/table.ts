@@ -66,6 +66,7 @@ export const TABLE: Row[] = [
   ['GET /me', DIVERS],
   ['GET /me/account', DIVERS],
   ['PUT /me/password', DIVERS, { password: PASSWORD }],
+  ['PUT /me/email', DIVERS, { email: 'another@example.com' }],
   ['DELETE /me', NOT_SOLE_OWNER],
   ['PATCH /me', DIVERS, { homeLat: 1, homeLon: 1, avatarFileId: ':myPhoto' }],
 

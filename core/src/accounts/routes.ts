@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { route } from '../contract';
 import {
   accountStatus,
+  addressChange,
   emailLinkInput,
   linkSent,
   oauthClient,
@@ -81,6 +82,13 @@ export const accountRoutes = {
     summary: 'Set a new password, and end the other sessions',
     access: 'user',
     body: passwordChange,
+  }),
+  changeAddress: route({
+    method: 'put',
+    path: '/me/email',
+    summary: 'Give an address to an account with no confirmed one. A link then confirms it',
+    access: 'user',
+    body: addressChange,
   }),
   remove: route({
     method: 'delete',

@@ -133,3 +133,6 @@ export const passwordChange = z.object({
   password,
 });
 export type PasswordChange = z.output<typeof passwordChange>;
+
+export const addressChange = passwordChange.omit({ password: true }).extend({ email });
+export type AddressChange = z.output<typeof addressChange>;

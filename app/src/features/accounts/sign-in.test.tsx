@@ -95,6 +95,22 @@ test('a pasted link keeps an unconfirmed account, given its password', async () 
   await expect(diver.get('/me')).rejects.toThrow('sign_in_required');
 });
 
+test('a mistyped address is replaced, and the new one confirmed', async () => {
+  const diver = await newDiver();
+  const email = `${diver.username}@example.org`;
+  await openApp('/settings/account', diver);
+  await press('Use another address');
+  await type('New address', email);
+  await type('Your password', PASSWORD);
+  await press('Save address');
+  await press('Send a confirmation link');
+  await screen.findByText(/printed on its console/);
+  await type('Link or code', lastLink());
+  await press('Confirm address');
+  expect(await screen.findByText(/^Confirmed/)).toBeOnTheScreen();
+  expect((await diver.get('/me')).email).toBe(email);
+});
+
 test('OAuth starts an account with chosen names, which is then deleted', async () => {
   const username = unique('mia');
   await openApp('/settings/account');

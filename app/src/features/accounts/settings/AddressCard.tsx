@@ -6,6 +6,7 @@ import { call, useAction, useRouteQuery } from '@/lib/api';
 import { showToast } from '@/stores/toast';
 import { PasteForm } from '../LinkForm';
 import { useMe } from '../session';
+import { AddressForm } from './AddressForm';
 
 function Confirm({ email }: { email: string }): ReactNode {
   const { t } = useTranslation();
@@ -41,6 +42,22 @@ function Confirm({ email }: { email: string }): ReactNode {
   );
 }
 
+function Unconfirmed({ status }: { status: AccountStatus }): ReactNode {
+  const { t } = useTranslation();
+  const [isEditing, setIsEditing] = useState(false);
+  if (isEditing) return <AddressForm status={status} onClose={() => setIsEditing(false)} />;
+  return (
+    <>
+      {status.email !== null && <Confirm email={status.email} />}
+      <Button
+        variant={status.email ? 'link' : 'outline'}
+        label={t(status.email ? 'accounts.address.change' : 'accounts.address.add')}
+        onPress={() => setIsEditing(true)}
+      />
+    </>
+  );
+}
+
 export function AddressCard({ status }: { status: AccountStatus }): ReactNode {
   const { t } = useTranslation();
   const { email, emailVerified } = status;
@@ -54,7 +71,7 @@ export function AddressCard({ status }: { status: AccountStatus }): ReactNode {
         title={email ?? t('accounts.address.missing')}
         caption={t(`accounts.address.${state}`, { username })}
       />
-      {email && !emailVerified ? <Confirm email={email} /> : null}
+      {!emailVerified && <Unconfirmed status={status} />}
     </Card>
   );
 }
