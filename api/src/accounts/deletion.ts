@@ -1,4 +1,4 @@
-import { and, eq, gt, or, sql } from 'drizzle-orm';
+import { and, eq, gt, sql } from 'drizzle-orm';
 import { isPersonalOf, isUnpublished } from '../activities/access';
 import { activities } from '../activities/tables';
 import { removeFilesOf } from '../files/removal';
@@ -7,26 +7,11 @@ import { leaveOrganizations } from '../organizations/membership';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/database';
 import { announceChange } from '../registrations/announce';
-import { lockDiver, releaseSeatsOf } from '../registrations/seats';
-import { registrations } from '../registrations/tables';
+import { lockActivitiesOf, lockDiver, releaseSeatsOf } from '../registrations/seats';
 import { eraseNames } from './erase-names';
 import { dropProofsOf } from './proofs';
 import { readUser } from './service';
 import { users } from './tables';
-
-/** In one order, so that two divers who are booked with each other can leave at the same moment. */
-async function lockActivitiesOf(tx: Db, userId: string): Promise<void> {
-  const booked = tx
-    .select({ id: registrations.activityId })
-    .from(registrations)
-    .where(eq(registrations.userId, userId));
-  await tx
-    .select({ id: activities.id })
-    .from(activities)
-    .where(or(eq(activities.publisherUserId, userId), sql`${activities.id} = any(array${booked})`))
-    .orderBy(activities.id)
-    .for('no key update');
-}
 
 async function withdrawActivitiesOf(tx: Db, userId: string, now: string): Promise<void> {
   const isPersonal = isPersonalOf(userId);

@@ -5,8 +5,10 @@ import { revokeAccess } from '../accounts/credentials';
 import { issueLink } from '../accounts/links';
 import { users, type UserRow } from '../accounts/tables';
 import { hideActivitiesOf, unhideActivitiesOf } from '../moderation/activities';
+import { releaseComingSeatsOf } from '../moderation/seats';
 import { OperatorError } from '../platform/config';
 import type { Db } from '../platform/database';
+import { lockActivitiesOf } from '../registrations/seats';
 import { withExistingInstance, type Instance } from './instance';
 
 /** By username only: an address that was never proven says nothing about whose account it is. */
@@ -18,12 +20,16 @@ export async function userNamed(db: Db, given: string): Promise<UserRow> {
 }
 
 async function suspend({ db, now }: Instance, { id, username }: UserRow): Promise<void> {
-  const hidden = await db.transaction(async (tx) => {
+  const { hidden, released } = await db.transaction(async (tx) => {
     await tx.update(users).set({ suspendedAt: now() }).where(eq(users.id, id));
     await revokeAccess(tx, id);
-    return hideActivitiesOf(tx, id, now);
+    await lockActivitiesOf(tx, id);
+    return {
+      hidden: await hideActivitiesOf(tx, id, now),
+      released: await releaseComingSeatsOf(tx, id, now),
+    };
   });
-  console.log(`@${username} is suspended and signed out. Activities hidden: ${hidden}.`);
+  console.log(`@${username} is suspended and signed out. Activities hidden: ${hidden}. Registrations cancelled: ${released}.`);
 }
 
 async function unsuspend({ db, now }: Instance, { id, username }: UserRow): Promise<void> {
@@ -42,7 +48,7 @@ async function printLink(instance: Instance, user: UserRow): Promise<void> {
 
 export function addAccountCommands(program: Command): void {
   const commands = [
-    ['suspend', 'sign an account out, keep it out, and hide it and its own activities', suspend],
+    ['suspend', 'lock an account out, hide it and its activities, and free its spots', suspend],
     ['unsuspend', 'lift a suspension', unsuspend],
     ['sign-in-link', 'print a link for someone who is locked out', printLink],
   ] as const;

@@ -1,6 +1,6 @@
 import { ACTIVE_STATUSES, freeSpotsOf } from '@dive/core/activities';
 import { seatStatus } from '@dive/core/registrations';
-import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, or, sql, type SQL } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import { organizerIds } from '../activities/access';
 import { activities, type ActivityRow } from '../activities/tables';
@@ -102,22 +102,41 @@ export async function lockDiver(tx: Db, userId: string): Promise<void> {
   );
 }
 
-/** Cancels all of a diver's registrations. Call it in the transaction that deletes the account. */
+/** In one order, so that two divers who are booked with each other can leave at the same moment. */
+export async function lockActivitiesOf(tx: Db, userId: string): Promise<void> {
+  const booked = tx
+    .select({ id: registrations.activityId })
+    .from(registrations)
+    .where(eq(registrations.userId, userId));
+  await tx
+    .select({ id: activities.id })
+    .from(activities)
+    .where(or(eq(activities.publisherUserId, userId), sql`${activities.id} = any(array${booked})`))
+    .orderBy(activities.id)
+    .for('no key update');
+}
+
+/** Cancels a diver's registrations, or those on the `activities` that `only` picks, and gives these. */
 export async function releaseSeatsOf(
   tx: Db,
   userId: string,
   now: Clock = () => new Date().toISOString(),
-): Promise<void> {
+  only?: SQL,
+): Promise<ActivityRow[]> {
   await lockDiver(tx, userId);
   const held = await tx
-    .select({ id: registrations.id, activityId: registrations.activityId })
+    .select({ id: registrations.id, activity: activities })
     .from(registrations)
-    .where(and(eq(registrations.userId, userId), inArray(registrations.status, ACTIVE_STATUSES)))
+    .innerJoin(activities, eq(activities.id, registrations.activityId))
+    .where(
+      and(eq(registrations.userId, userId), inArray(registrations.status, ACTIVE_STATUSES), only),
+    )
     // Always locked in this order, so that two deletions never wait on each other.
     .orderBy(registrations.activityId);
-  for (const { id, activityId } of held) {
-    await withSeats(tx, activityId, now, () =>
+  for (const { id, activity } of held) {
+    await withSeats(tx, activity.id, now, () =>
       tx.update(registrations).set({ status: 'cancelled' }).where(eq(registrations.id, id)),
     );
   }
+  return held.map(({ activity }) => activity);
 }

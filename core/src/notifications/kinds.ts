@@ -21,6 +21,7 @@ export const PREF_OF_KIND = {
   registration_pending: 'registrationUpdates',
   registration_waitlisted: 'registrationUpdates',
   registration_rejected: 'registrationUpdates',
+  registration_released: 'registrationUpdates',
   message: 'messages',
   friend_request: 'friendRequests',
   friend_accepted: 'friendRequests',
