@@ -4,7 +4,7 @@ import { endpoint } from '../platform/http/endpoint';
 import { createLimiter } from '../platform/http/limiter';
 import { addCondition, deleteCondition, listConditions } from './conditions';
 import { addPhoto, deletePhoto, listPhotos } from './photos';
-import { createSite, findNamesakes, listSites, readSite } from './sites';
+import { createSite, findNamesakes, listSites, readSite, updateSite } from './sites';
 import { listUpcoming } from './upcoming';
 
 export function sitesFeature(context: Context): Feature {
@@ -19,6 +19,9 @@ export function sitesFeature(context: Context): Feature {
         return createSite(db, viewer.id, body);
       }),
       endpoint(siteRoutes.get, ({ viewer, params }) => readSite(db, params.id, viewer?.id ?? null)),
+      endpoint(siteRoutes.update, ({ viewer, params, body }) =>
+        updateSite(db, viewer.id, params.id, body),
+      ),
       endpoint(siteRoutes.activities, ({ viewer, params, query }) =>
         listUpcoming(context, params.id, viewer?.id ?? null, query),
       ),

@@ -37,6 +37,21 @@ describe('sites', () => {
     expect(await namesAt('/sites?q=%25')).toEqual([]);
   });
 
+  test('are corrected by whoever added them, in search and on the map too', async () => {
+    const { id } = await addSite({ name: 'Thistlegrom', lat: 7, lon: 7, maxDepthM: 3 });
+    const twin = await addSite({ lat: 7, lon: 7 });
+    const correct = (changes: object, diver = mia) => diver.patch(`/sites/${id}`, changes);
+    expect((await correct({ name: 'Mine' }, sam)).status).toBe(403);
+    expect((await correct({ name: twin.name })).body.error.code).toBe('site_exists');
+    expect((await correct({})).body).toMatchObject({ name: 'Thistlegrom', maxDepthM: 3 });
+    const changes = { name: 'Dunraven', lat: -40, lon: -40, maxDepthM: null };
+    expect((await correct(changes)).body).toMatchObject(changes);
+    expect((await sam.get('/search?q=dunraven')).body.sites).toMatchObject([{ id }]);
+    expect((await sam.get('/search?q=thistlegrom')).body.sites).toEqual([]);
+    const map = await sam.get('/activities/map?bounds=-41,-41,-39,-39&zoom=8&sites=true');
+    expect(JSON.stringify(map.body)).toContain(id);
+  });
+
   test('bad input is refused with its field', async () => {
     const fieldsOf = ({ status, body }) => [status, Object.keys(body.error.fields)];
     expect(fieldsOf(await server.guest.get('/sites?bounds=1,2,3'))).toEqual([422, ['bounds']]);

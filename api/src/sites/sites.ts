@@ -9,8 +9,9 @@ import {
 } from '@dive/core/sites';
 import { and, between, eq, gte, like, lte, or, sql, type SQL } from 'drizzle-orm';
 import * as z from 'zod';
+import { forgetWords } from '../discover/forget-words';
 import { nearestTown } from '../places/towns';
-import { found, readCursor, toPage, type Db } from '../platform/database';
+import { brokenConstraint, found, readCursor, toPage, type Db } from '../platform/database';
 import { searchText } from '../platform/search-text';
 import { latestReadings } from './conditions';
 import { sites } from './tables';
@@ -87,14 +88,40 @@ export async function findNamesakes(
   return { items: items.slice(0, MOST_NAMESAKES), nextCursor: null };
 }
 
+const twinExists = (): Refusal => new Refusal(409, 'site_exists', { field: 'name' });
+
 export async function createSite(db: Db, userId: string, given: NewSite): Promise<Site> {
   const [site] = await db
     .insert(sites)
     .values({ ...given, searchText: siteSearchText(given.name), createdBy: userId })
     .onConflictDoNothing()
     .returning(siteColumns);
-  if (!site) throw new Refusal(409, 'site_exists', { field: 'name' });
+  if (!site) throw twinExists();
   return site;
+}
+
+export function updateSite(
+  db: Db,
+  userId: string,
+  id: string,
+  changes: Partial<NewSite>,
+): Promise<Site> {
+  return db.transaction(async (tx) => {
+    const isThis = eq(sites.id, id);
+    const before = found(await tx.select().from(sites).where(isThis).for('no key update'));
+    if (before.createdBy !== userId) throw new Refusal(403, 'not_your_site');
+    const searchText = siteSearchText(changes.name ?? before.name);
+    const after = await tx
+      .update(sites)
+      .set({ ...changes, searchText })
+      .where(isThis)
+      .returning(siteColumns)
+      .catch((error: unknown) => {
+        throw brokenConstraint(error) === 'sites_once' ? twinExists() : error;
+      });
+    if (searchText !== before.searchText) await forgetWords(tx, before.searchText);
+    return found(after);
+  });
 }
 
 export async function readSite(db: Db, id: string, viewerId: string | null): Promise<SiteDetail> {

@@ -212,6 +212,7 @@ export const TABLE: Row[] = [
   ['GET /sites/namesakes?name=canyon&lat=28.5&lon=34.5', ANYONE],
   ['POST /sites', DIVERS, { name: 'Blue Hole', lat: 28.57, lon: 34.54 }],
   ['GET /sites/:site', ANYONE],
+  ['PATCH /sites/:site', CONFIRMED, { name: 'The Canyon' }],
   ['GET /sites/:site/activities', ANYONE],
   ['GET /sites/:site/conditions', ANYONE],
   ['POST /sites/:site/conditions', DIVERS, { note: 'Choppy' }],

@@ -64,6 +64,15 @@ export const siteRoutes = {
     params: idParams,
     response: siteDetail,
   }),
+  update: route({
+    method: 'patch',
+    path: '/sites/:id',
+    summary: 'Correct a dive site that you added. Its activities keep their meeting points',
+    access: 'user',
+    params: idParams,
+    body: newSite.partial(),
+    response: site,
+  }),
   activities: route({
     ...listOfSite,
     path: '/sites/:id/activities',

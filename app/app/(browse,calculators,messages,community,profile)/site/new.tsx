@@ -1,1 +1,1 @@
-export { NewSiteScreen as default } from '@/features/sites/NewSiteScreen';
+export { SiteForm as default } from '@/features/sites/SiteForm';

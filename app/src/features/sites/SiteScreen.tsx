@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import {
   Button,
   Card,
+  IconButton,
   Pill,
   PillRow,
   QueryFallback,
@@ -15,6 +16,7 @@ import {
 import { ActivityCard } from '@/features/activities/ActivityCard';
 import { MapPreview } from '@/features/map/MapPreview';
 import { usePagedQuery } from '@/lib/api';
+import { useUserId } from '@/stores/session';
 import { ConditionsCard } from './ConditionsCard';
 import { PhotosCard } from './PhotosCard';
 import { SectionItems } from './SectionItems';
@@ -80,8 +82,16 @@ export function SiteScreen(): ReactNode {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const site = useSite(id);
+  const userId = useUserId();
+  const edit = userId && site.data?.createdBy === userId && (
+    <IconButton
+      icon="edit-2"
+      label={t('sites.edit.title')}
+      onPress={() => router.push(`/site/${id}/edit`)}
+    />
+  );
   return (
-    <Screen title={t('sites.title')} savedAt={site.dataUpdatedAt || undefined}>
+    <Screen title={t('sites.title')} actions={edit} savedAt={site.dataUpdatedAt || undefined}>
       {site.data ? (
         <>
           <Overview site={site.data} />

@@ -84,6 +84,16 @@ test('adding a site hints at a namesake close by, and may go on all the same', a
   expect((await diver.get(`/sites?q=${site.name}`)).items).toHaveLength(2);
 });
 
+test('whoever added a site corrects it', async () => {
+  const { diver, site } = await addSite();
+  await openApp(`/site/${site.id}`, diver);
+  await press('Edit dive site');
+  await type(/^Maximum depth/, '27,5');
+  await press('Save');
+  expect(await screen.findByText('To 27.5 m')).toBeOnTheScreen();
+  expect(await diver.get(`/sites/${site.id}`)).toMatchObject({ ...site, maxDepthM: 27.5 });
+});
+
 test('a build with no Google key says so on Android, and draws the map on iOS', async () => {
   extra.hasGoogleMapsKey = false;
   const { site } = await addSite();
