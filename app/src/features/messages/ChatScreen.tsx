@@ -2,7 +2,8 @@ import { messageRoutes } from '@dive/core/messages';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton, Pill, QueryFallback, Screen, SignedInOnly } from '@/components';
+import { IconButton, Pill, Screen, SignedInOnly } from '@/components';
+import { DiverFallback } from '@/features/friends/DiverFallback';
 import { hasStatus, useRouteQuery } from '@/lib/api';
 import { Composer } from './Composer';
 import { useIsConnected } from './socket';
@@ -23,7 +24,7 @@ export function ChatScreen(): ReactNode {
           title={t('messages.guest.title')}
           message={t('messages.guest.message')}
         >
-          <QueryFallback query={query} />
+          <DiverFallback query={query} />
         </SignedInOnly>
       </Screen>
     );

@@ -89,6 +89,14 @@ test('a refused message keeps its text and says why, until sign-out', async () =
   expect(useUnsent.getState().outgoing).toEqual([]);
 });
 
+test('a diver who blocked me reads like one who does not exist', async () => {
+  const [ana, ben] = await Promise.all([newDiver(), newDiver()]);
+  await ana.post('/blocks', { username: ben.username });
+  await openApp(`/chat/${ana.username}`, ben);
+  expect(await screen.findByText('This diver cannot be reached')).toBeOnTheScreen();
+  expect(screen.queryByText(/block/i)).toBeNull();
+});
+
 test('a session that ends elsewhere opens the sign-in sheet', async () => {
   const diver = await newDiver();
   await openApp('/messages', diver);

@@ -2,9 +2,10 @@ import { diverRoutes, isFriend, type PublicProfile } from '@dive/core/friends';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice, QueryFallback, Screen, Text } from '@/components';
+import { Notice, Screen, Text } from '@/components';
 import { hasStatus, usePagedQuery, useRouteQuery } from '@/lib/api';
 import { ActivitySection } from '../ActivitySection';
+import { DiverFallback } from '../DiverFallback';
 import { DiverIdentity } from './DiverIdentity';
 import { DiverMenu } from './DiverMenu';
 import { DiverStats } from './DiverStats';
@@ -59,7 +60,7 @@ export function DiverScreen(): ReactNode {
       actions={profile && <DiverMenu diver={profile} />}
       savedAt={query.dataUpdatedAt || undefined}
     >
-      {profile ? <Profile profile={profile} /> : <QueryFallback query={query} />}
+      {profile ? <Profile profile={profile} /> : <DiverFallback query={query} />}
     </Screen>
   );
 }
