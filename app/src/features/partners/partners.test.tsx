@@ -8,6 +8,7 @@ import {
   pick,
   press,
   screen,
+  setOnline,
   type,
   unique,
   waitFor,
@@ -81,7 +82,13 @@ test('a friend is invited from their profile, and we pair up on the dive', async
   await turnOn('Friends see that I am going');
   await waitFor(async () => expect((await mia.get(at)).friendsGoing).toMatchObject({ count: 1 }));
   await mia.post(`${at}/pairs`, { username: me.username });
+  await screen.findByRole('button', { name: 'Accept Mia as your buddy' });
+  await setOnline(false);
+  await press('Accept Mia as your buddy');
+  await screen.findByText(/offline, so nothing was sent/);
+  await waitFor(() => expect(screen.queryByText('Your buddy')).toBeNull());
+  await setOnline(true);
   await press('Accept Mia as your buddy');
   expect(await screen.findByText('Your buddy')).toBeOnTheScreen();
-  expect((await mia.get(`${at}/buddy`)).buddy.id).toBe(me.id);
+  await waitFor(async () => expect((await mia.get(`${at}/buddy`)).buddy?.id).toBe(me.id));
 });

@@ -6,10 +6,12 @@ import { Button, IconButton, QueryFallback, Text } from '@/components';
 import { ShowMore } from '@/features/friends/ShowMore';
 import { StandingRow } from '@/features/friends/StandingRow';
 import { usePagedQuery } from '@/lib/api';
-import { usePairAction } from './use-pair-action';
+import { useExpectedProposal, usePairAction } from './use-pair-action';
 
 // Another diver's "I need a buddy" comes with no notice.
 const FRESH_MS = 15_000;
+
+const MOVES = { propose: 'propose', sent: 'drop', received: 'accept' } as const;
 
 function Candidate({
   activityId,
@@ -19,8 +21,9 @@ function Candidate({
   diver: BuddyCandidate;
 }): ReactNode {
   const { t } = useTranslation();
-  const { run, busy } = usePairAction(activityId, diver);
-  const { proposal, needsBuddy, displayName: name } = diver;
+  const run = usePairAction(activityId, diver);
+  const proposal = useExpectedProposal(activityId, diver);
+  const { needsBuddy, displayName: name } = diver;
   const step = proposal ?? 'propose';
   return (
     <StandingRow
@@ -31,7 +34,6 @@ function Candidate({
         <IconButton
           icon="x"
           label={t('partners.pair.spoken.decline', { name })}
-          disabled={busy}
           onPress={() => run('drop')}
         />
       )}
@@ -40,8 +42,7 @@ function Candidate({
         variant={proposal === 'sent' ? 'outline' : 'primary'}
         label={t(`partners.pair.steps.${step}`)}
         spokenLabel={t(`partners.pair.spoken.${step}`, { name })}
-        busy={busy}
-        onPress={() => run(proposal === 'sent' ? 'drop' : 'propose')}
+        onPress={() => run(MOVES[step])}
       />
     </StandingRow>
   );

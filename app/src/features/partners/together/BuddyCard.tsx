@@ -11,11 +11,11 @@ import { useVisibility } from '@/features/profile/queries';
 import { call, routeKey, useRouteQuery } from '@/lib/api';
 import { confirm } from '@/stores/confirmation';
 import { BuddyCandidates } from './BuddyCandidates';
-import { usePairAction } from './use-pair-action';
+import { useExpectedBuddy, usePairAction } from './use-pair-action';
 
 function Paired({ id, buddy, isOver }: { id: string; buddy: Person; isOver: boolean }): ReactNode {
   const { t } = useTranslation();
-  const action = usePairAction(id, buddy);
+  const run = usePairAction(id, buddy);
   const name = buddy.displayName;
 
   async function askToEnd(): Promise<void> {
@@ -24,7 +24,7 @@ function Paired({ id, buddy, isOver }: { id: string; buddy: Person; isOver: bool
       message: t('partners.pair.endMessage'),
       confirmLabel: t('partners.pair.end'),
     });
-    if (isSure) action.run('drop');
+    if (isSure) run('drop');
   }
 
   return (
@@ -47,7 +47,6 @@ function Paired({ id, buddy, isOver }: { id: string; buddy: Person; isOver: bool
           compact
           variant="outline"
           label={t('partners.pair.end')}
-          busy={action.busy}
           onPress={askToEnd}
         />
       )}
@@ -83,8 +82,9 @@ export function BuddyCard({ activity }: SectionProps): ReactNode {
   const enabled = standing?.status === 'confirmed' && phase !== 'cancelled';
   const options = { enabled, offline: true, staleTime: 0 };
   const { data } = useRouteQuery(pairRoutes.mine, { params: { id } }, options);
+  const buddy = useExpectedBuddy(id, data?.buddy ?? null);
   if (!enabled || !data) return null;
   const isOver = phase === 'finished';
-  if (data.buddy) return <Paired id={id} buddy={data.buddy} isOver={isOver} />;
+  if (buddy) return <Paired id={id} buddy={buddy} isOver={isOver} />;
   return isOver ? null : <Unpaired id={id} needsBuddy={data.needsBuddy} />;
 }
