@@ -48,13 +48,17 @@ test.describe('from a cold start, offline', () => {
     await expectAccessible(page);
   });
 
-  test('acceptance 3 and 4: rock bottom for 30 m, shared as text', async ({ page }) => {
+  test('acceptance 3: rock bottom for 30 m, in litres and in tens of bar', async ({ page }) => {
     await button(page, /Rock bottom/).click();
     await page.getByLabel('Depth (m)').fill('30');
     await page.getByLabel('Cylinder (L)').fill('12');
     await expect(shown(page, '1,010 L · 90 bar')).toBeVisible();
     await expectAccessible(page);
+  });
 
+  test('acceptance 4: Share hands the inputs and results over as text', async ({ page }) => {
+    await button(page, /Rock bottom/).click();
+    await page.getByLabel('Depth (m)').fill('30');
     await page.evaluate(() => Object.assign(navigator, { share: undefined }));
     await button(page, 'Share').click();
     await expect(shown(page, 'Copied to the clipboard')).toBeVisible();

@@ -37,12 +37,17 @@ test('acceptance 2: 10/50 gets the red hypoxic warning', async () => {
   expect(screen.getByRole('alert', { name: /Hypoxic.*6 m.*Travel gas needed/ })).toBeOnTheScreen();
 });
 
-test('acceptance 3 and 4: rock bottom for 30 m, shared as text', async () => {
-  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+test('acceptance 3: rock bottom for 30 m, in litres and in tens of bar', async () => {
   await openOffline(/Rock bottom/);
   await type('Depth (m)', '30');
   expect(screen.getByText('Start your ascent at 90 bar')).toBeOnTheScreen();
   expect(screen.getByText('1,010 L · 90 bar')).toBeOnTheScreen();
+});
+
+test('acceptance 4: Share hands the inputs and results over as text', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  await openOffline(/Rock bottom/);
+  await type('Depth (m)', '30');
   await press('Share');
   expect(share.mock.calls[0][0].message).toMatch(
     /Depth \(m\): 30.*1,010 L.*no decompression stops.*Guidance only/s,
