@@ -33,7 +33,8 @@ async function rowsMatching(pattern: RegExp) {
 
 test("no row or file keeps the user's name, address or uploads, but for what others wrote", async () => {
   const names = { username: 'zaqdiver', displayName: 'Łukasz Żaq', email: 'lz+dive@example.net' };
-  const [leaver, friend] = [await server.diver(names), await server.diver()];
+  const leaver = await server.diver({ ...names, emailVerifiedAt: server.inDays(0) });
+  const friend = await server.diver();
   const signed = 'Ask ŁUKASZ  żaq (@zaqdiver) at lz+dive@example.net.';
   const [photo, paper] = [await uploadNamed(leaver, PNG), await uploadNamed(leaver, PDF)];
   await made(leaver.patch('/me', { bio: signed, avatarFileId: photo }));

@@ -29,7 +29,9 @@ async function suspend({ db, now }: Instance, { id, username }: UserRow): Promis
       released: await releaseComingSeatsOf(tx, id, now),
     };
   });
-  console.log(`@${username} is suspended and signed out. Activities hidden: ${hidden}. Registrations cancelled: ${released}.`);
+  console.log(
+    `@${username} is suspended and signed out. Activities hidden: ${hidden}. Registrations cancelled: ${released}.`,
+  );
 }
 
 async function unsuspend({ db, now }: Instance, { id, username }: UserRow): Promise<void> {

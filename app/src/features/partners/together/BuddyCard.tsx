@@ -43,12 +43,7 @@ function Paired({ id, buddy, isOver }: { id: string; buddy: Person; isOver: bool
         }
       />
       {!isOver && (
-        <Button
-          compact
-          variant="outline"
-          label={t('partners.pair.end')}
-          onPress={askToEnd}
-        />
+        <Button compact variant="outline" label={t('partners.pair.end')} onPress={askToEnd} />
       )}
     </Card>
   );
