@@ -1,4 +1,4 @@
-DROP INDEX listings_shelf_0, listings_shelf_1, listings_shelf_2, listings_shelf_3, listings_shelf_4, listings_shelf_5, listings_shelf_6;--> statement-breakpoint
+DROP INDEX listings_country_start_at_id_index, listings_shelf_0, listings_shelf_1, listings_shelf_2, listings_shelf_3, listings_shelf_4, listings_shelf_5, listings_shelf_6;--> statement-breakpoint
 TRUNCATE tallies;--> statement-breakpoint
 ALTER TABLE "tallies" DROP CONSTRAINT "tallies_size_cell_first_day_category_pk";--> statement-breakpoint
 ALTER TABLE "tallies" ADD COLUMN "country" text DEFAULT '' NOT NULL;--> statement-breakpoint
@@ -57,10 +57,12 @@ TRUNCATE listing_changes;--> statement-breakpoint
 INSERT INTO listing_changes (weight, category, lat, lon, start_day, end_day, country)
 SELECT 1, category, lat, lon, start_day, end_day, country FROM listings;--> statement-breakpoint
 DO $$
+DECLARE
+  filtered text := 'end_at, lat, lon, start_day, end_day, category, document_bits, min_cert_rank, min_dives, words';
 BEGIN
   FOR level IN 0..6 LOOP
-    EXECUTE format('CREATE INDEX listings_shelf_%1$s ON listings (shelf_%1$s, start_at, id) INCLUDE
-      (end_at, lat, lon, start_day, end_day, category, document_bits, min_cert_rank, min_dives, country, words)', level);
+    EXECUTE format('CREATE INDEX listings_shelf_%1$s ON listings (shelf_%1$s, start_at, id) INCLUDE (%2$s, country)', level, filtered);
   END LOOP;
+  EXECUTE format('CREATE INDEX listings_country ON listings (country, shelf_0, start_at, id) INCLUDE (%s) WHERE country IS NOT NULL', filtered);
 END $$;--> statement-breakpoint
 ANALYZE listings;

@@ -13,7 +13,7 @@ import {
   type Cell,
   type CellSize,
 } from './grid';
-import { coverOf, listingsIn, shapeOf, shelfValues, type Cover } from './shelves';
+import { CELLS_TO_READ, coverOf, listingsIn, shapeOf, shelfValues, type Cover } from './shelves';
 import { talliedGroups } from './tallies';
 
 async function countRows(db: Db, criteria: Criteria, cover: Cover): Promise<number> {
@@ -60,7 +60,7 @@ export function countActivities(
   filters: Filters,
 ): Promise<number> {
   const criteria = criteriaOf(filters, viewerId, now());
-  if (!criteria.isTallied) return countRows(db, criteria, coverOf(criteria, 30));
+  if (criteria.extra.length > 0) return countRows(db, criteria, coverOf(criteria, CELLS_TO_READ));
   const reach = reachOf(filters);
   const size = finestSize(reach, 100) ?? CELL_SIZES[0];
   return countCells(db, criteria, size, cellsTouching(reach, size));

@@ -15,14 +15,11 @@ export interface Criteria {
   area: Area;
   /** For the placeholders in `matches` and `extra`. Unset filters have values that pass everything. */
   values: { categories: number; fromDay: number; toDay: number; now: string };
-  /** The conditions of the rarer filters that are set. */
+  country: string | undefined;
+  /** The conditions that the tallies cannot answer. */
   extra: SQL[];
-  /** Names them, in the name of a prepared statement. Null if no plan serves every viewer. */
+  /** Which of those filters are set, for the name of a prepared statement. Null if no plan serves every viewer. */
   shape: string | null;
-  /** Whether the tallies can answer all of them. */
-  isTallied: boolean;
-  /** Whether one of them has an index of its own, which may beat the shelves of a large area. */
-  hasOwnIndex: boolean;
   /** Of `q`: none, one, or two for any more. */
   wordCount: number;
 }
@@ -70,7 +67,6 @@ export function criteriaOf(filters: Filters, viewerId: string | null, now: strin
   };
   const wordCount = Math.min(words.length, 2);
   const extra: SQL[] = [];
-  if (country) extra.push(inCountry);
   if (qualify) extra.push(PERSONAL.qualify);
   if (friendsGoing) extra.push(PERSONAL.friendsGoing);
   if (q) extra.push(hasWords(wordCount, given));
@@ -81,8 +77,7 @@ export function criteriaOf(filters: Filters, viewerId: string | null, now: strin
     shape: friendsGoing
       ? null
       : `${wordCount}${country ? '_country' : ''}${qualify ? '_qualify' : ''}`,
-    isTallied: !q && !qualify && !friendsGoing,
-    hasOwnIndex: Boolean(q || country),
+    country,
     wordCount,
   };
 }
@@ -103,7 +98,7 @@ export const inCountry = sql`country = ${given('country', 'text')}`;
 export const onDays = sql`end_day >= ${given('fromDay', 'int')} and start_day <= ${given('toDay', 'int')}`;
 
 /**
- * Every filter but `extra`. `coalesce` keeps the planner from guessing at so many conditions. No
+ * Every filter but the country and `extra`. `coalesce` keeps the planner from guessing at so many conditions. No
  * part depends on given values alone, or working it out early would make a fresh plan look cheaper.
  */
 export const matches = sql`coalesce(${onDays} and ${inCategories}

@@ -1,8 +1,17 @@
 import type { ListQuery } from '@dive/core/discover';
 import { sql, type SQL } from 'drizzle-orm';
 import { given, unseen, type Values } from '../platform/database/statements';
-import { haversine, inCategories, matches, type Criteria } from './criteria';
-import { allOf, coverOf, eachShelf, listingsIn, onShelf, shapeOf, shelfValues } from './shelves';
+import { haversine, inCategories, type Criteria } from './criteria';
+import {
+  everyFilter,
+  mayGoByWords,
+  coverOf,
+  eachShelf,
+  listingsIn,
+  onShelf,
+  shapeOf,
+  shelfValues,
+} from './shelves';
 import { isActivity, shelfColumn, unitVectorSql } from './tables';
 import { hasWords, nextFew } from './words';
 
@@ -21,34 +30,23 @@ const EQUALLY_FAR = sql`0::float8`;
 
 /** Merges the first rows of a few shelves, each of which is already in order. */
 function soonest(criteria: Criteria, rows: SQL, afterStart: string): Plan {
-  const { extra, wordCount } = criteria;
+  const { shape, wordCount } = criteria;
   const cover = coverOf(criteria, 8);
-  const rest = [afterCursor(EQUALLY_FAR), ...extra];
+  const isLater = afterCursor(EQUALLY_FAR);
   const fromShelves =
     (): SQL => sql`select ${EQUALLY_FAR} as far, start_at, id from ${eachShelf}, lateral (
-    select start_at, id ${onShelf(cover, rest)}
+    select start_at, id ${onShelf(criteria, cover, isLater)}
     order by start_at, id limit ${rows}) first_rows`;
   // A rare word would leave the shelves to be read to their ends, so it goes by the trigram index.
   const byWords = (): SQL => sql`with word as materialized (
       select count(*) < 2 as is_rare from (select from ${nextFew} where ${inCategories} and ${hasWords(wordCount)} limit 2) hits)
     ${fromShelves()} where not (select is_rare from word) union all
     select ${EQUALLY_FAR}, start_at, id from listings where (select is_rare from word)
-      and ${isActivity} and ${hasWords(wordCount)} and coalesce(${allOf([matches, ...rest])}, false)`;
+      and ${isActivity} and ${hasWords(wordCount)} and coalesce(${everyFilter(criteria)} and ${isLater}, false)`;
   return {
-    shape: `soonest_${shelfColumn(cover.size)}_${criteria.shape}`,
+    shape: `soonest_${shelfColumn(cover.size)}_${shape}`,
     values: shelfValues(criteria, cover, Date.parse(afterStart) - 1),
-    candidates: wordCount > 0 ? byWords : fromShelves,
-  };
-}
-
-/** A country's listings have an index of their own, in order of start. */
-function soonestInCountry({ extra, shape, wordCount }: Criteria, rows: SQL): Plan {
-  return {
-    shape: wordCount > 0 ? null : `soonest_in_country_${shape}`,
-    values: {},
-    candidates: () => sql`select ${EQUALLY_FAR} as far, start_at, id from listings
-      where ${allOf([isActivity, matches, afterCursor(EQUALLY_FAR), ...extra])}
-      order by start_at, id limit ${rows}`,
+    candidates: mayGoByWords(criteria, cover) ? byWords : fromShelves,
   };
 }
 
@@ -73,7 +71,7 @@ function nearestOutwards(criteria: Criteria, rows: SQL): Plan {
     const far = sql`point <-> ${origin}`;
     return sql`select ${far} as far, start_at, id from listings
       where ${isActivity} and point && cube_enlarge(${origin}, ${reach}, 3)
-        and ${allOf([matches, afterCursor(far), ...criteria.extra])}
+        and ${everyFilter(criteria)} and ${afterCursor(far)}
       order by 1 fetch first ${rows} rows with ties`;
   }
   return {
@@ -85,7 +83,6 @@ function nearestOutwards(criteria: Criteria, rows: SQL): Plan {
 
 export function planFor(query: ListQuery, criteria: Criteria, rows: SQL, afterStart: string): Plan {
   if (query.friendsGoing) return everyMatch(query, criteria);
-  if (query.sort === 'soonest' && query.country) return soonestInCountry(criteria, rows);
   if (query.sort === 'soonest') return soonest(criteria, rows, afterStart);
   const isNarrow = query.bounds || query.country || query.to || query.q;
   return isNarrow ? everyMatch(query, criteria) : nearestOutwards(criteria, rows);

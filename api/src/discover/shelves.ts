@@ -2,7 +2,7 @@ import { DAY_MS, HOUR_MS } from '@dive/core/time';
 import { sql, type SQL } from 'drizzle-orm';
 import { given, unseen, type Values } from '../platform/database/statements';
 import { reachOf } from './area';
-import { matches, type Criteria } from './criteria';
+import { inCountry, matches, type Criteria } from './criteria';
 import { cellKey, cellsTouching, finestSize, type Cell, type CellSize } from './grid';
 import { isActivity, LANE_DAYS, LANES, shelfColumn, SITE_CATEGORY, SITE_LANE } from './tables';
 
@@ -11,6 +11,9 @@ export interface Cover {
   size: CellSize | undefined;
   cells: Cell[];
 }
+
+/** For a query that reads every match: finer cells hold less that lies outside the area. */
+export const CELLS_TO_READ = 100;
 
 export function coverOf({ area }: Criteria, cellLimit: number): Cover {
   const reach = reachOf(area);
@@ -46,34 +49,45 @@ export function shelfValues(
 
 export const eachShelf = sql`unnest(${unseen('shelves', 'int[]')}) shelf`;
 
-export const allOf = (conditions: SQL[]): SQL => sql.join(conditions, sql` and `);
+const allOf = (conditions: SQL[]): SQL => sql.join(conditions, sql` and `);
 
-/** The listings on one of `eachShelf` that match and meet the conditions, as one range of one index. */
-export function onShelf({ size }: Cover, conditions: SQL[]): SQL {
-  return sql`from listings where ${sql.raw(shelfColumn(size))} = shelf
+/** The listings on one of `eachShelf` that match and meet `also`, as one range of one index. */
+export function onShelf({ country, extra }: Criteria, { size }: Cover, ...also: SQL[]): SQL {
+  // The world's shelves have a second index, by country.
+  const shelved = country ? sql`= shelf and ${inCountry}` : sql`= shelf`;
+  return sql`from listings where ${sql.raw(shelfColumn(size))} ${shelved}
     and start_at >= to_timestamp((${given('earliest', 'float8[]')})[shelf % ${sql.raw(`${LANES}`)} + 1])
     and start_at < to_timestamp(${unseen('latest', 'float8')})
-    and coalesce(${allOf([matches, ...conditions])}, false)`;
+    and coalesce(${allOf([matches, ...also, ...extra])}, false)`;
 }
 
-/** In degrees. Shelves of larger cells may hold many more listings than a word's or a country's index. */
+/** In degrees. Shelves of larger cells may hold many more listings than have a word. */
 const LARGEST_NARROW_CELL = 2;
 
-/** The name that a statement on `listingsIn` is prepared under. Null if the planner picks the index for each call. */
-export function shapeOf(purpose: string, criteria: Criteria, { size }: Cover): string | null {
-  const isWide = !size || size > LARGEST_NARROW_CELL;
-  if (criteria.shape === null || (criteria.hasOwnIndex && isWide)) return null;
-  return `${purpose}_${shelfColumn(size)}_${criteria.shape}`;
+/** Whether the trigram index may be a quicker way in than the shelves. */
+export const mayGoByWords = ({ wordCount }: Criteria, { size }: Cover): boolean =>
+  wordCount > 0 && (!size || size > LARGEST_NARROW_CELL);
+
+const isPlannedEachTime = (criteria: Criteria, cover: Cover): boolean =>
+  criteria.shape === null || mayGoByWords(criteria, cover);
+
+/** The name that a statement on `listingsIn` is prepared under, if one plan serves every call. */
+export function shapeOf(purpose: string, criteria: Criteria, cover: Cover): string | null {
+  if (isPlannedEachTime(criteria, cover)) return null;
+  return `${purpose}_${shelfColumn(cover.size)}_${criteria.shape}`;
 }
+
+/** Every filter, for a query that does not go by the shelves. */
+export const everyFilter = ({ country, extra }: Criteria): SQL =>
+  allOf([matches, ...(country ? [inCountry] : []), ...extra]);
 
 /** A subquery of the matching listings, in no order. */
 export function listingsIn(criteria: Criteria, cover: Cover): SQL {
-  const { extra } = criteria;
   const columns = sql`id, start_at, lat, lon`;
-  if (shapeOf('', criteria, cover)) {
-    return sql`(select shelved.* from ${eachShelf}, lateral (select ${columns} ${onShelf(cover, extra)} offset 0) shelved) found`;
+  if (!isPlannedEachTime(criteria, cover)) {
+    return sql`(select shelved.* from ${eachShelf}, lateral (select ${columns} ${onShelf(criteria, cover)} offset 0) shelved) found`;
   }
   const shelved = sql`${sql.raw(shelfColumn(cover.size))} = any (${given('shelves', 'int[]')})`;
-  const conditions = [isActivity, matches, ...extra, ...(cover.size ? [shelved] : [])];
+  const conditions = [isActivity, everyFilter(criteria), ...(cover.size ? [shelved] : [])];
   return sql`(select ${columns} from listings where ${allOf(conditions)}) found`;
 }

@@ -3,7 +3,7 @@ import type { Db } from '../platform/database';
 import type { Criteria } from './criteria';
 import { cellKey, cellsTouching, CELL_SIZES, type Cell } from './grid';
 import { absorb, readGroups, type Group } from './groups';
-import { coverOf } from './shelves';
+import { CELLS_TO_READ, coverOf } from './shelves';
 import { talliedGroups } from './tallies';
 
 /** Gathers groups into cells that are `factor` times as wide, each with its largest part first. */
@@ -28,8 +28,8 @@ export async function survey(
   { bounds, size, exactUpTo }: { bounds: Bounds; size: number; exactUpTo: number },
 ): Promise<Group[]> {
   const talliedSize = CELL_SIZES.find((tallied) => tallied <= size);
-  if (!talliedSize || !criteria.isTallied || criteria.area.radiusKm !== undefined) {
-    return readGroups(db, criteria, coverOf(criteria, 30), size);
+  if (!talliedSize || criteria.extra.length > 0 || criteria.area.radiusKm !== undefined) {
+    return readGroups(db, criteria, coverOf(criteria, CELLS_TO_READ), size);
   }
   const tallied = await talliedGroups(
     db,

@@ -65,7 +65,7 @@ export const isSite = sql.raw(`category = ${SITE_CATEGORY}`);
 
 /**
  * What Discover searches: one narrow row for each published activity and each site. Triggers write
- * it. Its covering indexes on the shelves are in the migrations, since Drizzle cannot declare them.
+ * it. Its covering indexes, on the shelves and by country, are in the migrations, since Drizzle cannot declare them.
  */
 export const listings = pgTable(
   'listings',
@@ -95,9 +95,6 @@ export const listings = pgTable(
   (table) => [
     index().on(table.startAt, table.id).where(isActivity),
     index().on(table.endAt),
-    index()
-      .on(table.country, table.startAt, table.id)
-      .where(sql`${table.country} is not null`),
     index().using('gist', table.point).where(isActivity),
     index('listings_activity_words')
       .using('gin', table.words.op('gin_trgm_ops'))
