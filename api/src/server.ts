@@ -4,7 +4,7 @@ import type { AddressInfo } from 'node:net';
 import { sessionReader } from './accounts/sessions';
 import { FEATURES } from './features';
 import { listeningUrl, OperatorError, type Config } from './platform/config';
-import type { Context } from './platform/context';
+import { systemClock, type Clock, type Context } from './platform/context';
 import { openDatabase } from './platform/database/open';
 import { openEvents } from './platform/events/open';
 import { createHttpServer } from './platform/http/app';
@@ -15,7 +15,7 @@ export interface ServerOptions {
   servesWeb?: boolean;
   /** Keeps the embedded database in memory, for tests. */
   inMemory?: boolean;
-  now?: () => string;
+  now?: Clock;
   log?: Log;
   /** Runs on the migrated database before the first request is taken. */
   prepare?: (context: Context) => Promise<void>;
@@ -53,11 +53,7 @@ export async function startServer(
   config: Config,
   options: ServerOptions = {},
 ): Promise<RunningServer> {
-  const {
-    servesWeb = false,
-    now = () => new Date().toISOString(),
-    log = createLog(config),
-  } = options;
+  const { servesWeb = false, now = systemClock, log = createLog(config) } = options;
   const database = await openDatabase(config, log, options.inMemory ? 'in-memory' : 'serve');
   const context: Context = { config, db: database.db, log, now };
   const events = await openEvents(config, database, log);

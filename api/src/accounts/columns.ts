@@ -1,3 +1,4 @@
+import { sql, type SQL } from 'drizzle-orm';
 import { uuid } from 'drizzle-orm/pg-core';
 import { users } from './tables';
 
@@ -17,3 +18,10 @@ export const personColumns = {
   displayName: users.displayName,
   avatarUrl: users.avatarUrl,
 };
+
+/** `personColumns` as one JSON value, for a subquery that reads `users` under that alias. */
+export function personJson(alias: string): SQL {
+  const user = sql.raw(alias);
+  return sql`json_build_object('id', ${user}.id, 'username', ${user}.username,
+    'displayName', ${user}.display_name, 'avatarUrl', ${user}.avatar_url)`;
+}

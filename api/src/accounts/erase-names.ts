@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { eq, inArray, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
-import { derivedColumns } from '../activities/derived';
+import { storeEdit } from '../activities/derived';
 import { activities } from '../activities/tables';
 import { forgetWords } from '../discover/forget-words';
 import { posts } from '../discussions/tables';
@@ -42,14 +42,7 @@ async function eraseInActivities(tx: Db, userId: string, erase: Erase): Promise<
       priceText: erase(before.priceText),
       cancelReason: erase(before.cancelReason),
     };
-    const after = { ...before, ...texts };
-    if (isDeepStrictEqual(before, after)) continue;
-    await tx
-      .update(activities)
-      .set({ ...texts, ...derivedColumns(after) })
-      .where(eq(activities.id, before.id));
-    if (after.title !== before.title || after.placeName !== before.placeName)
-      await forgetWords(tx, before.searchText);
+    if (!isDeepStrictEqual(before, { ...before, ...texts })) await storeEdit(tx, before, texts);
   }
 }
 

@@ -1,5 +1,16 @@
 import { Refusal } from '@dive/core/contract';
-import { and, eq, isNull, ne, sql, type Placeholder, type SQL, type SQLWrapper } from 'drizzle-orm';
+import {
+  and,
+  eq,
+  gt,
+  isNull,
+  ne,
+  sql,
+  type Placeholder,
+  type SQL,
+  type SQLWrapper,
+} from 'drizzle-orm';
+import { representativesOf } from '../organizations/access';
 import { orgMembers } from '../organizations/tables';
 import { found, type Db } from '../platform/database';
 import { activities, type ActivityRow } from './tables';
@@ -27,6 +38,14 @@ export function managesActivity(userId: UserId): SQL<boolean> {
 /** What a diver published in their own name, and not as an organization. */
 export function isPersonalOf(userId: string): SQL | undefined {
   return and(eq(activities.publisherUserId, userId), isNull(activities.orgId));
+}
+
+/** Anyone may read it: it is neither a draft nor hidden. */
+export const isPublic = ne(activities.status, 'draft');
+
+/** Published, and not over yet. */
+export function isListed(now: string): SQL | undefined {
+  return and(eq(activities.status, 'published'), gt(activities.endAt, now));
 }
 
 /** Drafts that go with their owner. A hidden activity stays, with its divers' registrations. */
@@ -63,6 +82,6 @@ export async function organizerIds(
   const representatives = await db
     .select({ id: orgMembers.userId })
     .from(orgMembers)
-    .where(and(eq(orgMembers.orgId, orgId), ne(orgMembers.role, 'member')));
+    .where(representativesOf(orgId));
   return representatives.map(({ id }) => id);
 }

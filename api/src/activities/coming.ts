@@ -1,8 +1,9 @@
 import type { ActivityCard } from '@dive/core/activities';
 import type { Page, PageQuery } from '@dive/core/contract';
-import { and, eq, gt, type SQL } from 'drizzle-orm';
+import { and, type SQL } from 'drizzle-orm';
 import type { Context } from '../platform/context';
 import { pastCursor, toPage } from '../platform/database';
+import { isListed } from './access';
 import { cardColumns, toCard } from './cards';
 import { personalise } from './personalise';
 import { activities } from './tables';
@@ -18,14 +19,7 @@ export async function listComing(
   const rows = await context.db
     .select(cardColumns)
     .from(activities)
-    .where(
-      and(
-        condition,
-        eq(activities.status, 'published'),
-        gt(activities.endAt, now),
-        pastCursor(cursor, [activities.startAt, activities.id]),
-      ),
-    )
+    .where(and(condition, isListed(now), pastCursor(cursor, [activities.startAt, activities.id])))
     .orderBy(activities.startAt, activities.id)
     .limit(limit + 1);
   const { items, nextCursor } = toPage(rows, limit, (row) => [row.startAt, row.id]);

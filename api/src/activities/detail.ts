@@ -1,11 +1,11 @@
 import { activityPath, type Activity } from '@dive/core/activities';
-import { and, eq, ne, or, sql } from 'drizzle-orm';
+import { and, eq, or, sql } from 'drizzle-orm';
 import { asker } from '../friends/conditions';
 import { friendsGoingTo } from '../partners/going';
 import type { Context } from '../platform/context';
 import { found, preparedOnce } from '../platform/database';
 import { viewerFacts, viewerFields } from '../registrations/viewer';
-import { managesActivity } from './access';
+import { isPublic, managesActivity } from './access';
 import { cardColumns, toCard } from './cards';
 import { activities } from './tables';
 
@@ -21,7 +21,6 @@ const detailColumns = {
 };
 
 const isAskedFor = eq(activities.id, sql.placeholder('id'));
-const isPublic = ne(activities.status, 'draft');
 
 const guestQuery = preparedOnce((db) =>
   db

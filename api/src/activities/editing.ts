@@ -6,18 +6,17 @@ import {
   type NewActivity,
 } from '@dive/core/activities';
 import { Refusal } from '@dive/core/contract';
-import { and, eq, lte, sql } from 'drizzle-orm';
+import { and, eq, lte } from 'drizzle-orm';
 import * as z from 'zod';
-import { forgetWords } from '../discover/forget-words';
 import { readRole } from '../organizations/access';
 import type { Context } from '../platform/context';
-import { found, type Db } from '../platform/database';
+import { found, holds, type Db } from '../platform/database';
 import { validated } from '../platform/http/validate';
 import { announceChange } from '../registrations/announce';
 import { withSeats } from '../registrations/seats';
 import { represents, requireManaged } from './access';
 import { currentStatus } from './cards';
-import { derivedColumns } from './derived';
+import { derivedColumns, storeEdit } from './derived';
 import { completePlace } from './place';
 import { activities, type ActivityRow } from './tables';
 
@@ -32,8 +31,8 @@ const NEXT_STATUSES: Record<ActivityStatus, ActivityStatus[]> = {
 };
 
 async function requireRepresentative(db: Db, userId: string, orgId: string): Promise<void> {
-  const { rows } = await db.execute(sql`select 1 where ${represents(userId, orgId)}`);
-  if (rows.length === 0) throw new Refusal(403, 'not_representative', { field: 'orgId' });
+  if (!(await holds(db, represents(userId, orgId))))
+    throw new Refusal(403, 'not_representative', { field: 'orgId' });
 }
 
 /** Or an editor could keep an activity's participants and documents after being removed. */
@@ -104,12 +103,7 @@ export function updateActivity(
     checkEdit(before, after, now());
     if (isDeepStrictEqual(before, after)) return;
 
-    await tx
-      .update(activities)
-      .set({ ...after, ...derivedColumns(after), revision: before.revision + 1 })
-      .where(eq(activities.id, id));
-    if (after.title !== before.title || after.placeName !== before.placeName)
-      await forgetWords(tx, before.searchText);
+    await storeEdit(tx, before, { ...after, revision: before.revision + 1 });
     await announceChange(tx, before, after);
   }
   return db.transaction((tx) => withSeats(tx, id, now, () => edit(tx)));

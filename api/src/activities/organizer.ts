@@ -2,6 +2,7 @@ import type { Activity, OrganizerRecord } from '@dive/core/activities';
 import { and, desc, eq, gt, inArray, isNull, lte, ne, sql } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import { countPosts } from '../discussions/queries';
+import { representativesOf } from '../organizations/access';
 import { orgMembers } from '../organizations/tables';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/database';
@@ -23,9 +24,7 @@ async function contactOf(
     .select({ username: users.username })
     .from(orgMembers)
     .innerJoin(users, eq(users.id, orgMembers.userId))
-    .where(
-      and(eq(orgMembers.orgId, orgId), ne(orgMembers.role, 'member'), isNull(users.suspendedAt)),
-    )
+    .where(and(representativesOf(orgId), isNull(users.suspendedAt)))
     .orderBy(
       desc(sql`${users.id} is not distinct from ${publisherUserId}`),
       desc(eq(orgMembers.role, 'owner')),

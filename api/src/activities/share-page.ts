@@ -1,12 +1,11 @@
 import { activityPath, lastDayOf, type Activity } from '@dive/core/activities';
 import { id, Refusal } from '@dive/core/contract';
-import { LANGUAGES } from '@dive/core/locales';
 import { toWallClock } from '@dive/core/time';
 import escapeHtml from 'escape-html';
 import type { Request, RequestHandler } from 'express';
 import type { Context } from '../platform/context';
 import { readAppPage } from '../platform/http/web-app';
-import { wordingIn } from '../platform/wording';
+import { languageOf, wordingIn } from '../platform/wording';
 import { readActivity } from './detail';
 
 /** With no PUBLIC_URL, the link leads back to the address that was asked. */
@@ -69,7 +68,7 @@ export function sharePage(context: Context): RequestHandler {
     const page = activity && (await readAppPage().catch(() => null));
     if (!activity || !page) return next();
     const url = activityUrl(activity, request);
-    const tags = previewTags(activity, url, request.acceptsLanguages(LANGUAGES) || 'en');
+    const tags = previewTags(activity, url, languageOf(request));
     response.set('Cache-Control', 'no-cache').send(page.replace(/<title>.*?<\/title>/, () => tags));
   };
 }

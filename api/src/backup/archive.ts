@@ -14,6 +14,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { sql } from 'drizzle-orm';
 import { create, extract } from 'tar';
 import * as z from 'zod';
+import { UPLOADS } from '../files/disk';
 import { OperatorError } from '../platform/config';
 import type { Db } from '../platform/database';
 import {
@@ -25,7 +26,6 @@ import { dumpTables, holdsData, loadTables } from './tables';
 
 const MANIFEST = 'manifest.json';
 const TABLES = 'tables';
-const UPLOADS = 'uploads';
 
 const manifest = z.object({
   product: z.literal('dive-community'),

@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 import { OperatorError, readConfig } from '../platform/config';
-import type { Context } from '../platform/context';
+import { systemClock, type Context } from '../platform/context';
 import { openDatabase, type Use } from '../platform/database/open';
 import { createLog } from '../platform/log';
 
@@ -15,7 +15,7 @@ export async function withInstance(
   const config = readConfig(process.env);
   const log = createLog(config);
   const { db, close } = await openDatabase(config, log, use);
-  await work({ config, db, log, now: () => new Date().toISOString() }).finally(close);
+  await work({ config, db, log, now: systemClock }).finally(close);
 }
 
 /** With a mistyped DATA_DIR, a command would make an empty instance, and back up or report on that. */

@@ -3,10 +3,10 @@ import type { Page } from '@dive/core/contract';
 import type { Post, PostQuery } from '@dive/core/discussions';
 import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import * as z from 'zod';
-import { personColumns } from '../accounts/columns';
+import { personColumns, personJson } from '../accounts/columns';
 import { users } from '../accounts/tables';
+import { blockedIdsOf } from '../friends/conditions';
 import { isUnsuspended } from '../friends/public-columns';
-import { blocks } from '../friends/tables';
 import { readCursor, toPage, type Db } from '../platform/database';
 import type { Reading, Target } from './access';
 import { posts, threadKeyOf } from './tables';
@@ -23,10 +23,7 @@ export function isReadable(
   post: SQLWrapper = posts,
 ): SQL<boolean> {
   const author = sql`${post}.user_id`;
-  const isUnblocked = moderates
-    ? sql`true`
-    : sql`${author} not in (select bar.blocked_id from ${blocks} bar where bar.blocker_id = ${viewerId}
-        union all select bar.blocker_id from ${blocks} bar where bar.blocked_id = ${viewerId})`;
+  const isUnblocked = moderates ? sql`true` : sql`${author} not in (${blockedIdsOf(viewerId)})`;
   return sql`(not ${post}.deleted and (${author} is null or (${isUnsuspended(author)} and ${isUnblocked})))`;
 }
 
@@ -46,8 +43,7 @@ export async function selectPosts(
       post: posts,
       isShown,
       author: personColumns,
-      replyTo: sql<Person | null>`(select json_build_object('id', u.id, 'username', u.username,
-          'displayName', u.display_name, 'avatarUrl', u.avatar_url)
+      replyTo: sql<Person | null>`(select ${personJson('u')}
         from ${posts} parent join ${users} u on u.id = parent.user_id
         where parent.id = ${posts}.parent_id and parent.thread is not null
           and ${isReadable(reading, sql`parent`)})`,

@@ -2,6 +2,9 @@ import { mkdir, open, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import type { Config } from '../platform/config';
 
+/** The folder in DATA_DIR. */
+export const UPLOADS = 'uploads';
+
 export interface FileKey {
   id: string;
   ownerId: string;
@@ -10,7 +13,7 @@ export interface FileKey {
 export type Variant = 'original' | 'thumbnail';
 
 export function folderOf(config: Config, ownerId: string): string {
-  return join(config.DATA_DIR, 'uploads', ownerId);
+  return join(config.DATA_DIR, UPLOADS, ownerId);
 }
 
 export function nameOf(file: FileKey, variant: Variant): string {

@@ -1,23 +1,18 @@
-import { id as uuid, instant, type Page, type PageQuery } from '@dive/core/contract';
+import type { Page, PageQuery } from '@dive/core/contract';
 import type { Block } from '@dive/core/friends';
-import { PREF_OF_KIND, type NotificationKind } from '@dive/core/notifications';
-import { and, desc, eq, inArray, sql } from 'drizzle-orm';
-import * as z from 'zod';
+import { kindsUnder } from '@dive/core/notifications';
+import { and, desc, eq, inArray } from 'drizzle-orm';
 import { personColumns } from '../accounts/columns';
 import { users } from '../accounts/tables';
 import { orgInvitations } from '../organizations/tables';
 import { partBlocked } from '../partners/parting';
 import type { Context } from '../platform/context';
-import { found, readCursor, toPage, type Db } from '../platform/database';
+import { found, pastCursor, toPage, type Db } from '../platform/database';
 import { isPair, lockPair } from './conditions';
 import { sever } from './friendship';
 import { requireOther } from './lookup';
 import { retract } from './retract';
 import { blocks, friendships } from './tables';
-
-const SOCIAL_KINDS = (Object.keys(PREF_OF_KIND) as NotificationKind[]).filter(
-  (kind) => PREF_OF_KIND[kind] === 'friendRequests',
-);
 
 export async function blockDiver(
   { db, now }: Context,
@@ -34,7 +29,7 @@ export async function blockDiver(
     await tx
       .delete(orgInvitations)
       .where(and(inArray(orgInvitations.invitedBy, both), inArray(orgInvitations.userId, both)));
-    await retract(tx, both, SOCIAL_KINDS);
+    await retract(tx, both, kindsUnder('friendRequests'));
     const rows = await tx
       .insert(blocks)
       .values({ blockerId: viewerId, blockedId: diver.id })
@@ -61,7 +56,6 @@ export async function listBlocks(
   viewerId: string,
   { cursor, limit }: PageQuery,
 ): Promise<Page<Block>> {
-  const after = readCursor(cursor, z.tuple([instant, uuid]));
   const rows = await db
     .select({ id: blocks.id, createdAt: blocks.createdAt, diver: personColumns })
     .from(blocks)
@@ -69,7 +63,7 @@ export async function listBlocks(
     .where(
       and(
         eq(blocks.blockerId, viewerId),
-        after && sql`(${blocks.createdAt}, ${blocks.id}) < (${after[0]}, ${after[1]})`,
+        pastCursor(cursor, [blocks.createdAt, blocks.id], 'desc'),
       ),
     )
     .orderBy(desc(blocks.createdAt), desc(blocks.id))

@@ -39,11 +39,17 @@ export function blockedBetween(a: UserRef, b: UserRef): SQL<boolean> {
       or (bar.blocker_id = ${idOf(b)} and bar.blocked_id = ${idOf(a)}))`;
 }
 
+/** A query for those whom the viewer has blocked, or who have blocked the viewer. */
+export function blockedIdsOf(viewer: UserRef): SQL {
+  return sql`select bar.blocked_id from ${blocks} bar where bar.blocker_id = ${idOf(viewer)}
+    union all select bar.blocker_id from ${blocks} bar where bar.blocked_id = ${idOf(viewer)}`;
+}
+
+export const suspendedIds = sql`select gone.id from ${users} gone where gone.suspended_at is not null`;
+
 /** A subquery of those who are suspended, or whom a block parts from the viewer. */
 export function hiddenFrom(viewer: UserRef): SQL {
-  return sql`(select bar.blocked_id from ${blocks} bar where bar.blocker_id = ${idOf(viewer)}
-    union all select bar.blocker_id from ${blocks} bar where bar.blocked_id = ${idOf(viewer)}
-    union all select gone.id from ${users} gone where gone.suspended_at is not null)`;
+  return sql`(${blockedIdsOf(viewer)} union all ${suspendedIds})`;
 }
 
 /** For a query on `users`: the account is not suspended, and no block parts it from the viewer. */

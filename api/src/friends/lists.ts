@@ -9,14 +9,13 @@ import {
   type Standing,
 } from '@dive/core/friends';
 import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
-import { personColumns } from '../accounts/columns';
 import { users } from '../accounts/tables';
 import { found, preparedOnce, type Db } from '../platform/database';
 import { unseen } from '../platform/database/statements';
 import { asker, friendIdsOf, isPair, type UserRef } from './conditions';
 import { isAmong, requireVisible } from './lookup';
 import { nameHolds, nameValues, nameWords } from './name-match';
-import { afterName, BY_NAME, nameKey, readNameCursor, toNamePage } from './paging';
+import { afterName, BY_NAME, nameKey, pageOfPeople, readNameCursor, toNamePage } from './paging';
 import { diverColumns, isUnsuspended, tieStanding } from './public-columns';
 import { friendships } from './tables';
 
@@ -121,20 +120,9 @@ export async function listMutualFriends(
   db: Db,
   viewerId: string,
   username: string,
-  { cursor, limit }: PageQuery,
+  page: PageQuery,
 ): Promise<Page<Person>> {
   const other = await requireVisible(db, username, viewerId);
-  const rows = await db
-    .select({ ...personColumns, nameKey })
-    .from(users)
-    .where(
-      and(
-        isAmong(sql`${friendIdsOf(viewerId)} intersect ${friendIdsOf(other.id)}`),
-        isNull(users.suspendedAt),
-        afterName(readNameCursor(cursor)),
-      ),
-    )
-    .orderBy(...BY_NAME)
-    .limit(limit + 1);
-  return toNamePage(rows, limit);
+  const mutual = sql`${friendIdsOf(viewerId)} intersect ${friendIdsOf(other.id)}`;
+  return pageOfPeople(db, and(isAmong(mutual), isNull(users.suspendedAt)), page);
 }

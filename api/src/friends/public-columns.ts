@@ -6,7 +6,7 @@ import { users } from '../accounts/tables';
 import { activities } from '../activities/tables';
 import { buddyPairs } from '../partners/tables';
 import { certifications } from '../profile/tables';
-import { friendIdsOf, isPair, type UserRef } from './conditions';
+import { friendIdsOf, isPair, suspendedIds, type UserRef } from './conditions';
 import { friendships } from './tables';
 
 const diverId = sql`${users}.id`;
@@ -34,7 +34,7 @@ export const publicFacts = {
 
 /** The account with that id is not suspended. It reads the few that are, not the account. */
 export function isUnsuspended(userId: SQL): SQL<boolean> {
-  return sql`${userId} not in (select gone.id from ${users} gone where gone.suspended_at is not null)`;
+  return sql`${userId} not in (${suspendedIds})`;
 }
 
 /** A subquery of the viewer's friends whose accounts are not suspended. */

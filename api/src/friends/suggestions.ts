@@ -2,6 +2,7 @@ import type { Person } from '@dive/core/accounts';
 import type { Page, PageQuery } from '@dive/core/contract';
 import type { Suggestion } from '@dive/core/friends';
 import { sql } from 'drizzle-orm';
+import { personJson } from '../accounts/columns';
 import { users } from '../accounts/tables';
 import { preparedOnce, toPage, type Db } from '../platform/database';
 import { unseen } from '../platform/database/statements';
@@ -34,8 +35,7 @@ const page = sql`(with friends as materialized ${activeFriendIdsOf(asker)},
   select * from judged order by cardinality(mutual_ids) desc, name_key, id
   limit ${unseen('rows', 'int')} offset ${unseen('offset', 'int')}) page`;
 
-const twoMutualFriends = sql<Person[]>`(select coalesce(json_agg(json_build_object('id', via.id,
-    'username', via.username, 'displayName', via.display_name, 'avatarUrl', via.avatar_url)
+const twoMutualFriends = sql<Person[]>`(select coalesce(json_agg(${personJson('via')}
     order by via.search_text), '[]')
   from ${users} via where via.id = any(page.mutual_ids[1:2]))`;
 

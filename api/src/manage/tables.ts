@@ -1,6 +1,6 @@
-import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { index, pgTable, text } from 'drizzle-orm/pg-core';
 import { activityId } from '../activities/columns';
-import { files } from '../files/tables';
+import { fileId } from '../files/columns';
 import { createdAt, primaryId } from '../platform/database/columns';
 
 export const materials = pgTable(
@@ -8,9 +8,7 @@ export const materials = pgTable(
   {
     id: primaryId(),
     activityId: activityId(),
-    fileId: uuid()
-      .notNull()
-      .references(() => files.id, { onDelete: 'cascade' }),
+    fileId: fileId(),
     title: text().notNull(),
     createdAt: createdAt(),
   },

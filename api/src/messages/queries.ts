@@ -4,6 +4,7 @@ import { and, desc, eq, inArray, isNull, lt, ne, sql, type SQL } from 'drizzle-o
 import * as z from 'zod';
 import { personColumns } from '../accounts/columns';
 import { users } from '../accounts/tables';
+import { isPublic } from '../activities/access';
 import { activities } from '../activities/tables';
 import { areFriends, hiddenFrom, visibleTo, type UserRef } from '../friends/conditions';
 import { found, pastCursor, readCursor, toPage, type Db } from '../platform/database';
@@ -27,7 +28,7 @@ const activityColumns = {
   timeZone: activities.timeZone,
   placeName: activities.placeName,
 };
-const sharedActivity = and(eq(activities.id, messages.activityId), ne(activities.status, 'draft'));
+const sharedActivity = and(eq(activities.id, messages.activityId), isPublic);
 
 const selectMessages = (db: Db) =>
   db

@@ -1,6 +1,7 @@
 import { Refusal } from '@dive/core/contract';
 import type { NewMessage } from '@dive/core/messages';
-import { and, eq, isNull, lte, ne, sql } from 'drizzle-orm';
+import { and, eq, isNull, lte, sql } from 'drizzle-orm';
+import { isPublic } from '../activities/access';
 import { activities } from '../activities/tables';
 import { notifications } from '../notifications/tables';
 import type { Context } from '../platform/context';
@@ -21,7 +22,7 @@ export interface MessageService {
 }
 
 async function requireShareable(db: Db, activityId: string): Promise<void> {
-  const shareable = and(eq(activities.id, activityId), ne(activities.status, 'draft'));
+  const shareable = and(eq(activities.id, activityId), isPublic);
   if ((await db.$count(activities, shareable)) === 0)
     throw new Refusal(422, 'activity_not_shareable', { field: 'activityId' });
 }

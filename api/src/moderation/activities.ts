@@ -1,5 +1,5 @@
-import { and, eq, gt, isNotNull, ne, sql, type SQL } from 'drizzle-orm';
-import { isPersonalOf, organizerIds } from '../activities/access';
+import { and, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
+import { isListed, isPersonalOf, isPublic, organizerIds } from '../activities/access';
 import { activities, type ActivityRow } from '../activities/tables';
 import { forgetWords } from '../discover/forget-words';
 import { notify } from '../notifications/notify';
@@ -20,7 +20,7 @@ async function everyoneOn(tx: Db, activity: ActivityRow): Promise<string[]> {
 }
 
 async function hideAll(tx: Db, which: SQL | undefined, hiddenBy: HiddenBy): Promise<number> {
-  const shown = await lockAll(tx, and(which, ne(activities.status, 'draft')));
+  const shown = await lockAll(tx, and(which, isPublic));
   for (const activity of shown) {
     await tx
       .update(activities)
@@ -84,8 +84,7 @@ export async function unhideActivity(tx: Db, id: string, now: Clock): Promise<bo
 
 /** Hides a suspended diver's own activities that have not ended, and tells how many. */
 export function hideActivitiesOf(tx: Db, userId: string, now: Clock): Promise<number> {
-  const isListed = and(eq(activities.status, 'published'), gt(activities.endAt, now()));
-  return hideAll(tx, and(isPersonalOf(userId), isListed), 'suspension');
+  return hideAll(tx, and(isPersonalOf(userId), isListed(now())), 'suspension');
 }
 
 export function unhideActivitiesOf(tx: Db, userId: string, now: Clock): Promise<number> {

@@ -1,7 +1,8 @@
 import { Refusal } from '@dive/core/contract';
 import type { NewReport, Report } from '@dive/core/moderation';
-import { and, eq, isNull, ne, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, type SQL } from 'drizzle-orm';
 import { users } from '../accounts/tables';
+import { isPublic } from '../activities/access';
 import { activities } from '../activities/tables';
 import { requireReader, targetOf } from '../discussions/access';
 import { posts } from '../discussions/tables';
@@ -18,7 +19,7 @@ async function requireTarget(
     found(await db.select({ id: users.id }).from(users).where(eq(users.id, targetId)));
   }
   if (targetType === 'activity') {
-    const isShown = and(eq(activities.id, targetId), ne(activities.status, 'draft'));
+    const isShown = and(eq(activities.id, targetId), isPublic);
     found(await db.select({ id: activities.id }).from(activities).where(isShown));
   }
   if (targetType === 'post') {

@@ -1,10 +1,5 @@
 import type { Page, PageQuery } from '@dive/core/contract';
-import {
-  PREF_OF_KIND,
-  type Notification,
-  type NotificationKind,
-  type ReadSelection,
-} from '@dive/core/notifications';
+import { kindsUnder, type Notification, type ReadSelection } from '@dive/core/notifications';
 import { and, desc, eq, inArray, isNull, lte, notInArray, sql, type SQL } from 'drizzle-orm';
 import { personColumns } from '../accounts/columns';
 import { users } from '../accounts/tables';
@@ -16,10 +11,8 @@ import { pastCursor, toPage, type Db } from '../platform/database';
 import { notifications } from './tables';
 
 // A block hides what one diver does towards another, but never news of a booking.
-const PERSONAL_KINDS = (Object.keys(PREF_OF_KIND) as NotificationKind[]).filter(
-  (kind) =>
-    ['messages', 'friendRequests', 'discussionReplies'].includes(PREF_OF_KIND[kind]) &&
-    kind !== 'pair_ended',
+const PERSONAL_KINDS = kindsUnder('messages', 'friendRequests', 'discussionReplies').filter(
+  (kind) => kind !== 'pair_ended',
 );
 
 const isImpersonal = notInArray(notifications.kind, PERSONAL_KINDS);

@@ -1,11 +1,16 @@
 import { Refusal } from '@dive/core/contract';
 import type { Role } from '@dive/core/organizations';
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq, ne, sql, type SQL } from 'drizzle-orm';
 import { found, type Db } from '../platform/database';
 import { organizations, orgMembers } from './tables';
 
 export function isMembership(orgId: string, userId: string): SQL | undefined {
   return and(eq(orgMembers.orgId, orgId), eq(orgMembers.userId, userId));
+}
+
+/** For a query on `org_members`: its owners and editors. */
+export function representativesOf(orgId: string): SQL | undefined {
+  return and(eq(orgMembers.orgId, orgId), ne(orgMembers.role, 'member'));
 }
 
 /** For a query on `organizations`. */

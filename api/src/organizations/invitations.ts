@@ -1,12 +1,12 @@
 import { Refusal } from '@dive/core/contract';
 import { isRepresentative, type Member, type NewInvitation } from '@dive/core/organizations';
-import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, type SQL } from 'drizzle-orm';
+import { lockDiver } from '../accounts/lock';
 import { blockedBetween, lockPair } from '../friends/conditions';
 import { noSuchDiver, requireOther } from '../friends/lookup';
 import { notify } from '../notifications/notify';
 import { notifications } from '../notifications/tables';
-import { found, type Db } from '../platform/database';
-import { lockDiver } from '../registrations/seats';
+import { found, holds, type Db } from '../platform/database';
 import { lockOrganization, readRole, requireOwner } from './access';
 import { orgInvitations, orgMembers } from './tables';
 
@@ -45,8 +45,7 @@ export function invite(
     await requireOwner(tx, orgId, viewerId);
     const diver = await requireOther(tx, username, viewerId);
     await lockPair(tx, viewerId, diver.id);
-    const block = await tx.execute(sql`select 1 where ${blockedBetween(viewerId, diver.id)}`);
-    if (block.rows.length > 0) throw noSuchDiver();
+    if (await holds(tx, blockedBetween(viewerId, diver.id))) throw noSuchDiver();
     if (isRepresentative(await readRole(tx, orgId, diver.id)))
       throw new Refusal(409, 'already_representative', { field: 'username' });
 

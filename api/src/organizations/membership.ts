@@ -1,8 +1,8 @@
 import { Refusal } from '@dive/core/contract';
 import { isRepresentative, type Role } from '@dive/core/organizations';
 import { and, eq, inArray, ne } from 'drizzle-orm';
+import { lockDiver } from '../accounts/lock';
 import { found, type Db } from '../platform/database';
-import { lockDiver } from '../registrations/seats';
 import { isMembership, lockOrganization, readRole, requireOwner } from './access';
 import { dropInvitations } from './invitations';
 import { organizations, orgInvitations, orgMembers } from './tables';

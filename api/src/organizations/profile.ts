@@ -1,14 +1,14 @@
 import { Refusal } from '@dive/core/contract';
 import { fileIdIn, thumbnailUrl } from '@dive/core/files';
 import type { NewOrganization, OrganizationChanges } from '@dive/core/organizations';
-import { and, eq, gt } from 'drizzle-orm';
-import { isUnpublished } from '../activities/access';
+import { and, eq } from 'drizzle-orm';
+import { lockDiver } from '../accounts/lock';
+import { isListed, isUnpublished } from '../activities/access';
 import { activities } from '../activities/tables';
 import { releaseFile, requireOwnFile } from '../files';
 import type { Context } from '../platform/context';
 import { found, type Db } from '../platform/database';
 import { searchText } from '../platform/search-text';
-import { lockDiver } from '../registrations/seats';
 import { lockOrganization, requireOwner } from './access';
 import { organizations, orgMembers } from './tables';
 
@@ -82,10 +82,7 @@ export async function deleteOrganization(
     await tx.select().from(organizations).where(eq(organizations.id, id)).for('update');
     const isIts = eq(activities.orgId, id);
     await tx.delete(activities).where(and(isIts, isUnpublished));
-    const upcoming = await tx.$count(
-      activities,
-      and(isIts, eq(activities.status, 'published'), gt(activities.endAt, context.now())),
-    );
+    const upcoming = await tx.$count(activities, and(isIts, isListed(context.now())));
     if (upcoming > 0) throw new Refusal(409, 'has_upcoming_activities', { values: { upcoming } });
     // Left with its publisher, an activity would open to a representative who had been removed.
     await tx.update(activities).set({ orgId: null, publisherUserId: null }).where(isIts);

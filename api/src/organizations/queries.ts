@@ -1,17 +1,16 @@
-import { id, type Page, type PageQuery } from '@dive/core/contract';
+import { type Page, type PageQuery } from '@dive/core/contract';
 import type { Member, Organization, OrganizationCard } from '@dive/core/organizations';
-import { and, eq, like, ne, sql, type SQL } from 'drizzle-orm';
-import * as z from 'zod';
+import { and, eq, like, sql, type SQL } from 'drizzle-orm';
 import { personColumns } from '../accounts/columns';
 import { users } from '../accounts/tables';
 import { visibleTo } from '../friends/conditions';
 import { nameWords } from '../friends/name-match';
-import { found, pastCursor, readCursor, toPage, type Db } from '../platform/database';
-import { readRole, requireMember, requireOwner, roleOf } from './access';
+import { afterName, nameKeyOf, readNameCursor, toNamePage } from '../friends/paging';
+import { found, pastCursor, toPage, type Db } from '../platform/database';
+import { readRole, representativesOf, requireMember, requireOwner, roleOf } from './access';
 import { organizations, orgInvitations, orgMembers } from './tables';
 
-// Transliteration makes a name longer than a cursor may be, so names sort by their start.
-const nameKey = sql<string>`left(${organizations}.search_text, 60) collate "C"`;
+const nameKey = nameKeyOf(organizations);
 
 function selectOrganizations(
   db: Db,
@@ -49,13 +48,9 @@ async function listOrganizations(
   which: SQL | undefined,
   { cursor, limit }: PageQuery,
 ): Promise<Page<OrganizationCard>> {
-  const after = readCursor(cursor, z.tuple([z.string().regex(/^[a-z0-9 ]*$/), id]));
-  const where = and(
-    which,
-    after && sql`(${nameKey}, ${organizations.id}) > (${after[0]}, ${after[1]}::uuid)`,
-  );
+  const where = and(which, afterName(readNameCursor(cursor), organizations));
   const rows = await selectOrganizations(db, viewerId, where, limit + 1);
-  return toPage(rows, limit, (row) => [row.nameKey, row.id]);
+  return toNamePage(rows, limit);
 }
 
 export function searchOrganizations(
@@ -114,8 +109,8 @@ export async function listRepresentatives(
   page: PageQuery,
 ): Promise<Page<Member>> {
   const shown = (await readRole(db, orgId, viewerId)) === 'owner' ? undefined : visibleTo(viewerId);
-  const represents = and(eq(orgMembers.orgId, orgId), ne(orgMembers.role, 'member'));
-  return listDivers(db, orgMembers, and(represents, shown), page);
+
+  return listDivers(db, orgMembers, and(representativesOf(orgId), shown), page);
 }
 
 export async function listInvitations(

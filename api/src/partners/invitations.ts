@@ -1,5 +1,5 @@
 import { ACTIVE_STATUSES } from '@dive/core/activities';
-import { id as uuid, instant, Refusal, type Page, type PageQuery } from '@dive/core/contract';
+import { id as uuid, Refusal, type Page, type PageQuery } from '@dive/core/contract';
 import type { Invitation, SentInvitation } from '@dive/core/partners';
 import {
   and,
@@ -12,18 +12,16 @@ import {
   type SQL,
   type SQLWrapper,
 } from 'drizzle-orm';
-import * as z from 'zod';
 import { personColumns } from '../accounts/columns';
 import { users } from '../accounts/tables';
 import { cardColumns, toCard } from '../activities/cards';
 import { personalise } from '../activities/personalise';
 import { activities } from '../activities/tables';
-import { isPair, lockPair } from '../friends/conditions';
+import { areFriends, lockPair } from '../friends/conditions';
 import { requireOther } from '../friends/lookup';
-import { friendships } from '../friends/tables';
 import { notify } from '../notifications/notify';
 import type { Context } from '../platform/context';
-import { found, readCursor, toPage, type Db } from '../platform/database';
+import { found, holds, pastCursor, readCursor, toPage, type Db } from '../platform/database';
 import { requireOpen } from '../registrations/register';
 import { registrations } from '../registrations/tables';
 import { invitations } from './tables';
@@ -51,8 +49,7 @@ export async function invite(
   const { id: inviteeId } = await requireOther(db, username, inviterId);
   return db.transaction(async (tx) => {
     await lockPair(tx, inviterId, inviteeId);
-    const isTheirs = and(isPair(inviterId, inviteeId), eq(friendships.status, 'accepted'));
-    if ((await tx.$count(friendships, isTheirs)) === 0)
+    if (!(await holds(tx, areFriends(inviterId, inviteeId))))
       throw new Refusal(403, 'invite_friends_only', { field: 'username' });
     const [earlier] = await tx
       .select()
@@ -93,7 +90,6 @@ export async function listReceived(
 ): Promise<Page<Invitation>> {
   const { db } = context;
   const now = context.now();
-  const after = readCursor(cursor, z.tuple([instant, uuid]));
   const myRegistration = db.select().from(registrations).where(answers(activities.id, viewerId));
   const rows = await db
     .select({ ...cardColumns, invitationId: invitations.id, inviter: personColumns })
@@ -105,7 +101,7 @@ export async function listReceived(
         eq(invitations.inviteeId, viewerId),
         eq(invitations.dismissed, false),
         notExists(myRegistration),
-        after && sql`(${activities.startAt}, ${invitations.id}) > (${after[0]}, ${after[1]})`,
+        pastCursor(cursor, [activities.startAt, invitations.id]),
       ),
     )
     .orderBy(activities.startAt, invitations.id)

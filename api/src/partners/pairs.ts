@@ -3,6 +3,7 @@ import { Refusal, type Page, type PageQuery } from '@dive/core/contract';
 import type { BuddyCandidate, Pairing } from '@dive/core/partners';
 import { and, eq, inArray, ne, sql, type SQL } from 'drizzle-orm';
 import { users } from '../accounts/tables';
+import { isPublic } from '../activities/access';
 import { activities } from '../activities/tables';
 import { areFriends, blockedBetween, lockPair, visibleTo } from '../friends/conditions';
 import { requireOther } from '../friends/lookup';
@@ -43,7 +44,7 @@ async function lockPairing(tx: Db, seat: Seat, now: string): Promise<Pairing> {
     await tx
       .select()
       .from(activities)
-      .where(and(eq(activities.id, seat.activityId), ne(activities.status, 'draft')))
+      .where(and(eq(activities.id, seat.activityId), isPublic))
       .for('no key update'),
   );
   const pairing = await readPairing(tx, seat);

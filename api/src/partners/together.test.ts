@@ -145,7 +145,7 @@ describe('buddy pairs', () => {
     cancels: ({ crew, seats }) => setStatus(crew[1], seats[1], 'cancelled'),
     'is removed': ({ organizer, seats }) => setStatus(organizer, seats[1], 'rejected'),
     'gives up every seat': ({ crew }) =>
-      server.db.transaction((tx) => releaseSeatsOf(tx, crew[1].id)),
+      server.db.transaction((tx) => releaseSeatsOf(tx, crew[1].id, server.context.now)),
     blocks: ({ crew }) => block(crew[1], crew[0]),
   };
 

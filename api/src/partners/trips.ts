@@ -2,6 +2,7 @@ import { Refusal, type Page, type PageQuery } from '@dive/core/contract';
 import { MAX_TRIPS, type Trip, type TripInput } from '@dive/core/partners';
 import { dayIn, shiftDay } from '@dive/core/time';
 import { and, eq, gte, isNotNull, lt, sql, type SQL } from 'drizzle-orm';
+import { lockDiver } from '../accounts/lock';
 import { readOffset } from '../friends/paging';
 import { notify } from '../notifications/notify';
 import { notifications } from '../notifications/tables';
@@ -9,7 +10,6 @@ import { timeZoneAt } from '../places/time-zone';
 import type { Context } from '../platform/context';
 import { found, toPage, type Db } from '../platform/database';
 import { run } from '../platform/database/statements';
-import { lockDiver } from '../registrations/seats';
 import { daysAhead, nearbyValues, tripsNearby } from './nearby';
 import { stays, type StayRow } from './tables';
 

@@ -9,6 +9,8 @@ import type { Log } from './log';
 /** Gives the current instant, as ISO 8601 text. */
 export type Clock = () => string;
 
+export const systemClock: Clock = () => new Date().toISOString();
+
 /** What every service is given. */
 export interface Context {
   config: Config;

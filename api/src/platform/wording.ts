@@ -17,7 +17,11 @@ export function wordingIn(language: string): WordProblem {
   return (code, values) => i18n.t(code, { lng: language, replace: values });
 }
 
+export function languageOf(request: Request): string {
+  return request.acceptsLanguages(LANGUAGES) || 'en';
+}
+
 /** Words problems in the language that a request asks for. */
 export function wordingFor(request: Request): WordProblem {
-  return wordingIn(request.acceptsLanguages(LANGUAGES) || 'en');
+  return wordingIn(languageOf(request));
 }

@@ -3,7 +3,7 @@ import { Refusal, type Page, type PageQuery } from '@dive/core/contract';
 import { MAX_PROFILE_ITEMS } from '@dive/core/profile';
 import { and, eq, type SQL } from 'drizzle-orm';
 import type { PgColumn, PgSelect } from 'drizzle-orm/pg-core';
-import { users } from '../accounts/tables';
+import { lockDiver } from '../accounts/lock';
 import { pastCursor, toPage, type Db } from '../platform/database';
 import type { certifications, documents, equipment } from './tables';
 
@@ -23,7 +23,7 @@ export function ownItem(table: ItemTable, key: ItemKey): SQL | undefined {
 }
 
 export async function requireRoom(tx: Db, table: ItemTable, userId: string): Promise<void> {
-  await tx.select({ id: users.id }).from(users).where(eq(users.id, userId)).for('no key update');
+  await lockDiver(tx, userId);
   if ((await tx.$count(table, eq(ownerOf(table), userId))) >= MAX_PROFILE_ITEMS) {
     throw new Refusal(409, 'profile_list_full', { values: { max: MAX_PROFILE_ITEMS } });
   }

@@ -2,6 +2,7 @@ import { DOCUMENT_KINDS, EQUIPMENT_KINDS, type Rank } from '@dive/core/profile';
 import { sql } from 'drizzle-orm';
 import { boolean, date, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { ownerId } from '../accounts/columns';
+import { fileId } from '../files/columns';
 import { files } from '../files/tables';
 import { createdAt, primaryId } from '../platform/database/columns';
 
@@ -59,9 +60,7 @@ export const documents = pgTable(
     id: primaryId(),
     ownerId: ownerId(),
     kind: text({ enum: DOCUMENT_KINDS }).notNull(),
-    fileId: uuid()
-      .notNull()
-      .references(() => files.id, { onDelete: 'cascade' }),
+    fileId: fileId(),
     expiresOn: date(),
     public: boolean().notNull().default(false),
     createdAt: createdAt(),

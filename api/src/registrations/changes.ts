@@ -8,6 +8,7 @@ import {
 import { Refusal } from '@dive/core/contract';
 import type { RegistrationChanges } from '@dive/core/registrations';
 import { eq } from 'drizzle-orm';
+import { lockDiver } from '../accounts/lock';
 import { requireManaged } from '../activities/access';
 import type { ActivityRow } from '../activities/tables';
 import { notify } from '../notifications/notify';
@@ -15,7 +16,7 @@ import type { Context } from '../platform/context';
 import { found, type Db } from '../platform/database';
 import { attach, checkAttachments } from './attachments';
 import { rememberShowGoing } from './register';
-import { lockDiver, tellOrganizers, withSeats } from './seats';
+import { tellOrganizers, withSeats } from './seats';
 import { registrations, type RegistrationRow } from './tables';
 
 type Decision = Exclude<RegistrationStatus, 'cancelled'>;

@@ -1,9 +1,9 @@
 import type { ActivityCard, RegistrationStatus } from '@dive/core/activities';
 import { id, type Page, type PageQuery } from '@dive/core/contract';
 import type { MyList } from '@dive/core/registrations';
-import { and, eq, gt, inArray, isNull, lte, ne, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNull, lte, or, sql, type SQL } from 'drizzle-orm';
 import * as z from 'zod';
-import { managesActivity } from '../activities/access';
+import { isPublic, managesActivity } from '../activities/access';
 import { cardColumns, toCard } from '../activities/cards';
 import { personalise } from '../activities/personalise';
 import { activities } from '../activities/tables';
@@ -31,7 +31,7 @@ function conditionOf(list: MyList, userId: string, now: string): SQL | undefined
     upcoming: and(registered('confirmed'), gt(activities.endAt, now)),
     waiting: and(registered('pending', 'waitlisted'), gt(activities.endAt, now)),
     past: and(registered('confirmed'), lte(activities.endAt, now)),
-    organized: and(managed, ne(activities.status, 'draft')),
+    organized: and(managed, isPublic),
     drafts: and(managed, eq(activities.status, 'draft')),
   }[list];
 }

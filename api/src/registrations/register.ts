@@ -2,13 +2,14 @@ import { freeSpotsOf, isActive, phaseOf, plan } from '@dive/core/activities';
 import { Refusal } from '@dive/core/contract';
 import { seatStatus, unmetRequirements, type NewRegistration } from '@dive/core/registrations';
 import { and, eq, sql } from 'drizzle-orm';
+import { lockDiver } from '../accounts/lock';
 import { users } from '../accounts/tables';
 import type { ActivityRow } from '../activities/tables';
 import type { Context } from '../platform/context';
 import { found, type Db } from '../platform/database';
 import { attach, checkAttachments, detachAll } from './attachments';
 import { highestCard } from './qualifications';
-import { lockDiver, tellOrganizers, withSeats } from './seats';
+import { tellOrganizers, withSeats } from './seats';
 import { registrations } from './tables';
 
 export function requireOpen(activity: ActivityRow, now: string): void {

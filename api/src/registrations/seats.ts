@@ -1,7 +1,7 @@
 import { ACTIVE_STATUSES, freeSpotsOf } from '@dive/core/activities';
 import { seatStatus } from '@dive/core/registrations';
 import { and, eq, inArray, or, sql, type SQL } from 'drizzle-orm';
-import { users } from '../accounts/tables';
+import { lockDiver } from '../accounts/lock';
 import { organizerIds } from '../activities/access';
 import { activities, type ActivityRow } from '../activities/tables';
 import { notify } from '../notifications/notify';
@@ -95,13 +95,6 @@ export async function withSeats<Result>(
   return result;
 }
 
-/** Taken before any activity's lock, so that a diver cannot register while being deleted. */
-export async function lockDiver(tx: Db, userId: string): Promise<void> {
-  found(
-    await tx.select({ id: users.id }).from(users).where(eq(users.id, userId)).for('no key update'),
-  );
-}
-
 /** In one order, so that two divers who are booked with each other can leave at the same moment. */
 export async function lockActivitiesOf(tx: Db, userId: string): Promise<void> {
   const booked = tx
@@ -120,7 +113,7 @@ export async function lockActivitiesOf(tx: Db, userId: string): Promise<void> {
 export async function releaseSeatsOf(
   tx: Db,
   userId: string,
-  now: Clock = () => new Date().toISOString(),
+  now: Clock,
   only?: SQL,
 ): Promise<ActivityRow[]> {
   await lockDiver(tx, userId);

@@ -15,7 +15,7 @@ import {
 } from 'drizzle-orm/pg-core';
 import { ownerId } from '../accounts/columns';
 import { activityId } from '../activities/columns';
-import { files } from '../files/tables';
+import { fileId } from '../files/columns';
 import { createdAt, primaryId } from '../platform/database/columns';
 
 export const registrations = pgTable(
@@ -52,9 +52,7 @@ export const registrationDocuments = pgTable(
       .notNull()
       .references(() => registrations.id, { onDelete: 'cascade' }),
     kind: text({ enum: DOCUMENT_KINDS }).notNull(),
-    fileId: uuid()
-      .notNull()
-      .references(() => files.id, { onDelete: 'cascade' }),
+    fileId: fileId(),
     /** Copied from the profile's document, in case that is deleted. */
     expiresOn: date(),
     verified: boolean().notNull().default(false),

@@ -9,7 +9,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { authorId, ownerId } from '../accounts/columns';
-import { files } from '../files/tables';
+import { fileId } from '../files/columns';
 import { createdAt, primaryId } from '../platform/database/columns';
 
 export const sites = pgTable(
@@ -67,9 +67,7 @@ export const sitePhotos = pgTable(
     id: primaryId(),
     siteId: siteId(),
     userId: ownerId(),
-    fileId: uuid()
-      .notNull()
-      .references(() => files.id, { onDelete: 'cascade' }),
+    fileId: fileId(),
     caption: text(),
     createdAt: createdAt(),
   },

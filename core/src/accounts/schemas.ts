@@ -34,6 +34,15 @@ export const person = z
   .meta({ id: 'Person' });
 export type Person = z.output<typeof person>;
 
+export const privacySwitches = {
+  homePublic: z.boolean(),
+  loggedDivesPublic: z.boolean(),
+  lastDivePublic: z.boolean(),
+  languagesPublic: z.boolean(),
+  interestsPublic: z.boolean(),
+  findableNearHome: z.boolean(),
+};
+
 /** The signed-in diver's own record. It goes to nobody else. */
 export const user = person
   .extend({
@@ -47,12 +56,7 @@ export const user = person
     lastDiveOn: dayOut.nullable(),
     languages: z.array(z.string()),
     interests: z.array(z.string()),
-    homePublic: z.boolean(),
-    loggedDivesPublic: z.boolean(),
-    lastDivePublic: z.boolean(),
-    languagesPublic: z.boolean(),
-    interestsPublic: z.boolean(),
-    findableNearHome: z.boolean(),
+    ...privacySwitches,
     showGoing: z.boolean(),
     createdAt: instantOut,
   })

@@ -38,16 +38,8 @@ export const PREF_OF_KIND = {
 } as const satisfies Record<string, NotificationPref>;
 export type NotificationKind = keyof typeof PREF_OF_KIND;
 
-/** Facts that a notification's sentence needs. People are never named here, only referred to. */
-export interface NotificationDetails {
-  changed?: ('dates' | 'place')[];
-  placeName?: string;
-  postId?: string;
-  /** The recipient's own trip. */
-  tripId?: string;
-  equipmentId?: string;
-  equipmentName?: string;
-  dueOn?: string;
-  /** The day of an activity that is hidden, and so cannot be named. */
-  startOn?: string;
+export const NOTIFICATION_KINDS = Object.keys(PREF_OF_KIND) as NotificationKind[];
+
+export function kindsUnder(...prefs: NotificationPref[]): NotificationKind[] {
+  return NOTIFICATION_KINDS.filter((kind) => prefs.includes(PREF_OF_KIND[kind]));
 }

@@ -1,24 +1,28 @@
 import * as z from 'zod';
 import { person } from '../accounts';
 import { id, instant, instantOut, text } from '../contract';
-import { PREF_OF_KIND, type NotificationDetails, type NotificationKind } from './kinds';
+import { NOTIFICATION_KINDS } from './kinds';
 
+/** Facts that a notification's sentence needs. People are never named here, only referred to. */
 const details = z.object({
   changed: z.array(z.enum(['dates', 'place'])).optional(),
   placeName: z.string().optional(),
+  /** The recipient's own trip. */
   tripId: z.string().optional(),
   postId: z.string().optional(),
   equipmentId: z.string().optional(),
   equipmentName: z.string().optional(),
   dueOn: z.string().optional(),
+  /** The day of an activity that is hidden, and so cannot be named. */
   startOn: z.string().optional(),
-}) satisfies z.ZodType<NotificationDetails>;
+});
+export type NotificationDetails = z.output<typeof details>;
 
 /** What happened, as facts. Each client words it in its own language. */
 export const notification = z
   .object({
     id: z.string(),
-    kind: z.enum(Object.keys(PREF_OF_KIND) as NotificationKind[]),
+    kind: z.enum(NOTIFICATION_KINDS),
     actor: person.nullable(),
     activity: z.object({ id: z.string(), title: z.string() }).nullable(),
     organization: z.object({ id: z.string(), name: z.string() }).nullable(),

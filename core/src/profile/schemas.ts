@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { displayName, THEMES } from '../accounts';
+import { displayName, privacySwitches, THEMES } from '../accounts';
 import { day, dayOut, id, latitude, longitude, problem, text } from '../contract';
 import { DOCUMENT_KINDS, EQUIPMENT_KINDS, INTERESTS, RANKS, SPOKEN_LANGUAGES } from './kinds';
 
@@ -20,12 +20,7 @@ export const profileFields = z.object({
   lastDiveOn: day.nullable(),
   languages: z.array(z.enum(SPOKEN_LANGUAGES)).max(50).overwrite(distinct),
   interests: z.array(z.enum(INTERESTS)).max(50).overwrite(distinct),
-  homePublic: z.boolean(),
-  loggedDivesPublic: z.boolean(),
-  lastDivePublic: z.boolean(),
-  languagesPublic: z.boolean(),
-  interestsPublic: z.boolean(),
-  findableNearHome: z.boolean(),
+  ...privacySwitches,
 });
 
 export const profileChange = profileFields

@@ -1,10 +1,15 @@
 import { Refusal } from '@dive/core/contract';
-import { DrizzleQueryError } from 'drizzle-orm';
+import { DrizzleQueryError, sql, type SQL } from 'drizzle-orm';
+import type { Db } from './types';
 
 /** The row that a lookup found, or a 404. */
 export function found<Row>([row]: Row[]): Row {
   if (row === undefined) throw new Refusal(404, 'not_found');
   return row;
+}
+
+export async function holds(db: Db, condition: SQL<boolean>): Promise<boolean> {
+  return (await db.execute(sql`select 1 where ${condition}`)).rows.length > 0;
 }
 
 const FOREIGN_KEY_VIOLATION = '23503';
