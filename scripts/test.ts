@@ -80,7 +80,9 @@ async function run({ name, command, isBackground, missing }: Tier): Promise<Resu
 function runAll(tiers: Tier[]): Promise<Result[]> {
   const runs = new Map<string | undefined, Promise<Result>>();
   for (const [index, tier] of tiers.entries()) {
-    const previous = tiers.slice(0, index).findLast((one) => one.isBackground === tier.isBackground);
+    const previous = tiers
+      .slice(0, index)
+      .findLast((one) => one.isBackground === tier.isBackground);
     const turn = Promise.all([runs.get(previous?.name), runs.get(tier.after)]);
     runs.set(
       tier.name,

@@ -5,7 +5,7 @@ import { expect, test } from 'vitest';
 import { publish } from '../../test/activities';
 import { PDF, PNG, upload } from '../../test/files';
 import { divers, register } from '../../test/registrations';
-import { made, refusal } from '../../test/replies';
+import { made } from '../../test/replies';
 import { useServer, type Diver } from '../../test/server';
 import { connect } from '../../test/socket';
 import { storeProof } from './proofs';

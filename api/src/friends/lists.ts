@@ -6,7 +6,7 @@ import {
   type FriendCounts,
   type FriendGroup,
   type Friendship,
-  type Standing,
+  type FriendStanding,
 } from '@dive/core/friends';
 import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import { users } from '../accounts/tables';
@@ -96,7 +96,7 @@ export async function listFriendships(
 
 const countsQuery = preparedOnce((db) =>
   db
-    .select({ standing: sql<Standing>`standing`, size: sql<number>`count(*)::int` })
+    .select({ standing: sql<FriendStanding>`standing`, size: sql<number>`count(*)::int` })
     .from(sql`${ties} ties`)
     .groupBy(sql`standing`)
     .prepare('friendship_counts'),

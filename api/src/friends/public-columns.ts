@@ -1,4 +1,4 @@
-import type { Diver, Standing } from '@dive/core/friends';
+import type { Diver, FriendStanding } from '@dive/core/friends';
 import type { Rank } from '@dive/core/profile';
 import { sql, type SQL } from 'drizzle-orm';
 import { personColumns } from '../accounts/columns';
@@ -61,7 +61,7 @@ function divesTogether(viewerId: UserRef): SQL<number> {
 }
 
 /** What a row of `friendships` named `tie` means to the viewer. A decline is never told. */
-export function tieStanding(viewerId: UserRef): SQL<Standing> {
+export function tieStanding(viewerId: UserRef): SQL<FriendStanding> {
   return sql`case
     when tie.status <> 'accepted' then case
       when tie.requester_id = ${viewerId} and not tie.withdrawn then 'sent'

@@ -48,7 +48,7 @@ export function addCertification(
   });
 }
 
-export async function changeCertification(
+export async function updateCertification(
   context: Context,
   key: ItemKey,
   change: Partial<CertificationInput>,

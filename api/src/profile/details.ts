@@ -1,6 +1,6 @@
 import type { User } from '@dive/core/accounts';
 import { fileIdIn, thumbnailUrl } from '@dive/core/files';
-import type { ProfileChange } from '@dive/core/profile';
+import type { ProfileChanges } from '@dive/core/profile';
 import { eq } from 'drizzle-orm';
 import { userSearchText } from '../accounts/search-text';
 import { users } from '../accounts/tables';
@@ -10,10 +10,10 @@ import type { Context } from '../platform/context';
 import { found } from '../platform/database';
 import { requirePast } from './past-days';
 
-export async function changeProfile(
+export async function updateProfile(
   context: Context,
   userId: string,
-  { avatarFileId, ...change }: ProfileChange,
+  { avatarFileId, ...change }: ProfileChanges,
 ): Promise<User> {
   requirePast(context.now(), 'lastDiveOn', change.lastDiveOn);
   const me = eq(users.id, userId);

@@ -40,7 +40,7 @@ export function addDocument(
   });
 }
 
-export async function changeDocument(
+export async function updateDocument(
   context: Context,
   key: ItemKey,
   change: Partial<DocumentInput>,

@@ -27,7 +27,7 @@ export function addEquipment(
   });
 }
 
-export function changeEquipment(
+export function updateEquipment(
   { db, now }: Context,
   key: ItemKey,
   change: Partial<EquipmentInput>,

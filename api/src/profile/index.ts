@@ -9,13 +9,13 @@ import type { Context, Feature } from '../platform/context';
 import { endpoint, type Viewer } from '../platform/http/endpoint';
 import {
   addCertification,
-  changeCertification,
+  updateCertification,
   listCertifications,
   removeCertification,
 } from './certifications';
-import { changeProfile } from './details';
-import { addDocument, changeDocument, listDocuments, removeDocument } from './documents';
-import { addEquipment, changeEquipment, listEquipment, removeEquipment } from './equipment';
+import { updateProfile } from './details';
+import { addDocument, updateDocument, listDocuments, removeDocument } from './documents';
+import { addEquipment, updateEquipment, listEquipment, removeEquipment } from './equipment';
 import type { ItemKey } from './items';
 import { remindOfServices } from './reminders';
 
@@ -27,7 +27,7 @@ export function profileFeature(context: Context): Feature {
   const { db } = context;
   return {
     endpoints: [
-      endpoint(profileRoutes.change, ({ viewer, body }) => changeProfile(context, viewer.id, body)),
+      endpoint(profileRoutes.update, ({ viewer, body }) => updateProfile(context, viewer.id, body)),
 
       endpoint(certificationRoutes.list, ({ viewer, query }) =>
         listCertifications(db, viewer.id, query),
@@ -35,19 +35,19 @@ export function profileFeature(context: Context): Feature {
       endpoint(certificationRoutes.add, ({ viewer, body }) =>
         addCertification(context, viewer.id, body),
       ),
-      endpoint(certificationRoutes.change, (call) =>
-        changeCertification(context, keyOf(call), call.body),
+      endpoint(certificationRoutes.update, (call) =>
+        updateCertification(context, keyOf(call), call.body),
       ),
       endpoint(certificationRoutes.remove, (call) => removeCertification(context, keyOf(call))),
 
       endpoint(documentRoutes.list, ({ viewer, query }) => listDocuments(db, viewer.id, query)),
       endpoint(documentRoutes.add, ({ viewer, body }) => addDocument(db, viewer.id, body)),
-      endpoint(documentRoutes.change, (call) => changeDocument(context, keyOf(call), call.body)),
+      endpoint(documentRoutes.update, (call) => updateDocument(context, keyOf(call), call.body)),
       endpoint(documentRoutes.remove, (call) => removeDocument(context, keyOf(call))),
 
       endpoint(equipmentRoutes.list, ({ viewer, query }) => listEquipment(db, viewer.id, query)),
       endpoint(equipmentRoutes.add, ({ viewer, body }) => addEquipment(context, viewer.id, body)),
-      endpoint(equipmentRoutes.change, (call) => changeEquipment(context, keyOf(call), call.body)),
+      endpoint(equipmentRoutes.update, (call) => updateEquipment(context, keyOf(call), call.body)),
       endpoint(equipmentRoutes.remove, (call) => removeEquipment(db, keyOf(call))),
     ],
     jobs: [{ name: 'service reminders', everyMs: MINUTE_MS, run: () => remindOfServices(context) }],

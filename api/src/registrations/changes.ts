@@ -82,7 +82,7 @@ async function amend(held: Held, changes: Omit<RegistrationChanges, 'status'>): 
 }
 
 /** The diver amends or cancels; an organizer approves, rejects, removes or undoes. */
-export function changeRegistration(
+export function updateRegistration(
   { db, now }: Context,
   viewerId: string,
   id: string,

@@ -1,7 +1,7 @@
 import { registrationRoutes } from '@dive/core/registrations';
 import type { Context, Feature } from '../platform/context';
 import { endpoint } from '../platform/http/endpoint';
-import { changeRegistration } from './changes';
+import { updateRegistration } from './changes';
 import { listMyActivities } from './my-activities';
 import { listParticipants, readParticipant } from './participants';
 import { register } from './register';
@@ -19,7 +19,7 @@ export function registrationsFeature(context: Context): Feature {
         readParticipant(context, viewer.id, params.id),
       ),
       endpoint(registrationRoutes.update, async ({ viewer, params, body }) => {
-        await changeRegistration(context, viewer.id, params.id, body);
+        await updateRegistration(context, viewer.id, params.id, body);
         return readParticipant(context, viewer.id, params.id);
       }),
       endpoint(registrationRoutes.mine, ({ viewer, query }) =>

@@ -10,7 +10,7 @@ import {
   registerAll,
   setStatus,
 } from '../../test/registrations';
-import { everyPage, made } from '../../test/replies';
+import { everyPage } from '../../test/replies';
 import { useServer, type Diver } from '../../test/server';
 import { orgMembers, organizations } from '../organizations/tables';
 

@@ -9,7 +9,6 @@ import {
   registerAll,
   setStatus,
 } from '../../test/registrations';
-import { made } from '../../test/replies';
 import { onPostgres, useServer } from '../../test/server';
 import { releaseSeatsOf } from './seats';
 import { registrations } from './tables';

@@ -23,6 +23,8 @@ export const username = z
   .max(30)
   .refine((value) => /^[a-z0-9][a-z0-9._-]*$/.test(value), problem('username_characters'));
 
+export const byUsername = z.object({ username });
+
 /** What anyone may see of a diver. */
 export const person = z
   .object({

@@ -12,7 +12,7 @@ export function isActive(status: RegistrationStatus | null | undefined): status 
   return ACTIVE_STATUSES.includes(status as ActiveStatus);
 }
 
-export const REQUIREMENTS = ['level', 'dives', ...DOCUMENT_KINDS] as const;
+const REQUIREMENTS = ['level', 'dives', ...DOCUMENT_KINDS] as const;
 export type Requirement = (typeof REQUIREMENTS)[number];
 
 /** What an activity means to the signed-in viewer. */

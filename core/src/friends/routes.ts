@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { person, username } from '../accounts';
+import { byUsername, person } from '../accounts';
 import { activityCard } from '../activities';
 import { idParams, pageOf, pageQuery, route, text } from '../contract';
 import {
@@ -13,7 +13,6 @@ import {
 } from './schemas';
 import { FRIEND_GROUPS } from './standing';
 
-const byUsername = z.object({ username });
 const searchQuery = pageQuery.extend({ q: text(100).default('') });
 
 export const friendRoutes = {

@@ -9,13 +9,13 @@ export const STANDINGS = [
   'partner_received',
   'partner',
 ] as const;
-export type Standing = (typeof STANDINGS)[number];
+export type FriendStanding = (typeof STANDINGS)[number];
 
 export const FRIEND_GROUPS = ['received', 'sent', 'partners', 'friends', 'accepted'] as const;
 export type FriendGroup = (typeof FRIEND_GROUPS)[number];
 
 /** Who is in each list. `friends` leaves out partners; `accepted` holds both. */
-export const GROUP_STANDINGS: Record<FriendGroup, readonly Standing[]> = {
+export const GROUP_STANDINGS: Record<FriendGroup, readonly FriendStanding[]> = {
   received: ['received', 'partner_received'],
   sent: ['sent'],
   partners: ['partner'],
@@ -23,7 +23,7 @@ export const GROUP_STANDINGS: Record<FriendGroup, readonly Standing[]> = {
   accepted: ['friend', 'partner_sent', 'partner_received', 'partner'],
 };
 
-export function isFriend(standing: Standing): boolean {
+export function isFriend(standing: FriendStanding): boolean {
   return GROUP_STANDINGS.accepted.includes(standing);
 }
 

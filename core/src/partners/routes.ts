@@ -1,5 +1,4 @@
-import * as z from 'zod';
-import { person, username } from '../accounts';
+import { byUsername, person } from '../accounts';
 import { id, idParams, pageOf, pageQuery, route } from '../contract';
 import {
   buddyCandidate,
@@ -10,8 +9,6 @@ import {
   trip,
   tripInput,
 } from './schemas';
-
-const byUsername = z.object({ username });
 
 export const tripRoutes = {
   list: route({
@@ -147,6 +144,6 @@ export const pairRoutes = {
     path: '/activities/:id/pairs/:username',
     summary: 'Withdraw or decline a proposal, or end a pair',
     access: 'user',
-    params: idParams.extend({ username }),
+    params: idParams.extend(byUsername.shape),
   }),
 };

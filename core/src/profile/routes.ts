@@ -7,7 +7,7 @@ import {
   documentInput,
   equipmentInput,
   equipmentItem,
-  profileChange,
+  profileChanges,
   profileDocument,
 } from './schemas';
 
@@ -35,7 +35,7 @@ function itemRoutes<Shape extends z.ZodRawShape, Item extends z.ZodType>(
       response: item,
       status: 201,
     }),
-    change: route({
+    update: route({
       ...one,
       method: 'patch',
       summary: `Change one item of my ${name}`,
@@ -51,12 +51,12 @@ export const equipmentRoutes = itemRoutes('equipment', equipmentInput, equipment
 export const documentRoutes = itemRoutes('documents', documentInput, profileDocument);
 
 export const profileRoutes = {
-  change: route({
+  update: route({
     method: 'patch',
     path: '/me',
     summary: 'Change my profile. Fields that are left out stay as they are',
     access: 'user',
-    body: profileChange,
+    body: profileChanges,
     response: user,
   }),
 };

@@ -23,13 +23,13 @@ export const profileFields = z.object({
   ...privacySwitches,
 });
 
-export const profileChange = profileFields
+export const profileChanges = profileFields
   .partial()
   .refine(
     ({ homeLat, homeLon }) => typeof homeLat === typeof homeLon,
     problem('home_needs_both_coordinates', { field: 'homeLon' }),
   );
-export type ProfileChange = z.output<typeof profileChange>;
+export type ProfileChanges = z.output<typeof profileChanges>;
 
 export const certificationInput = z.object({
   agency: text(60, 1),

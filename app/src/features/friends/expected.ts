@@ -4,7 +4,7 @@ import {
   type Diver,
   type FriendCounts,
   type FriendGroup,
-  type Standing,
+  type FriendStanding,
 } from '@dive/core/friends';
 import { create } from 'zustand';
 import { queryClient, routeKey, usePagedQuery, type Paged } from '@/lib/api';
@@ -12,7 +12,7 @@ import { queryClient, routeKey, usePagedQuery, type Paged } from '@/lib/api';
 /** Divers as they will be once a write under way is through. Screens lay this over what they fetched. */
 const useExpected = create<Record<string, Diver>>(() => ({}));
 
-function moveCounts(from: Standing, to: Standing): void {
+function moveCounts(from: FriendStanding, to: FriendStanding): void {
   queryClient.setQueryData<FriendCounts>(routeKey(friendRoutes.counts, {}), (counts) => {
     if (!counts) return counts;
     const moved = { ...counts };
@@ -31,7 +31,7 @@ export function settle(expected: Diver): void {
 }
 
 /** Shows a diver's new standing everywhere at once. Returns what undoes that. */
-export function showAtOnce(expected: Diver, from: Standing): () => void {
+export function showAtOnce(expected: Diver, from: FriendStanding): () => void {
   useExpected.setState({ [expected.id]: expected });
   moveCounts(from, expected.standing);
   return () => {

@@ -2,14 +2,14 @@ import {
   friendRoutes,
   type Diver,
   type FriendshipChanges,
-  type Standing,
+  type FriendStanding,
 } from '@dive/core/friends';
 import { call, refresh, useAction } from '@/lib/api';
 import { settle, showAtOnce } from './expected';
 import { FRIEND_READS, GOING_READS } from './queries';
 
 interface Move {
-  leadsTo: Standing;
+  leadsTo: FriendStanding;
   /** Gives the friendship's id afterwards. */
   send(friendshipId: string | null, username: string): Promise<string | null>;
 }
@@ -39,7 +39,7 @@ export type FriendMove = keyof typeof MOVES;
 
 interface Step {
   move: Move;
-  from: Standing;
+  from: FriendStanding;
   expected: Diver;
 }
 

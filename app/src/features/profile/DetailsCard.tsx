@@ -27,7 +27,7 @@ function Detail({ me, detail, icon, value }: DetailProps): ReactNode {
   const visibility = useVisibility<User>(
     routeKey(accountRoutes.me, {}),
     (user, isPublic) => ({ ...user, [flag]: isPublic }),
-    (isPublic) => call(profileRoutes.change, { body: { [flag]: isPublic } }),
+    (isPublic) => call(profileRoutes.update, { body: { [flag]: isPublic } }),
   );
   const name = t(`profile.details.${detail}`);
   return (

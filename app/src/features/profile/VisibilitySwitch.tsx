@@ -43,7 +43,7 @@ export function ItemSwitch({
       ...page,
       items: page.items.map((other) => (other.id === id ? { ...other, public: isPublic } : other)),
     }),
-    (isPublic) => call(routes.change, { params: { id }, body: { public: isPublic } }),
+    (isPublic) => call(routes.update, { params: { id }, body: { public: isPublic } }),
   );
   return <VisibilitySwitch name={name} isPublic={item.public} onChange={visibility.run} />;
 }

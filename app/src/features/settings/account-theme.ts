@@ -21,7 +21,7 @@ export function chooseTheme(theme: Theme): void {
   useSettings.setState({ theme });
   if (!useSession.getState().credentials) return;
   saving = saving
-    .then(() => call(profileRoutes.change, { body: { theme } }))
+    .then(() => call(profileRoutes.update, { body: { theme } }))
     .then(() => {
       lastSeen.setState({ theme });
       return refresh(accountRoutes.me);

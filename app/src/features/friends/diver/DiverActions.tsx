@@ -1,4 +1,4 @@
-import { isFriend, type Diver, type Standing } from '@dive/core/friends';
+import { isFriend, type Diver, type FriendStanding } from '@dive/core/friends';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -13,7 +13,7 @@ interface Offer {
   variant?: 'outline';
 }
 
-const OFFERS: Partial<Record<Standing, Offer[]>> = {
+const OFFERS: Partial<Record<FriendStanding, Offer[]>> = {
   none: [{ move: 'request', label: 'add' }],
   sent: [{ move: 'end', label: 'withdrawRequest', variant: 'outline' }],
   received: [

@@ -14,7 +14,7 @@ export function HomeRow({ me }: { me: User }): ReactNode {
   const [wanted, setWanted] = useState<boolean>();
   const change = useAction({
     write: (findableNearHome: boolean) =>
-      call(profileRoutes.change, { body: { findableNearHome } }),
+      call(profileRoutes.update, { body: { findableNearHome } }),
     optimistic(isOn) {
       setWanted(isOn);
       return () => setWanted(undefined);

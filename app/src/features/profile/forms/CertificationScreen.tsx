@@ -40,7 +40,7 @@ function CertificationForm({ item }: { item?: Certification }): ReactNode {
       if (!item) return call(certificationRoutes.add, { body }, { signal });
       const change = { ...changedValues(body, form.formState.defaultValues), rank: body.rank };
       return call(
-        certificationRoutes.change,
+        certificationRoutes.update,
         { params: { id: item.id }, body: change },
         { signal },
       );

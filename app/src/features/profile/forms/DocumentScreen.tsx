@@ -26,7 +26,7 @@ function DocumentForm({ item }: { item?: ProfileDocument }): ReactNode {
     write: (body, signal): Promise<ProfileDocument> => {
       if (!item) return call(documentRoutes.add, { body }, { signal });
       const change = changedValues(body, form.formState.defaultValues);
-      return call(documentRoutes.change, { params: { id: item.id }, body: change }, { signal });
+      return call(documentRoutes.update, { params: { id: item.id }, body: change }, { signal });
     },
     onDone: closeForm,
   });

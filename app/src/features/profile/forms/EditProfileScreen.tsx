@@ -73,7 +73,7 @@ function EditProfileForm({ me }: { me: User }): ReactNode {
         homeLat: home && home.lat,
         homeLon: home && home.lon,
       };
-      return call(profileRoutes.change, { body: { ...change, ...moved } }, { signal });
+      return call(profileRoutes.update, { body: { ...change, ...moved } }, { signal });
     },
     onDone: closeForm,
   });

@@ -43,7 +43,7 @@ function EquipmentForm({ item }: { item?: EquipmentItem }): ReactNode {
     write: (body, signal): Promise<EquipmentItem> => {
       if (!item) return call(equipmentRoutes.add, { body }, { signal });
       const change = changedValues(body, form.formState.defaultValues);
-      return call(equipmentRoutes.change, { params: { id: item.id }, body: change }, { signal });
+      return call(equipmentRoutes.update, { params: { id: item.id }, body: change }, { signal });
     },
     onDone: closeForm,
   });
