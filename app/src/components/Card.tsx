@@ -2,6 +2,7 @@ import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { useColors } from '@/theme';
+import { roleKeys } from './keyboard/role-keys';
 import { Text } from './Text';
 
 interface CardProps {
@@ -33,7 +34,7 @@ export function Card({
   );
   const heading = title && (
     <View className="flex-row flex-wrap items-center justify-between gap-2">
-      <Text variant="card" role="heading" aria-level={2} className="shrink">
+      <Text variant="card" role="heading" aria-level={2} className="min-w-0 shrink">
         {title}
       </Text>
       {aside}
@@ -44,6 +45,7 @@ export function Card({
       role="link"
       testID={testID}
       onPress={() => onPress()}
+      {...roleKeys}
       className={`${look} active:opacity-80`}
       style={shadow}
     >

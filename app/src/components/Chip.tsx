@@ -2,6 +2,7 @@ import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
 import { Icon, type IconName } from './Icon';
+import { roleKeys } from './keyboard/role-keys';
 import { Text } from './Text';
 
 interface ChipProps {
@@ -31,16 +32,17 @@ export function Chip({
       aria-label={spokenLabel ?? label}
       aria-checked={role === 'button' ? undefined : selected}
       onPress={() => onPress()}
-      className="min-h-11 max-w-full justify-center rounded-full active:opacity-70"
+      {...roleKeys}
+      className="min-h-11 max-w-full justify-center rounded-[22px] py-1 active:opacity-70"
     >
       <View
         className={clsx(
-          'min-h-9 flex-row items-center gap-1.5 rounded-full border px-3.5',
+          'min-h-9 flex-row items-center gap-1.5 rounded-[20px] border px-3.5 py-0.5',
           selected ? 'border-accent bg-accent' : 'border-line bg-card',
         )}
       >
         {icon && <Icon name={icon} size={14} tone={tone} />}
-        <Text variant="control" tone={tone} className="shrink">
+        <Text variant="control" tone={tone} className="min-w-0 shrink">
           {label}
         </Text>
         {trailingIcon && <Icon name={trailingIcon} size={14} tone={tone} />}

@@ -6,12 +6,16 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { goBack } from '@/lib/navigation';
 import { useColors } from '@/theme';
 import { IconButton } from './Button';
+import { useScreenFocus } from './keyboard/screen-focus';
 import { Logo } from './Logo';
 import { OfflineBanner } from './OfflineBanner';
 import { Text } from './Text';
 
 /** The page's gutter, centred on a wide screen. */
 export const COLUMN = 'w-full max-w-[720px] self-center px-5';
+
+// The header does not scroll away, so large text must leave room for the page.
+const HEADER_TEXT = { numberOfLines: 1, maxFontSizeMultiplier: 1.3 };
 
 export interface ScreenProps {
   title: string;
@@ -44,7 +48,7 @@ function Header({
         )}
         <View className="flex-1">
           {tabRoot && (
-            <Text variant="header" numberOfLines={1}>
+            <Text variant="header" {...HEADER_TEXT}>
               {t('common.appName')}
             </Text>
           )}
@@ -52,7 +56,8 @@ function Header({
             variant={tabRoot ? 'caption' : 'header'}
             role="heading"
             aria-level={1}
-            numberOfLines={1}
+            className="web:outline-none"
+            {...HEADER_TEXT}
           >
             {title}
           </Text>
@@ -71,6 +76,7 @@ export function Screen({
   ...header
 }: ScreenProps): ReactNode {
   const { page, pageEnd } = useColors();
+  const root = useScreenFocus();
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
       <LinearGradient
@@ -79,20 +85,22 @@ export function Screen({
         end={{ x: 1, y: 1 }}
         style={StyleSheet.absoluteFill}
       />
-      <Header {...header} />
-      <OfflineBanner savedAt={savedAt} />
-      {scroll ? (
-        <ScrollView tabIndex={0} className="flex-1" keyboardShouldPersistTaps="handled">
-          <View className={`${COLUMN} gap-3 pb-6 pt-3.5`}>{children}</View>
-        </ScrollView>
-      ) : (
-        <View className="flex-1">{children}</View>
-      )}
-      {footer ? (
-        <View className="border-t border-line bg-card">
-          <View className={`${COLUMN} gap-2 py-3`}>{footer}</View>
-        </View>
-      ) : null}
+      <View ref={root} role="main" className="flex-1">
+        <Header {...header} />
+        <OfflineBanner savedAt={savedAt} />
+        {scroll ? (
+          <ScrollView tabIndex={0} className="flex-1" keyboardShouldPersistTaps="handled">
+            <View className={`${COLUMN} gap-3 pb-6 pt-3.5`}>{children}</View>
+          </ScrollView>
+        ) : (
+          <View className="flex-1">{children}</View>
+        )}
+        {footer ? (
+          <View className="border-t border-line bg-card">
+            <View className={`${COLUMN} gap-2 py-3`}>{footer}</View>
+          </View>
+        ) : null}
+      </View>
     </KeyboardAvoidingView>
   );
 }

@@ -1,6 +1,8 @@
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import { withFontScale } from './font-scale';
+import { roleKeys } from './keyboard/role-keys';
 import { Text } from './Text';
 
 export interface Option<Value> {
@@ -23,6 +25,8 @@ export function Segmented<Value>({ options, value, onChange }: SegmentedProps<Va
           role="tab"
           aria-selected={option.value === value}
           onPress={() => onChange(option.value)}
+          {...roleKeys}
+          style={options.length > 3 ? undefined : { minWidth: withFontScale(68) }}
           className={clsx(
             'min-h-11 items-center justify-center rounded-xl active:opacity-70',
             // Four equal shares of a small phone would break a long word.

@@ -27,3 +27,13 @@ input[role='switch'] {
 :has(> .list-cell) {
   reading-flow: source-order;
 }
+
+/* A long description stays in view while it is written. */
+textarea {
+  field-sizing: content;
+}
+
+/* The tabs that are not chosen only lie beneath the one that is, where the keyboard would reach them. */
+[aria-hidden='true'] main {
+  visibility: hidden;
+}

@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { Modal, ScrollView, View } from 'react-native';
 import { useIsWide } from '@/theme';
 import { ThemeScope } from '@/theme/ThemeScope';
+import { recoverFocus } from '../keyboard/screen-focus.web';
 import type { SheetFrameProps } from './frame';
 
 export { Fragment as SheetProvider } from 'react';
@@ -10,6 +11,8 @@ export { TextInput as SheetTextInput } from 'react-native';
 /** The web's Modal keeps focus inside and closes on Escape; the bottom sheet does neither. */
 export function SheetFrame({ open, onClose, label, children }: SheetFrameProps): ReactNode {
   const isWide = useIsWide();
+  // The Modal forgets what opened it if a field inside takes the focus first.
+  useEffect(() => (open ? recoverFocus : undefined), [open]);
   if (!open) return null;
   return (
     <Modal transparent aria-label={label} onRequestClose={onClose}>

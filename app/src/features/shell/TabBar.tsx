@@ -3,7 +3,7 @@ import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { CountBadge, Icon, Text } from '@/components';
+import { CountBadge, Icon, roleKeys, Text } from '@/components';
 import { useCommunityBadge } from '@/features/friends/use-community-badge';
 import { useUnreadMessages } from '@/features/messages/use-unread-messages';
 import { useIsWide } from '@/theme';
@@ -49,6 +49,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
             aria-selected={selected}
             aria-label={count ? t('common.withUnread', { label, count }) : label}
             onPress={open}
+            {...roleKeys}
             className={clsx(
               'min-h-[76px] items-center justify-center gap-0.5 active:opacity-70',
               !isWide && 'grow',

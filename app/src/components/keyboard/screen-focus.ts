@@ -1,0 +1,2 @@
+/** A phone's navigator moves the focus itself. */
+export function useScreenFocus(): undefined {}
