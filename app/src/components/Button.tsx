@@ -59,7 +59,7 @@ export function Button(props: ButtonProps): ReactNode {
     >
       {busy && <ActivityIndicator aria-hidden size="small" color={colors[tone]} />}
       {icon && !busy && <Icon name={icon} size={16} tone={tone} />}
-      <Text variant="strong" tone={tone} className="shrink py-1 text-center">
+      <Text variant="strong" tone={tone} className="min-w-0 shrink py-1 text-center">
         {label}
       </Text>
     </Pressable>

@@ -3,37 +3,57 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Avatar } from './Avatar';
 import { Card } from './Card';
+import { withFontScale } from './font-scale';
 import { PillRow } from './Pill';
 import { Text } from './Text';
 
-interface IdentityCardProps {
-  diver: Person & { bio: string; homeName?: string | null };
+interface Parts {
   pills: ReactNode;
   /** Buttons, at the foot of the card. */
   children?: ReactNode;
 }
 
-/** The head of a diver's profile. On a narrow screen the name moves under the photo. */
-export function IdentityCard({ diver, pills, children }: IdentityCardProps): ReactNode {
-  const { displayName, username, homeName, bio } = diver;
+interface ProfileCardProps extends Parts {
+  name: string;
+  imageUrl: string | null | undefined;
+  caption: string | null;
+  about: string;
+}
+
+/** The head of a profile. On a narrow screen, or with large text, the name moves under the photo. */
+export function ProfileCard(props: ProfileCardProps): ReactNode {
+  const { name, imageUrl, caption, about, pills, children } = props;
   return (
     <Card>
       <View className="flex-row flex-wrap items-center gap-3.5">
-        <Avatar name={displayName} imageUrl={diver.avatarUrl} size={80} />
-        <View className="min-w-44 flex-1 gap-1">
+        <Avatar name={name} imageUrl={imageUrl} size={80} />
+        <View className="shrink grow gap-1" style={{ flexBasis: withFontScale(176) }}>
           <Text variant="detail" role="heading" aria-level={2}>
-            {displayName}
+            {name}
           </Text>
-          <Text variant="caption">{homeName ? `@${username} · ${homeName}` : `@${username}`}</Text>
+          {caption ? <Text variant="caption">{caption}</Text> : null}
           <PillRow>{pills}</PillRow>
         </View>
       </View>
-      {bio ? (
+      {about ? (
         <View className="rounded-2xl bg-soft p-3">
-          <Text>{bio}</Text>
+          <Text selectable>{about}</Text>
         </View>
       ) : null}
       {children}
     </Card>
+  );
+}
+
+interface IdentityCardProps extends Parts {
+  diver: Person & { bio: string; homeName?: string | null };
+}
+
+/** The head of a diver's profile. */
+export function IdentityCard({ diver, ...parts }: IdentityCardProps): ReactNode {
+  const { displayName, avatarUrl, username, homeName, bio } = diver;
+  const caption = homeName ? `@${username} · ${homeName}` : `@${username}`;
+  return (
+    <ProfileCard name={displayName} imageUrl={avatarUrl} caption={caption} about={bio} {...parts} />
   );
 }

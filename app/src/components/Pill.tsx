@@ -12,10 +12,10 @@ export interface PillProps {
 export function Pill({ label, tone = 'accent', icon }: PillProps): ReactNode {
   return (
     <View
-      className={`max-w-full flex-row items-center gap-1 rounded-full px-2.5 py-1 ${TINT[tone]}`}
+      className={`max-w-full flex-row items-center gap-1 rounded-[20px] px-2.5 py-1 ${TINT[tone]}`}
     >
       {icon && <Icon name={icon} size={12} tone={tone} />}
-      <Text variant="pill" tone={tone} className="shrink">
+      <Text variant="pill" tone={tone} className="min-w-0 shrink">
         {label}
       </Text>
     </View>

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import { withFontScale } from './font-scale';
 import { Icon, IconTile, type IconName, type Tone } from './Icon';
 import { Text } from './Text';
 
@@ -18,6 +19,9 @@ interface RowProps {
 }
 
 const BODY = 'min-h-11 flex-1 flex-row items-center gap-3';
+const ICON_WIDTH = 52;
+/** With less room than this for the text, what trails it moves underneath. */
+const LEAST_TEXT_WIDTH = 88;
 
 export function Row({
   title,
@@ -40,14 +44,22 @@ export function Row({
       {onPress && !trailing && <Icon name="chevron-right" tone="text" />}
     </>
   );
+  const room = trailing ? { minWidth: ICON_WIDTH + withFontScale(LEAST_TEXT_WIDTH) } : undefined;
   return (
-    <View className="flex-row items-center gap-2">
+    <View className="flex-row flex-wrap items-center justify-end gap-x-2 gap-y-1">
       {onPress ? (
-        <Pressable role="button" onPress={() => onPress()} className={`${BODY} active:opacity-70`}>
+        <Pressable
+          role="button"
+          onPress={() => onPress()}
+          className={`${BODY} active:opacity-70`}
+          style={room}
+        >
           {body}
         </Pressable>
       ) : (
-        <View className={BODY}>{body}</View>
+        <View className={BODY} style={room}>
+          {body}
+        </View>
       )}
       {trailing}
     </View>

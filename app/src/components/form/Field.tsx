@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import type { Control, FieldPath, FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
+import { withFontScale } from '../font-scale';
 import { Text } from '../Text';
 
 export interface FieldProps {
@@ -16,16 +17,23 @@ export interface Bound<Values extends FieldValues, Valid> extends Omit<FieldProp
   name: FieldPath<Values>;
 }
 
-/** The label above a control, and its error or hint below. */
+/**
+ * The label above a control, and its error or hint below. Fields with a `basis` share a wrapping row
+ * while each has that width, which grows with the text.
+ */
 export function Field({
   label,
   hint,
   error,
   className = '',
+  basis,
   children,
-}: FieldProps & { children: ReactNode }): ReactNode {
+}: FieldProps & { basis?: number; children: ReactNode }): ReactNode {
   return (
-    <View className={`gap-1.5 ${className}`}>
+    <View
+      className={`gap-1.5 ${className}`}
+      style={basis ? { flexGrow: 1, flexShrink: 1, flexBasis: withFontScale(basis) } : undefined}
+    >
       <Text variant="control" tone="title">
         {label}
       </Text>

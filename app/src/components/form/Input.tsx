@@ -1,6 +1,7 @@
 import { use, type ReactNode, type Ref } from 'react';
 import { TextInput as NativeInput, type TextInputProps } from 'react-native';
 import { TextInput } from 'react-native-paper';
+import { withFontScale } from '../font-scale';
 import { InSheet } from '../sheet/frame';
 import { SheetTextInput } from '../sheet/SheetFrame';
 
@@ -18,6 +19,9 @@ export interface InputProps extends Omit<
 /** The one text box. `label` is spoken; `Field` draws it. */
 export function Input({ label, invalid, style, ...props }: InputProps): ReactNode {
   const Box = (use(InSheet) ? SheetTextInput : NativeInput) as typeof NativeInput;
+  const size = props.multiline
+    ? { minHeight: 24 + withFontScale(80) }
+    : { height: Math.max(48, withFontScale(28)) };
   return (
     <TextInput
       mode="outlined"
@@ -25,7 +29,7 @@ export function Input({ label, invalid, style, ...props }: InputProps): ReactNod
       aria-invalid={invalid}
       error={invalid}
       outlineStyle={{ borderRadius: 16 }}
-      style={[{ fontSize: 16 }, props.multiline ? { minHeight: 104 } : { height: 48 }, style]}
+      style={[{ fontSize: 16 }, size, style]}
       contentStyle={props.multiline ? { paddingTop: 12, paddingBottom: 12 } : undefined}
       render={(box) => <Box {...box} />}
       {...props}

@@ -28,7 +28,7 @@ export function ClockField(props: ClockFieldProps): ReactNode {
     // Focusable, so that a browser scrolls to it when it is refused.
     <View ref={ref} tabIndex={-1} className="gap-1.5">
       <View className="flex-row flex-wrap items-end gap-2">
-        <Field label={dayLabel} className="grow basis-40">
+        <Field label={dayLabel} basis={160}>
           <Picker
             mode="date"
             label={dayLabel}
@@ -42,7 +42,7 @@ export function ClockField(props: ClockFieldProps): ReactNode {
           />
         </Field>
         {(day !== null || !optional) && (
-          <Field label={timeLabel} className="grow basis-36">
+          <Field label={timeLabel} basis={144}>
             <Picker
               mode="time"
               label={timeLabel}

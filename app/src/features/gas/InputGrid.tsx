@@ -12,7 +12,7 @@ export function InputGrid({ fields }: { fields: InputState[] }): ReactNode {
       {fields.map(({ name, entry, text, error, optional }) => {
         const label = t(`gas.inputs.${name}`);
         return (
-          <Field key={name} label={label} error={error} className="grow basis-[130px]">
+          <Field key={name} label={label} error={error} basis={130}>
             <Input
               label={label}
               inputMode="decimal"

@@ -62,7 +62,11 @@ export function WeekGrid({ onChange }: Pick<DateFilterProps, 'onChange'>): React
           isPast && 'opacity-40',
         )}
       >
-        <Text variant={isMonth ? 'strong' : 'control'} tone={isMonth ? 'accent' : 'text'}>
+        <Text
+          variant={isMonth ? 'strong' : 'control'}
+          tone={isMonth ? 'accent' : 'text'}
+          maxFontSizeMultiplier={1.4}
+        >
           {isMonth
             ? formatDay(range.from, 'shortMonth')
             : `${Number(range.from.slice(8))}–${Number(range.to.slice(8))}`}
@@ -108,7 +112,7 @@ export function ExactDates({ dates, onChange }: DateFilterProps): ReactNode {
   return (
     <View className="flex-row flex-wrap gap-3">
       {(['from', 'to'] as const).map((end) => (
-        <Field key={end} label={t(`discover.dates.${end}`)} className="min-w-36 flex-1">
+        <Field key={end} label={t(`discover.dates.${end}`)} basis={144}>
           <Picker
             mode="date"
             label={t(`discover.dates.${end}`)}
