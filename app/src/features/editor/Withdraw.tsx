@@ -1,5 +1,5 @@
 import { activityChanges, activityRoutes, type Activity } from '@dive/core/activities';
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
@@ -56,13 +56,18 @@ export function CancelActivity({ activity, onWithdrawn }: Props): ReactNode {
 
 export function DeleteDraft({ activity, onWithdrawn }: Props): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const remove = useAction({
     write: () => call(activityRoutes.deleteDraft, { params: { id: activity.id } }),
     onDone() {
       onWithdrawn();
       showToast(t('editor.delete.done'));
-      // The draft's own screen lies beneath this one.
-      if (router.canDismiss()) router.dismiss(2);
+      // The draft's own page, and perhaps Manage, lie beneath this screen.
+      const stack = navigation.getState()?.routes ?? [];
+      const itsScreens = stack.filter(
+        ({ params }) => params && 'id' in params && params.id === activity.id,
+      );
+      if (router.canDismiss()) router.dismiss(itsScreens.length);
       else router.replace('/');
       void queryClient.invalidateQueries();
     },

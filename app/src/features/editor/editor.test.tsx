@@ -186,10 +186,21 @@ test('cancelling needs a reason, which the activity keeps', async () => {
   });
 });
 
-test('a draft is deleted after a question', async () => {
+test('a draft is published from its own page', async () => {
   const diver = await newDiver();
   const { id } = await diver.publish({ status: 'draft' });
-  const app = await openApp(`/activity/${id}/edit`, diver);
+  await openApp(`/activity/${id}`, diver);
+  await press('Publish');
+  await screen.findByText('Your activity is published.');
+  expect((await diver.get(`/activities/${id}`)).status).toBe('published');
+});
+
+test('a draft is deleted after a question, and none of its screens is left', async () => {
+  const diver = await newDiver();
+  const { id } = await diver.publish({ status: 'draft' });
+  const app = await openApp(`/activity/${id}`, diver);
+  await press('Manage');
+  await press('Edit');
   await press('Delete draft');
   await screen.findByText('Delete this draft?');
   await press('Delete draft');

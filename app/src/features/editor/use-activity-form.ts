@@ -16,12 +16,16 @@ import {
 
 export type ActivityForm = WriteForm<FormValues, ActivityInput>;
 
-/** Leaves the editor for the activity's own screen, which may already lie beneath it. */
-export function showSaved(activity: Activity, message: string, isNew = false): void {
+export function noteSaved(activity: Activity, message: string): void {
   queryClient.setQueryData(routeKey(activityRoutes.get, { params: { id: activity.id } }), activity);
   // Lists, maps, sites and profiles all show activities.
   void queryClient.invalidateQueries();
   showToast(message);
+}
+
+/** Leaves the editor for the activity's own screen, which may already lie beneath it. */
+export function showSaved(activity: Activity, message: string, isNew = false): void {
+  noteSaved(activity, message);
   if (isNew) router.replace(activityPath(activity.id));
   else router.dismissTo(activityPath(activity.id));
 }

@@ -95,7 +95,7 @@ export function DocumentsTab({ activity }: TabProps): ReactNode {
       paged={paged}
       header={<Text variant="caption">{t('manage.documents.hint')}</Text>}
       render={(participant) => <DocumentsCard activity={activity} participant={participant} />}
-      empty={<NobodyYet />}
+      empty={<NobodyYet activity={activity} />}
     />
   );
 }

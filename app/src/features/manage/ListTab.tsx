@@ -8,7 +8,8 @@ import { joinFacts, statusLook } from '@/features/registrations/wording';
 import { NobodyYet } from './NobodyYet';
 import { useParticipants, wordBuddy, wordExperience, type TabProps } from './participants';
 
-export function ListTab({ activity: { id } }: TabProps): ReactNode {
+export function ListTab({ activity }: TabProps): ReactNode {
+  const { id } = activity;
   const { t } = useTranslation();
   const paged = useParticipants(id);
   const [exporting, setExporting] = useState(false);
@@ -43,7 +44,7 @@ export function ListTab({ activity: { id } }: TabProps): ReactNode {
           <Pill {...statusLook(t, participant.status, participant.waitlistPosition)} />
         </View>
       )}
-      empty={<NobodyYet />}
+      empty={<NobodyYet activity={activity} />}
     />
   );
 }

@@ -2,19 +2,45 @@ import { isActive, REGISTRATION_STATUSES, type RegistrationStatus } from '@dive/
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card, Chip, ChipRow, PagedList, Pill, PillRow, Text } from '@/components';
+import {
+  Card,
+  Chip,
+  ChipRow,
+  EmptyState,
+  IconButton,
+  PagedList,
+  Pill,
+  PillRow,
+  Text,
+} from '@/components';
 import { DiverRow } from '@/features/friends/DiverRow';
+import { openChat } from '@/features/friends/open-chat';
 import { joinFacts, requirementName, statusLook } from '@/features/registrations/wording';
+import { useUserId } from '@/stores/session';
 import { Decisions, type ParticipantProps } from './Decisions';
 import { NobodyYet } from './NobodyYet';
 import { useParticipants, wordBuddy, wordExperience, type TabProps } from './participants';
 
 function ParticipantCard({ activity, participant }: ParticipantProps): ReactNode {
   const { t } = useTranslation();
-  const { id, user, status, waitlistPosition, unmet, note, buddy } = participant;
+  const { id, user, status, waitlistPosition, unmet, note, buddy, documents } = participant;
+  const isMe = useUserId() === user.id;
+  const unchecked = documents.filter(({ verified }) => !verified).length;
   return (
     <Card>
-      <DiverRow diver={user} caption={wordExperience(t, participant)} />
+      <DiverRow
+        diver={user}
+        caption={wordExperience(t, participant)}
+        trailing={
+          !isMe && (
+            <IconButton
+              icon="message-circle"
+              label={t('manage.message', { name: user.displayName })}
+              onPress={openChat(user)}
+            />
+          )
+        }
+      />
       <PillRow>
         <Pill {...statusLook(t, status, waitlistPosition)} />
         {isActive(status) && (
@@ -22,6 +48,17 @@ function ParticipantCard({ activity, participant }: ParticipantProps): ReactNode
             tone={buddy ? 'accent' : 'muted'}
             icon={buddy ? 'users' : 'user'}
             label={wordBuddy(t, participant)}
+          />
+        )}
+        {documents.length > 0 && (
+          <Pill
+            tone={unchecked ? 'muted' : 'good'}
+            icon="file-text"
+            label={
+              unchecked
+                ? t('manage.documents.toVerify', { count: unchecked })
+                : t('manage.documents.allVerified')
+            }
           />
         )}
         {unmet.map((requirement) => (
@@ -75,7 +112,17 @@ export function ParticipantsTab({ activity }: TabProps): ReactNode {
       paged={paged}
       header={filters}
       render={(participant) => <ParticipantCard activity={activity} participant={participant} />}
-      empty={<NobodyYet />}
+      empty={
+        status ? (
+          <EmptyState
+            icon="filter"
+            title={t('manage.nobody')}
+            message={t('manage.nobodyWithStatus')}
+          />
+        ) : (
+          <NobodyYet activity={activity} />
+        )
+      }
     />
   );
 }

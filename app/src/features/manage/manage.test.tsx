@@ -30,7 +30,7 @@ test('an organizer removes a diver, undoes that, and shares the list', async () 
   expect(screen.getByText('Unpaired')).toBeOnTheScreen();
   await press('Remove: Mia');
   await press('Remove');
-  await screen.findByText('Nobody here');
+  await screen.findByRole('button', { name: 'Share the link' });
   await press('Rejected', 'radio');
   await press('Undo: Mia');
   await screen.findByRole('radio', { name: 'Awaiting approval · 1' });
@@ -111,8 +111,32 @@ test('a diver joins a club and posts; the last owner is told why they cannot lea
 
   closeApp();
   await openApp(`/organization/${id}`, robin);
-  await press('Leave');
+  await press(/Leave$/);
   await screen.findByText(/^Leave Club/);
   await press('Leave');
   expect(await screen.findByText(/would have no owner/)).toBeOnTheScreen();
+});
+
+test('an owner hands a club over, and steps down', async () => {
+  const [robin, sam] = await Promise.all([newDiver('Robin'), newDiver('Sam')]);
+  const { id } = await robin.post('/organizations', { name: unique('Club ') });
+  await robin.post(`/organizations/${id}/invitations`, { username: sam.username });
+  await sam.post(`/organizations/${id}/invitations/accept`);
+
+  await openApp(`/organization/${id}`, robin);
+  await press('Organization admin');
+  await screen.findByText(/^You are the only owner/);
+  expect(screen.queryByRole('button', { name: 'Change role: Robin' })).toBeNull();
+  for (const [name, action, question] of [
+    ['Sam', 'Make owner', 'Make Sam an owner?'],
+    ['Robin', 'Make editor', 'Step down as an owner?'],
+  ]) {
+    await press(`Change role: ${name}`);
+    await press(new RegExp(action));
+    await screen.findByText(question);
+    await press(action);
+  }
+  await screen.findByRole('button', { name: 'New activity' });
+  expect((await robin.get(`/organizations/${id}`)).role).toBe('editor');
+  expect((await sam.get(`/organizations/${id}`)).role).toBe('owner');
 });

@@ -35,6 +35,7 @@ export function Invitations({ organization: { id } }: OrganizationProps): ReactN
         control={form.control}
         name="username"
         label={t('organizations.admin.username')}
+        hint={t('organizations.admin.usernameHint')}
         autoCapitalize="none"
         autoCorrect={false}
         onSubmitEditing={form.submit}

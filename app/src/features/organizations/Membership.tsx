@@ -8,10 +8,17 @@ import { confirm } from '@/stores/confirmation';
 import { useUserId } from '@/stores/session';
 import { ORGANIZATION_READS as refreshes, type OrganizationProps } from './queries';
 
-export function JoinOrLeave({ organization: { id, name, role } }: OrganizationProps): ReactNode {
+export function JoinButton({ organization: { id, invitedAs } }: OrganizationProps): ReactNode {
+  const { t } = useTranslation();
+  const join = useAction({ write: () => call(routes.join, { params: { id } }), refreshes });
+  // Accepting the invitation joins too.
+  if (invitedAs) return null;
+  return <Button compact label={t('organizations.join')} busy={join.busy} onPress={join.run} />;
+}
+
+export function LeaveRow({ organization: { id, name, role } }: OrganizationProps): ReactNode {
   const { t } = useTranslation();
   const userId = useUserId() ?? '';
-  const join = useAction({ write: () => call(routes.join, { params: { id } }), refreshes });
   const leave = useAction({
     write: () => call(routes.removeMember, { params: { id, userId } }),
     refreshes,
@@ -27,14 +34,7 @@ export function JoinOrLeave({ organization: { id, name, role } }: OrganizationPr
   }
 
   return (
-    <Button
-      compact
-      className="grow"
-      variant={role ? 'outline' : 'primary'}
-      label={t(role ? 'organizations.leave.action' : 'organizations.join')}
-      busy={join.busy || leave.busy}
-      onPress={role ? askToLeave : join.run}
-    />
+    <Row icon="log-out" tone="muted" title={t('organizations.leave.action')} onPress={askToLeave} />
   );
 }
 

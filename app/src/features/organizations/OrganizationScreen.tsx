@@ -4,53 +4,54 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
-  Avatar,
   Button,
   Card,
   EmptyState,
-  IconButton,
   PagedList,
   Pill,
-  PillRow,
+  ProfileCard,
   QueryFallback,
   Row,
   Screen,
   SectionLabel,
-  Text,
 } from '@/components';
 import { ActivityCard } from '@/features/activities/ActivityCard';
 import { DiverRow } from '@/features/friends/DiverRow';
 import { ShowMore } from '@/features/friends/ShowMore';
 import { usePagedQuery } from '@/lib/api';
-import { InvitationCard, JoinOrLeave } from './Membership';
+import { InvitationCard, JoinButton, LeaveRow } from './Membership';
 import { useOrganization, type OrganizationProps } from './queries';
 
 function Profile({ organization }: OrganizationProps): ReactNode {
   const { t } = useTranslation();
   const { id, name, logoUrl, placeName, description, memberCount, role } = organization;
   return (
-    <Card>
-      <View className="flex-row flex-wrap items-center gap-3.5">
-        <Avatar name={name} imageUrl={logoUrl} size={80} />
-        <View className="min-w-44 flex-1 gap-1">
-          <Text variant="detail" role="heading" aria-level={2}>
-            {name}
-          </Text>
-          {placeName ? <Text variant="caption">{placeName}</Text> : null}
-          <PillRow>
-            <Pill icon="users" label={t('organizations.memberCount', { count: memberCount })} />
-            {role && <Pill tone="good" icon="check" label={t(`organizations.roles.${role}`)} />}
-          </PillRow>
-        </View>
-      </View>
-      {description ? (
-        <View className="rounded-2xl bg-soft p-3">
-          <Text selectable>{description}</Text>
-        </View>
-      ) : null}
-      <View className="flex-row flex-wrap gap-2">
-        <JoinOrLeave organization={organization} />
-        {isRepresentative(role) && (
+    <ProfileCard
+      name={name}
+      imageUrl={logoUrl}
+      caption={placeName}
+      about={description}
+      pills={
+        <>
+          <Pill icon="users" label={t('organizations.memberCount', { count: memberCount })} />
+          {role && <Pill tone="good" icon="check" label={t(`organizations.roles.${role}`)} />}
+        </>
+      }
+    >
+      {!role && <JoinButton organization={organization} />}
+      {isRepresentative(role) && (
+        <View className="flex-row flex-wrap gap-2">
+          {role === 'owner' && (
+            <Button
+              compact
+              className="grow"
+              variant="outline"
+              icon="settings"
+              label={t('organizations.admin.open')}
+              spokenLabel={t('organizations.admin.title')}
+              onPress={() => router.push(`${organizationPath(id)}/admin`)}
+            />
+          )}
           <Button
             compact
             className="grow"
@@ -58,13 +59,14 @@ function Profile({ organization }: OrganizationProps): ReactNode {
             label={t('editor.new')}
             onPress={() => router.push(`/activity/new?orgId=${id}`)}
           />
-        )}
-      </View>
-    </Card>
+        </View>
+      )}
+    </ProfileCard>
   );
 }
 
-function ForMembers({ organization: { id, role } }: OrganizationProps): ReactNode {
+function ForMembers({ organization }: OrganizationProps): ReactNode {
+  const { id, role } = organization;
   const { t } = useTranslation();
   const opening = (page: string): { caption?: string; onPress?(): void } =>
     role
@@ -74,6 +76,7 @@ function ForMembers({ organization: { id, role } }: OrganizationProps): ReactNod
     <Card>
       <Row icon="message-square" title={t('discussions.title')} {...opening('discussion')} />
       <Row icon="users" title={t('organizations.members')} {...opening('members')} />
+      {role && <LeaveRow organization={organization} />}
     </Card>
   );
 }
@@ -93,13 +96,6 @@ export function OrganizationScreen(): ReactNode {
     );
   }
 
-  const admin = organization.role === 'owner' && (
-    <IconButton
-      icon="settings"
-      label={t('organizations.admin.title')}
-      onPress={() => router.push(`${organizationPath(id)}/admin`)}
-    />
-  );
   const header = (
     <>
       <InvitationCard organization={organization} />
@@ -121,7 +117,7 @@ export function OrganizationScreen(): ReactNode {
     </>
   );
   return (
-    <Screen scroll={false} title={title} actions={admin} savedAt={query.dataUpdatedAt}>
+    <Screen scroll={false} title={title} savedAt={query.dataUpdatedAt}>
       <PagedList
         paged={activities}
         header={header}

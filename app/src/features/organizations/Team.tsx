@@ -4,17 +4,72 @@ import {
   type Member,
   type Role,
 } from '@dive/core/organizations';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Card, Chip, QueryFallback } from '@/components';
+import { Card, IconButton, QueryFallback, Row, Sheet, Text, type IconName } from '@/components';
 import { DiverRow } from '@/features/friends/DiverRow';
 import { ShowMore } from '@/features/friends/ShowMore';
 import { call, useAction, usePagedQuery } from '@/lib/api';
+import { goBack } from '@/lib/navigation';
 import { confirm } from '@/stores/confirmation';
+import { useUserId } from '@/stores/session';
+import { showToast } from '@/stores/toast';
 import { ORGANIZATION_READS, type OrganizationProps } from './queries';
 
-/** The representatives, each with a choice of role. Choosing Member removes them from the team. */
+const ICONS: Record<Role, IconName> = { owner: 'key', editor: 'edit-2', member: 'user-minus' };
+
+/** A representative who is removed stays a member. */
+function RoleMenu({ orgId, diver }: { orgId: string; diver: Member }): ReactNode {
+  const { t } = useTranslation();
+  const [open, setOpen] = useState(false);
+  const isMe = useUserId() === diver.id;
+  const name = diver.displayName;
+  const setRole = useAction({
+    write: (role: Role) =>
+      call(routes.setRole, { params: { id: orgId, userId: diver.id }, body: { role } }),
+    refreshes: ORGANIZATION_READS,
+    onDone(_, role) {
+      showToast(t(`organizations.admin.made.${role}`, { name }));
+      // This screen is for owners.
+      if (isMe) goBack();
+    },
+  });
+
+  async function choose(role: Role): Promise<void> {
+    setOpen(false);
+    const question = {
+      title: isMe
+        ? t('organizations.admin.stepDown')
+        : t(`organizations.admin.make.${role}`, { name }),
+      message: t(isMe ? 'organizations.admin.stepDownMessage' : `organizations.rights.${role}`),
+      confirmLabel: t(`organizations.admin.actions.${role}`),
+    };
+    if (await confirm(question)) setRole.run(role);
+  }
+
+  return (
+    <>
+      <IconButton
+        icon="more-horizontal"
+        label={`${t('organizations.admin.changeRole')}: ${name}`}
+        onPress={() => setOpen(true)}
+      />
+      <Sheet open={open} onClose={() => setOpen(false)} title={name}>
+        {ROLES.filter((role) => role !== diver.role).map((role) => (
+          <Row
+            key={role}
+            icon={ICONS[role]}
+            tone={role === 'member' ? 'red' : 'accent'}
+            title={t(`organizations.admin.actions.${role}`)}
+            caption={t(`organizations.rights.${role}`)}
+            onPress={() => choose(role)}
+          />
+        ))}
+      </Sheet>
+    </>
+  );
+}
+
 export function Team({ organization: { id } }: OrganizationProps): ReactNode {
   const { t } = useTranslation();
   const team = usePagedQuery(
@@ -22,47 +77,21 @@ export function Team({ organization: { id } }: OrganizationProps): ReactNode {
     { params: { id }, query: {} },
     { staleTime: 0 },
   );
-  const setRole = useAction({
-    write: ({ userId, role }: { userId: string; role: Role }) =>
-      call(routes.setRole, { params: { id, userId }, body: { role } }),
-    refreshes: ORGANIZATION_READS,
-  });
-
-  async function choose(diver: Member, role: Role): Promise<void> {
-    if (role === diver.role) return;
-    const question = {
-      title: t(`organizations.admin.make.${role}`, { name: diver.displayName }),
-      message: t(`organizations.rights.${role}`),
-      confirmLabel: t('organizations.admin.changeRole'),
-    };
-    if (await confirm(question)) setRole.run({ userId: diver.id, role });
-  }
-
+  const owners = team.items.filter(({ role }) => role === 'owner');
+  const soleOwner = owners.length === 1 && !team.query.hasNextPage ? owners[0] : undefined;
   return (
     <Card title={t('organizations.representatives')}>
       {!team.query.data && <QueryFallback query={team.query} />}
       {team.items.map((diver) => (
-        <View key={diver.id} className="gap-1">
-          <DiverRow diver={diver} />
-          <View
-            role="radiogroup"
-            aria-label={diver.displayName}
-            className="flex-row flex-wrap gap-x-2"
-          >
-            {ROLES.map((role) => (
-              <Chip
-                key={role}
-                role="radio"
-                label={t(`organizations.roles.${role}`)}
-                spokenLabel={`${t(`organizations.roles.${role}`)}: ${diver.displayName}`}
-                selected={role === diver.role}
-                onPress={() => choose(diver, role)}
-              />
-            ))}
-          </View>
-        </View>
+        <DiverRow
+          key={diver.id}
+          diver={diver}
+          caption={t(`organizations.roles.${diver.role}`)}
+          trailing={diver !== soleOwner && <RoleMenu orgId={id} diver={diver} />}
+        />
       ))}
       <ShowMore query={team.query} />
+      {soleOwner && <Text variant="caption">{t('organizations.admin.handOver')}</Text>}
     </Card>
   );
 }

@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice, QueryFallback, Screen } from '@/components';
+import { DraftCard } from '@/features/editor/DraftCard';
 import { MaterialsCard } from '@/features/manage/MaterialsCard';
 import { BuddyCard } from '@/features/partners/together/BuddyCard';
 import { InvitedNotice } from '@/features/partners/together/Invitations';
@@ -36,6 +37,7 @@ export function ActivityScreen(): ReactNode {
       savedAt={query.dataUpdatedAt || undefined}
     >
       <Heading activity={activity} />
+      <DraftCard activity={activity} />
       <ChangesCard activity={activity} />
       <InvitedNotice activity={activity} />
       <WhenCard activity={activity} />
