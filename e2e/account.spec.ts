@@ -116,7 +116,6 @@ test('a diver changes the password, and deletes the account once nothing depends
   await page.getByLabel('New password').fill('battery staple');
   await button(page, 'Change password').click();
   await expect(shown(page, "not the account's password")).toBeVisible();
-  await expectAccessible(page);
   await page.getByLabel('Current password').fill(PASSWORD);
   await button(page, 'Change password').click();
   await expect(shown(page, 'Your password is saved')).toBeVisible();

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
-import { button, expect, expectAccessible, inDays, shown, signIn, test, unique } from './fixtures';
+import { button, expect, inDays, shown, signIn, test, unique } from './fixtures';
 
 const footBar = (page: Page) => page.getByTestId('foot-bar').filter({ visible: true }).last();
 
@@ -30,7 +30,6 @@ test('acceptance 6: the third diver waits, and is confirmed when one cancels', a
   await expect(button(leaver, 'Join waitlist')).toBeVisible();
 
   await expect(footBar(page)).toContainText('Confirmed', { timeout: 20_000 });
-  await expectAccessible(page);
 });
 
 test('acceptance 7: a lower rank is blocked with the reason, and the fix comes back', async ({
@@ -43,7 +42,6 @@ test('acceptance 7: a lower rank is blocked with the reason, and the fix comes b
   await signIn(page, diver);
   await page.goto(`/activity/${id}`);
   await expect(shown(page, '2 things to fix')).toBeVisible();
-  await expectAccessible(page);
 
   await button(page, 'Register').click();
   await expect(
@@ -52,7 +50,6 @@ test('acceptance 7: a lower rank is blocked with the reason, and the fix comes b
   await expect(shown(page, 'You have CMAS 1★ Diver. This needs 2★ Diver or higher')).toBeVisible();
   await expect(button(page, 'Send registration')).toBeDisabled();
   await page.getByLabel('Note for the organizer').fill('I need fins, size 42');
-  await expectAccessible(page);
 
   await button(page, 'Add card: Advanced level').click();
   await page.getByRole('radio', { name: 'CMAS' }).click();
@@ -90,7 +87,6 @@ test('a booked page that was never opened is whole offline, with what changed', 
   await signIn(page, diver);
   await page.goto('/my-activities');
   await expect(shown(page, title)).toBeVisible();
-  await expectAccessible(page);
   await page.waitForFunction(
     () =>
       /Bring a torch/.test(localStorage.getItem('dive.cache')) &&

@@ -26,13 +26,11 @@ test.describe('from a cold start, offline', () => {
       [...document.fonts].filter(({ status }) => status === 'loaded').map(({ family }) => family),
     );
     expect(fonts).toEqual(expect.arrayContaining(['Inter_700Bold', 'feather']));
-    await expectAccessible(page);
     await button(page, /Best mix/).click();
     await page.getByLabel('Depth (m)').fill('30');
     await page.getByLabel('Maximum ppO2').fill('1,4');
     await expect(page.getByLabel('Oxygen: 35%')).toBeVisible();
     await expect(page.getByLabel('(MOD): 30 m')).toBeVisible();
-    await expectAccessible(page);
     await page.reload();
     await expect(page.getByLabel('Depth (m)')).toHaveValue('30');
   });
@@ -53,7 +51,6 @@ test.describe('from a cold start, offline', () => {
     await page.getByLabel('Depth (m)').fill('30');
     await page.getByLabel('Cylinder (L)').fill('12');
     await expect(shown(page, '1,010 L · 90 bar')).toBeVisible();
-    await expectAccessible(page);
   });
 
   test('acceptance 4: Share hands the inputs and results over as text', async ({ page }) => {

@@ -38,7 +38,6 @@ test('"Dahab, second week of March" takes two taps, and the search can be shared
   );
   await expect(card(page, later.title)).toHaveCount(0);
   await expect(card(page, elsewhere.title)).toHaveCount(0);
-  await expectAccessible(page);
 
   const buddy = await pageOf(organizer);
   await buddy.goto(page.url());
@@ -47,7 +46,6 @@ test('"Dahab, second week of March" takes two taps, and the search can be shared
   await expect(card(buddy, later.title)).toBeVisible();
   await expect(buddy).not.toHaveURL(/dates=/);
   await button(buddy, 'Dates').click();
-  await expectAccessible(buddy);
 
   await page.goto('/');
   await expect(card(page, match.title)).toBeVisible();

@@ -37,7 +37,6 @@ test('acceptance 5: in an empty app, a published course is listed and on the map
     await button(page, /^Dahab Town/).click();
     await field(page, 'Start date').fill(`${YEAR}-03-13`);
     await field(page, 'Capacity').fill('2');
-    await expectAccessible(page);
     await button(page, 'Publish').click();
     await expect(shown(page, 'Your activity is published.')).toBeVisible();
 

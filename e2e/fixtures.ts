@@ -33,10 +33,21 @@ export const shown = (page: Page, text: string | RegExp) =>
 export const button = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true }).last();
 
+/** axe's serious and critical findings, by all its rules or by those named. */
+export async function accessFaults(page: Page, rules?: string[]) {
+  // Loading axe takes longer than running it, so a page that has it is given an empty script.
+  const axeSource = (await page.evaluate(() => 'axe' in window)) ? ';' : undefined;
+  const axe = new AxeBuilder({ page, axeSource }).setLegacyMode();
+  const options = { resultTypes: ['violations' as const], runOnly: rules };
+  const { violations } = await axe.options(options).analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(({ id, nodes }) => `${id}: ${nodes[0].html} ${nodes[0].failureSummary}`);
+}
+
+/** For a state that access.spec.ts does not reach. */
 export async function expectAccessible(page: Page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  const grave = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
-  expect(grave.map(({ id, nodes }) => `${id}: ${nodes[0].html}`)).toEqual([]);
+  expect(await accessFaults(page)).toEqual([]);
 }
 
 function watch(context: BrowserContext, faults: string[]) {

@@ -12,7 +12,6 @@ test('two strangers become friends and partners, until one blocks the other', as
   await page.goto('/community');
   await button(page, 'Show my code').click();
   await expect(page.getByRole('img', { name: 'QR code of your personal link' })).toBeVisible();
-  await expectAccessible(page);
   await page.keyboard.press('Escape');
 
   const his = await pageOf(lukasz);
@@ -39,7 +38,6 @@ test('two strangers become friends and partners, until one blocks the other', as
   await button(his, 'More options').click();
   await button(his, /Report$/).click();
   await his.getByRole('radio', { name: 'Spam or scam' }).click();
-  await expectAccessible(his);
   await button(his, 'Send report').click();
   await expect(shown(his, 'Report sent. Thank you.')).toBeVisible();
   await button(his, 'More options').click();
@@ -51,7 +49,6 @@ test('two strangers become friends and partners, until one blocks the other', as
 
   await his.goto('/settings/blocked');
   await expect(button(his, 'Unblock Mia')).toBeVisible();
-  await expectAccessible(his);
   await button(his, 'Unblock Mia').click();
   await expect(shown(his, 'Mia is unblocked.')).toBeVisible();
 });
@@ -93,7 +90,6 @@ test('acceptance 11: a certification marked private is not on the profile', asyn
   await signIn(page, other);
   await page.goto(`/diver/${mia.username}`);
   await expect(shown(page, 'Rescue Diver')).toBeVisible();
-  await expectAccessible(page);
 
   const hers = await pageOf(mia);
   await hers.goto('/profile');
@@ -121,7 +117,6 @@ test('acceptance 12: Back from an activity opened in Community returns there', a
   await signIn(page, me);
   await page.goto('/community');
   await expect(shown(page, dive.title)).toBeVisible();
-  await expectAccessible(page);
 
   for (const back of [() => button(page, 'Back').click(), () => page.goBack()]) {
     await shown(page, dive.title).click();

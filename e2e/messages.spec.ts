@@ -1,15 +1,7 @@
 import type { Page } from '@playwright/test';
 import { serveProcess } from '../api/test/process';
 import { signUpDiver } from '../api/test/remote';
-import {
-  button,
-  expect,
-  expectAccessible,
-  inDays,
-  shown,
-  startEmptyServer,
-  test,
-} from './fixtures';
+import { button, expect, inDays, shown, startEmptyServer, test } from './fixtures';
 
 /** Opens the app and waits for its socket, since a push is for an app that is open. */
 async function openConnected(page: Page, address: string) {
@@ -44,7 +36,6 @@ test('acceptance 8: a new start date is pushed only to those who want it', async
   ]);
 
   await expect(offPage.getByRole('switch')).toHaveCount(6);
-  await expectAccessible(offPage);
   const toggle = offPage.getByRole('switch', { name: 'Activity changes' });
   expect(await toggle.boundingBox()).toMatchObject({ width: 44, height: 44 });
   await toggle.click();
@@ -63,7 +54,6 @@ test('acceptance 8: a new start date is pushed only to those who want it', async
   expect(await offPage.getByText(sentence).count()).toBe(0);
   await button(offPage, 'Notifications, 1 new').click();
   await expect(shown(offPage, sentence)).toBeVisible();
-  await expectAccessible(offPage);
   await button(offPage, 'Mark all as read').click();
   await expect.poll(() => off.get('/notifications/unread')).toEqual({ count: 0 });
 });
@@ -82,10 +72,8 @@ test('two divers chat through a server restart, and nothing is lost', async ({ p
     await say(anaPage, 'Dive at nine?');
     await expect(shown(anaPage, /· Sent$/)).toBeVisible();
     await expect(benPage.getByRole('tab', { name: 'Messages, 1 new' })).toBeVisible();
-    await expectAccessible(benPage);
     await shown(benPage, 'Dive at nine?').click();
     await expect(shown(anaPage, /· Read$/)).toBeVisible();
-    await expectAccessible(anaPage);
 
     await box(benPage).fill('Nine is good');
     await benPage.context().setOffline(true);

@@ -17,7 +17,6 @@ async function postTrip(page: Page, from: number, to: number) {
     .click();
   await page.getByLabel('First day').fill(day(from));
   await page.getByLabel('Last day').fill(day(to));
-  await expectAccessible(page);
   await button(page, 'Post trip').click();
   await expect(shown(page, 'Other divers can find you for this trip')).toBeVisible();
 }
@@ -49,7 +48,6 @@ test('two strangers go from overlapping trips to friends, partners and a pair on
   await expect(shown(page, /Lee has a trip to Kralendijk.* that overlaps yours/)).toBeVisible();
   await expect(shown(page, '5 days in common')).toBeVisible();
   await expect(shown(page, 'Wrecks')).toBeVisible();
-  await expectAccessible(page);
 
   await button(page, 'Add friend').click();
   await button(his, 'Accept').click();
@@ -63,7 +61,6 @@ test('two strangers go from overlapping trips to friends, partners and a pair on
   await button(page, 'Invite a partner').click();
   await button(page, 'Invite: Lee').click();
   await expect(shown(page, /^Invited$/)).toBeVisible();
-  await expectAccessible(page);
   await page.keyboard.press('Escape');
 
   await his.getByRole('radio', { name: 'Friends' }).click();

@@ -26,10 +26,8 @@ test('acceptance 10: equipment serviced 11 months ago, every 12, is due soon, of
   await page.getByLabel('Name', { exact: true }).fill('Travel regulator');
   await page.getByLabel('Last service').fill(shiftMonths(today, -11));
   await page.getByLabel('Service interval in months').fill('12');
-  await expectAccessible(page);
   await button(page, 'Save').click();
   await expect(shown(page, 'Due soon')).toBeVisible();
-  await expectAccessible(page);
 
   const visibility = page.getByRole('switch', { name: 'Show Travel regulator on my profile' });
   await expect(visibility).not.toBeChecked();
@@ -59,7 +57,6 @@ test('a HEIC card and an oversized avatar are converted before they are sent', a
   await expect(shown(page, 'This file is not a JPEG, PNG or PDF.')).toBeVisible();
   await choose(page, 'Choose photo: Card photo', 'card.jpg', HEIC);
   await expect(shown(page, 'Attached')).toBeVisible();
-  await expectAccessible(page);
   await button(page, 'Save').click();
   await expect(shown(page, 'BSAC · Rescue level')).toBeVisible();
 
@@ -79,7 +76,6 @@ test('a HEIC card and an oversized avatar are converted before they are sent', a
     .toBuffer();
   await choose(page, 'Choose photo: Profile photo', 'me.png', noise);
   await expect(shown(page, 'Attached')).toBeVisible();
-  await expectAccessible(page);
   await button(page, 'Save').click();
   await expect(shown(page, /^@.* · Valletta/)).toBeVisible();
   await expect
@@ -114,7 +110,6 @@ test('a document’s upload is retried, shown by our own reader, saved and delet
     ...canvas.getContext('2d').getImageData(20, 20, 1, 1).data,
   ]);
   expect(pixel).toEqual([0, 0, 0, 255]);
-  await expectAccessible(page);
   const download = page.waitForEvent('download');
   await button(page, 'Save or share').click();
   expect(await readFile(await (await download).path())).toEqual(PDF);
@@ -136,10 +131,8 @@ test('a guest’s theme moves to the account, and the page follows the language'
   await page.getByRole('tab', { name: 'Dark' }).click();
   await page.getByRole('tab', { name: 'Español' }).click();
   await expect(page.locator('html')).toHaveAttribute('lang', 'es');
-  await expectAccessible(page);
   await button(page, /Acerca de/).click();
   await expect(shown(page, /OpenStreetMap, ODbL/)).toBeVisible();
-  await expectAccessible(page);
 
   await signIn(page, diver);
   await page.reload();

@@ -38,7 +38,6 @@ test('acceptance 9: a guest saves a condition, signs in, and finds the note inta
   await button(page, 'Add conditions').click();
   await page.getByLabel('Water (°C)').fill('21,5');
   await page.getByLabel('Note', { exact: true }).fill('Surge at the entry');
-  await expectAccessible(page);
   await button(page, 'Save').click();
   await signInThroughSheet(page, diver);
   await expect(page.getByLabel('Note', { exact: true })).toHaveValue('Surge at the entry');
@@ -46,7 +45,6 @@ test('acceptance 9: a guest saves a condition, signs in, and finds the note inta
   await button(page, 'Save').click();
   await expect(shown(page, '21.5 °C')).toBeVisible();
   await expect(shown(page, 'Surge at the entry')).toBeVisible();
-  await expectAccessible(page);
 });
 
 test("a guest's photo survives the sign-in, and is listed as a thumbnail", async ({
@@ -62,7 +60,6 @@ test("a guest's photo survives the sign-in, and is listed as a thumbnail", async
   await (await chooser).setFiles({ name: 'arch.jpg', mimeType: 'image/jpeg', buffer });
   await expect(shown(page, 'arch.jpg')).toBeVisible();
   await page.getByLabel('Caption').fill('The arch');
-  await expectAccessible(page);
   await button(page, 'Save').click();
   await signInThroughSheet(page, diver);
   await expect(shown(page, 'arch.jpg')).toBeVisible();
