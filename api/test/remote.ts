@@ -50,22 +50,15 @@ export function remote(serverUrl: string, token?: string) {
   };
 }
 
-async function enter(serverUrl: string, path: string, body: object) {
-  const { token, user } = await remote(serverUrl).post(path, body);
-  return { ...user, token, ...remote(serverUrl, token) };
-}
-
-export function signUpDiver(serverUrl: string, displayName = unique('Diver')) {
+export async function signUpDiver(serverUrl: string, displayName = unique('Diver')) {
   const username = unique('diver');
-  return enter(serverUrl, '/auth/sign-up', {
+  const { token, user } = await remote(serverUrl).post('/auth/sign-up', {
     username,
     displayName,
     email: `${username}@example.com`,
     password: PASSWORD,
   });
+  return { ...user, token, ...remote(serverUrl, token) };
 }
-
-export const signInFixedUser = (serverUrl: string) =>
-  enter(serverUrl, '/auth/password', FIXED_USER);
 
 export type RemoteDiver = Awaited<ReturnType<typeof signUpDiver>>;

@@ -7,7 +7,7 @@ import { removeCopies } from '@/features/files/temporary-copies';
 import { queryClient } from '@/lib/api';
 import { SERVER_URL } from '@/lib/server-url';
 import { useSession } from '@/stores/session';
-import { signInFixedUser, signUpDiver, type RemoteDiver } from '../../api/test/remote';
+import { signUpDiver, type RemoteDiver } from '../../api/test/remote';
 import { DateTimePickerAndroid } from './mocks/date-picker';
 import { setConnected } from './mocks/netinfo';
 import { keychain } from './mocks/secure-store';
@@ -16,7 +16,6 @@ export { FIXED_USER, inDays, PASSWORD, unique } from '../../api/test/remote';
 export { screen, waitFor, within } from '@testing-library/react-native';
 
 export const newDiver = (displayName?: string) => signUpDiver(SERVER_URL, displayName);
-export const fixedUser = () => signInFixedUser(SERVER_URL);
 
 // Unmounting takes a turn of the event loop, and React cannot start another tree during it.
 let closing: Promise<void> | undefined;
