@@ -62,6 +62,12 @@ export function ensureSignedIn(): Promise<boolean> {
   return signedIn;
 }
 
+/** The server refused the token, so the diver is asked to sign in again. */
+export function expireSession(): void {
+  useSession.setState({ expired: true });
+  void ensureSignedIn();
+}
+
 /** Wraps a tap's action, so that a guest signs in first and the action then goes ahead. */
 export function afterSignIn(action: () => unknown): () => void {
   return () => void ensureSignedIn().then((signedIn) => signedIn && action());

@@ -6,7 +6,7 @@ import { removeCopies } from '@/features/files/temporary-copies';
 import { call, needsSignIn, queryClient, routeKey, useRouteQuery } from '@/lib/api';
 import { clearCache } from '@/lib/api/cache';
 import {
-  ensureSignedIn,
+  expireSession,
   keepCredentials,
   SECRET_NAME,
   storedCredentials,
@@ -56,10 +56,7 @@ export async function endingSession(request: () => Promise<void>): Promise<void>
     await forgetSession();
     await removeCopies();
   } catch (error) {
-    if (needsSignIn(error)) {
-      useSession.setState({ expired: true });
-      void ensureSignedIn();
-    }
+    if (needsSignIn(error)) expireSession();
     throw error;
   } finally {
     useSession.setState({ ending: false });

@@ -1,5 +1,6 @@
 import { ACTIVITY_TYPES } from '@dive/core/activities';
 import { latitude, longitude, text } from '@dive/core/contract';
+import { SORTS } from '@dive/core/discover';
 import { countryCode } from '@dive/core/places';
 import { useMemo } from 'react';
 import * as z from 'zod';
@@ -33,7 +34,7 @@ export const search = z.object({
   dates: dateChoice.nullable().catch(null),
   types: z.array(z.enum(ACTIVITY_TYPES)).catch([]),
   flags: z.array(z.enum(FLAG_NAMES)).catch([]),
-  sort: z.enum(['soonest', 'nearest']).catch('soonest'),
+  sort: z.enum(SORTS).catch('soonest'),
   view: z.enum(['list', 'map']).catch('list'),
 });
 export type Search = z.output<typeof search>;

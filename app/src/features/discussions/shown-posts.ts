@@ -1,21 +1,10 @@
 import type { Page } from '@dive/core/contract';
 import type { Post } from '@dive/core/discussions';
 import type { InfiniteData, QueryKey } from '@tanstack/react-query';
-import { queryClient } from '@/lib/api';
+import { editPages, queryClient } from '@/lib/api';
 
-/** Shows a change ahead of the list's reload, which takes a request for each page. */
 function replacePost(key: QueryKey, id: string, by: (post: Post) => Post[]): void {
-  queryClient.setQueryData<InfiniteData<Page<Post>>>(
-    key,
-    (list) =>
-      list && {
-        ...list,
-        pages: list.pages.map((page) => ({
-          ...page,
-          items: page.items.flatMap((post) => (post.id === id ? by(post) : [post])),
-        })),
-      },
-  );
+  editPages<Post>(key, (posts) => posts.flatMap((post) => (post.id === id ? by(post) : [post])));
 }
 
 export function showDeleted(key: QueryKey, id: string): void {

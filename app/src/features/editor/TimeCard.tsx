@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components';
+import { joinFacts } from '@/features/registrations/wording';
 import { formatInstant, formatZone } from '@/lib/dates';
 import { SearchPicker } from '../places/SearchPicker';
 import { ClockField } from './ClockField';
@@ -45,7 +46,7 @@ export function TimeCard({ form }: { form: ActivityForm }): ReactNode {
         value={formatZone(zone.value)}
         prompt={t('editor.zoneSearch')}
         finds={['places']}
-        captionOf={({ area, timeZone }) => [formatZone(timeZone), area].filter(Boolean).join(' · ')}
+        captionOf={({ area, timeZone }) => joinFacts(formatZone(timeZone), area)}
         onChoose={({ place }) => place && zone.onChange(place.timeZone)}
       />
     </Card>

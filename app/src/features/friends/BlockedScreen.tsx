@@ -1,5 +1,5 @@
 import { blockRoutes, type Block } from '@dive/core/friends';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Avatar,
@@ -12,18 +12,16 @@ import {
   SignedInOnly,
 } from '@/components';
 import { call, queryClient, useAction, usePagedQuery } from '@/lib/api';
+import { useMarks } from '@/lib/use-marks';
 import { showToast } from '@/stores/toast';
 
 export function BlockedScreen(): ReactNode {
   const { t } = useTranslation();
   const { query, items } = usePagedQuery(blockRoutes.list, { query: {} });
-  const [lifted, setLifted] = useState<string[]>([]);
+  const lifted = useMarks();
   const unblock = useAction({
     write: ({ id }: Block) => call(blockRoutes.remove, { params: { id } }),
-    optimistic: ({ id }) => {
-      setLifted((ids) => [...ids, id]);
-      return () => setLifted((ids) => ids.filter((other) => other !== id));
-    },
+    optimistic: ({ id }) => lifted.add(id),
     onDone: (_, { diver }) => {
       showToast(t('friends.blocked.lifted', { name: diver.displayName }));
       void queryClient.invalidateQueries();
@@ -35,7 +33,7 @@ export function BlockedScreen(): ReactNode {
     <Screen title={t('friends.blocked.title')} scroll={false}>
       <SignedInOnly {...about} title={t('friends.blocked.title')}>
         <PagedList
-          paged={{ query, items: items.filter(({ id }) => !lifted.includes(id)) }}
+          paged={{ query, items: items.filter(({ id }) => !lifted.has(id)) }}
           render={(block) => {
             const { displayName, username, avatarUrl } = block.diver;
             return (

@@ -1,10 +1,8 @@
 import type { Activity, RegistrationStatus } from '@dive/core/activities';
-import type { Page } from '@dive/core/contract';
 import { registrationRoutes, type Participant } from '@dive/core/registrations';
-import type { InfiniteData } from '@tanstack/react-query';
 import type { TFunction } from 'i18next';
 import { joinFacts } from '@/features/registrations/wording';
-import { queryClient, routeKey, usePagedQuery, type Paged } from '@/lib/api';
+import { editPages, routeKey, usePagedQuery, type Paged } from '@/lib/api';
 
 const PAGE_SIZE = 50;
 
@@ -21,18 +19,9 @@ export function useParticipants(id: string, status?: RegistrationStatus): Paged<
   );
 }
 
-/** Shows a change ahead of the list's reload, which takes a request for each page. */
 export function showParticipant(changed: Participant): void {
-  queryClient.setQueriesData<InfiniteData<Page<Participant>>>(
-    { queryKey: routeKey(registrationRoutes.list) },
-    (list) =>
-      list && {
-        ...list,
-        pages: list.pages.map((page) => ({
-          ...page,
-          items: page.items.map((one) => (one.id === changed.id ? changed : one)),
-        })),
-      },
+  editPages<Participant>(routeKey(registrationRoutes.list), (participants) =>
+    participants.map((one) => (one.id === changed.id ? changed : one)),
   );
 }
 

@@ -1,7 +1,5 @@
-import type { Page } from '@dive/core/contract';
 import { messageRoutes, type Message, type ReadMark } from '@dive/core/messages';
-import type { InfiniteData } from '@tanstack/react-query';
-import { queryClient, reload, routeKey, usePagedQuery, type Paged } from '@/lib/api';
+import { editPages, queryClient, reload, routeKey, usePagedQuery, type Paged } from '@/lib/api';
 
 const PAGE_SIZE = 40;
 
@@ -19,14 +17,7 @@ function editHistory(peerId: string, edit: (items: Message[], page: number) => M
   const [query] = queryClient.getQueryCache().findAll({ queryKey });
   // A reply already on its way would undo the edit, and an edit would make a stale copy look fresh.
   const needsFetch = query && (query.state.fetchStatus !== 'idle' || query.state.isInvalidated);
-  queryClient.setQueriesData<InfiniteData<Page<Message>>>(
-    { queryKey },
-    (data) =>
-      data && {
-        ...data,
-        pages: data.pages.map((page, index) => ({ ...page, items: edit(page.items, index) })),
-      },
-  );
+  editPages(queryKey, edit);
   if (needsFetch) void reload({ queryKey });
   for (const route of [messageRoutes.conversations, messageRoutes.unread])
     void reload({ queryKey: routeKey(route) });

@@ -5,6 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Notice, Row, SearchField, SectionLabel, Text } from '@/components';
+import { joinFacts } from '@/features/registrations/wording';
 import { errorMessage, useRouteQuery } from '@/lib/api';
 import { wordProblem } from '@/lib/i18n';
 import { useDebounced } from '@/lib/use-debounced';
@@ -73,10 +74,7 @@ function Matches(props: Omit<PlaceSearchProps, 'prompt'> & { typed: string }): R
           key={`${place.kind} ${place.label} ${place.lat}`}
           icon="map-pin"
           title={place.name}
-          caption={
-            captionOf?.(place) ??
-            [t(`places.kinds.${place.kind}`), place.area].filter(Boolean).join(' · ')
-          }
+          caption={captionOf?.(place) ?? joinFacts(t(`places.kinds.${place.kind}`), place.area)}
           onPress={() => onChoose({ lat: place.lat, lon: place.lon, place })}
         />
       ))}

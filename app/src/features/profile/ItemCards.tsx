@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, QueryFallback, Row, Text } from '@/components';
+import { joinFacts } from '@/features/registrations/wording';
 import { formatDay, today } from '@/lib/dates';
 import { DueBadge } from './DueBadge';
 import { useCertifications, useDocuments, useEquipment, type ItemsQuery } from './queries';
@@ -51,13 +52,11 @@ export function CertificationsCard(): ReactNode {
         <Row
           icon="award"
           title={card.level}
-          caption={[
+          caption={joinFacts(
             card.agency,
             card.rank && t('profile.rankLevel', { rank: t(`profile.ranks.${card.rank}`) }),
             card.issuedOn?.slice(0, 4),
-          ]
-            .filter(Boolean)
-            .join(' · ')}
+          )}
           onPress={() => router.push(`/certification/${card.id}`)}
           trailing={<ItemSwitch routes={certificationRoutes} item={card} name={card.level} />}
         />

@@ -1,6 +1,6 @@
 import type { IconName } from '@/components';
 
-/** In the order shown. Each is a route group with a stack of its own. */
+/** In the order shown. Each is a route group with a stack of its own; `browse` is Discover. */
 export const TABS = [
   { name: 'browse', icon: 'compass' },
   { name: 'calculators', icon: 'sliders' },

@@ -7,7 +7,7 @@ import {
 } from '@dive/core/contract';
 import { create, isAxiosError, isCancel, type AxiosRequestConfig } from 'axios';
 import { useConnection } from '@/stores/connection';
-import { ensureSignedIn, useSession } from '@/stores/session';
+import { ensureSignedIn, expireSession, useSession } from '@/stores/session';
 import { currentLanguage, i18n, wordProblem } from '../i18n';
 import { SERVER_URL } from '../server-url';
 import { ApiError, needsSignIn } from './error';
@@ -35,10 +35,7 @@ function explain(error: unknown): unknown {
 
 function noteRefusedToken(token: string | undefined): void {
   const { credentials, ending } = useSession.getState();
-  if (token && credentials?.token === token && !ending) {
-    useSession.setState({ expired: true });
-    void ensureSignedIn();
-  }
+  if (token && credentials?.token === token && !ending) expireSession();
 }
 
 /**

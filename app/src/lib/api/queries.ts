@@ -47,6 +47,21 @@ export async function reload(filters: QueryFilters): Promise<void> {
   await queryClient.invalidateQueries(filters);
 }
 
+/** Shows a change ahead of a paged list's reload, which takes a request for each page. */
+export function editPages<Item>(
+  queryKey: QueryKey,
+  edit: (items: Item[], page: number) => Item[],
+): void {
+  queryClient.setQueriesData<InfiniteData<Page<Item>>>(
+    { queryKey },
+    (list) =>
+      list && {
+        ...list,
+        pages: list.pages.map((page, index) => ({ ...page, items: edit(page.items, index) })),
+      },
+  );
+}
+
 function commonOptions({ offline, keepPrevious, enabled: _, ...rest }: CommonOptions): object {
   const owner = cacheOwner();
   // One account's last reply never stands in for another's.

@@ -1,4 +1,4 @@
-import { isActive, phaseOf, type Requirement } from '@dive/core/activities';
+import { isActive, isOver, phaseOf, type Requirement } from '@dive/core/activities';
 import { requirementsOf } from '@dive/core/registrations';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -64,7 +64,7 @@ export function Checklist({ activity }: SectionProps): ReactNode {
   const requirements = requirementsOf(activity);
   const own = activity.standing;
   const mayTakePart = isActive(own?.status)
-    ? phase !== 'cancelled' && phase !== 'finished'
+    ? !isOver(phase)
     : phase === 'open' && !own?.canManage && own?.status !== 'rejected';
   const standing = mayTakePart ? own : undefined;
   const isAsking = standing && !isActive(standing.status);

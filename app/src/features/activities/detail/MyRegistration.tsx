@@ -1,4 +1,4 @@
-import { isActive, phaseOf } from '@dive/core/activities';
+import { isActive, isOver, phaseOf } from '@dive/core/activities';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,7 +13,7 @@ export function MyRegistration({ activity }: SectionProps): ReactNode {
   const { id, registration } = activity;
   const phase = phaseOf(activity, useNow());
   if (!registration || !isActive(registration.status)) return null;
-  if (phase === 'finished' || phase === 'cancelled') return null;
+  if (isOver(phase)) return null;
   return (
     <Card title={t('registrations.mine.title')}>
       <Row

@@ -1,4 +1,4 @@
-import { isActive, phaseOf } from '@dive/core/activities';
+import { isActive, isOver, phaseOf } from '@dive/core/activities';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Row } from '@/components';
@@ -14,7 +14,7 @@ function Deadline({ activity }: SectionProps): ReactNode {
   const { regDeadline, startAt, timeZone, regMode } = activity;
   const phase = phaseOf(activity, useNow());
   const deadline = formatInstant(regDeadline ?? startAt, timeZone);
-  if (phase === 'cancelled' || phase === 'finished') return null;
+  if (isOver(phase)) return null;
   if (phase === 'closed' || phase === 'inProgress') {
     return <Row icon="lock" tone="muted" title={t('registrations.when.closedOn', { deadline })} />;
   }

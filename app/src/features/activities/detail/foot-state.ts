@@ -1,4 +1,4 @@
-import { isActive, phaseOf, type Phase } from '@dive/core/activities';
+import { isActive, isOver, phaseOf, type Phase } from '@dive/core/activities';
 import type { TFunction } from 'i18next';
 import type { IconName, Tone } from '@/components';
 import { joinFacts, requirementName, statusLook } from '@/features/registrations/wording';
@@ -41,7 +41,7 @@ function wordPhase(t: TFunction, activity: ShownActivity, phase: Phase): FootWor
 function wordStanding(t: TFunction, activity: ShownActivity, phase: Phase): FootWords {
   const { status, waitlistPosition = null, unmet, canManage } = activity.standing ?? {};
   const general = wordPhase(t, activity, phase);
-  if (phase === 'cancelled' || phase === 'finished') return general;
+  if (isOver(phase)) return general;
   if (status && status !== 'cancelled') {
     const look = statusLook(t, status, waitlistPosition);
     if (phase === 'inProgress') return { ...general, caption: look.label };

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Button, COLUMN, Notice, Row, SectionLabel, Text, type IconName } from '@/components';
 import { TYPE_ICONS } from '@/features/activities/look';
+import { joinFacts } from '@/features/registrations/wording';
 import { errorMessage } from '@/lib/api';
 import { formatDay } from '@/lib/dates';
 import { useIsOnline } from '@/stores/connection';
@@ -87,9 +88,6 @@ function Matches({ typed, choose }: { typed: string; choose: Choose }): ReactNod
       if (dates) changeSearch({ dates });
       action?.();
     });
-  const line = (...parts: (string | null | undefined)[]): string =>
-    parts.filter(Boolean).join(' · ');
-
   return (
     <>
       {!isOnline && <Notice icon="wifi-off" message={t('discover.search.offline')} />}
@@ -101,7 +99,7 @@ function Matches({ typed, choose }: { typed: string; choose: Choose }): ReactNod
             key={`${place.label} ${place.lat} ${place.lon}`}
             icon={PLACE_ICONS[place.kind] ?? 'sun'}
             title={place.name}
-            caption={line(place.area, when)}
+            caption={joinFacts(place.area, when)}
             onPress={withDates(() => searchPlace(whereOf(place)))}
           />
         ))}
@@ -113,7 +111,7 @@ function Matches({ typed, choose }: { typed: string; choose: Choose }): ReactNod
             icon="droplet"
             tone="good"
             title={name}
-            caption={line(area)}
+            caption={joinFacts(area)}
             onPress={choose(() => router.push(`/site/${id}`))}
           />
         ))}
@@ -124,7 +122,7 @@ function Matches({ typed, choose }: { typed: string; choose: Choose }): ReactNod
             key={id}
             icon={TYPE_ICONS[type]}
             title={title}
-            caption={line(formatDay(dayIn(startAt, timeZone), 'weekdayDayMonth'), placeName)}
+            caption={joinFacts(formatDay(dayIn(startAt, timeZone), 'weekdayDayMonth'), placeName)}
             onPress={choose(() => router.push(`/activity/${id}`))}
           />
         ))}

@@ -3,10 +3,8 @@ import { SPOKEN_LANGUAGE_NAMES, type Interest, type SpokenLanguage } from '@dive
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Pill, PillRow, Row, SectionLabel } from '@/components';
+import { joinFacts } from '@/features/registrations/wording';
 import { formatDay, today } from '@/lib/dates';
-
-const joined = (...parts: (string | null | undefined)[]): string =>
-  parts.filter(Boolean).join(' · ');
 
 function Group({ label, children }: { label: string; children: ReactNode[] }): ReactNode {
   if (children.length === 0) return null;
@@ -27,7 +25,7 @@ export function PublicCards({ profile }: { profile: PublicProfile }): ReactNode 
           key={id}
           icon="award"
           title={level}
-          caption={joined(
+          caption={joinFacts(
             agency,
             rank ? null : t('friends.profile.specialty'),
             issuedOn?.slice(0, 4),
@@ -69,7 +67,7 @@ export function PublicDetails({ profile }: { profile: PublicProfile }): ReactNod
             key={id}
             icon="tool"
             title={name}
-            caption={joined(
+            caption={joinFacts(
               t(`profile.equipmentKinds.${kind}`),
               lastServiceOn && t('friends.profile.serviced', { date: formatDay(lastServiceOn) }),
             )}

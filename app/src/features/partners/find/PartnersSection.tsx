@@ -1,11 +1,11 @@
-import { accountRoutes, type User } from '@dive/core/accounts';
+import type { User } from '@dive/core/accounts';
 import type { Trip } from '@dive/core/partners';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Card, Chip, EmptyState, QueryFallback, Row, SignedInOnly } from '@/components';
-import { useRouteQuery } from '@/lib/api';
+import { useMe } from '@/features/accounts/session';
 import { formatDay, formatDayRange } from '@/lib/dates';
 import { choosePlace, HOME, useChosenPlace } from '../chosen-place';
 import { useTrips } from '../queries';
@@ -95,7 +95,7 @@ function Finder({ me, trips }: { me: User; trips: Trip[] }): ReactNode {
 
 export function PartnersSection(): ReactNode {
   const { t } = useTranslation();
-  const me = useRouteQuery(accountRoutes.me, {}, { offline: true });
+  const me = useMe();
   const trips = useTrips();
   // A notification names the trip that it is about.
   const named = useLocalSearchParams<{ trip?: string }>().trip;

@@ -1,6 +1,6 @@
 import { isActive } from '@dive/core/activities';
 import { invitationRoutes } from '@dive/core/partners';
-import { Fragment, useState, type ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Avatar, IconButton, Notice, SectionLabel, Text } from '@/components';
@@ -8,21 +8,19 @@ import { ActivityCard } from '@/features/activities/ActivityCard';
 import type { SectionProps } from '@/features/activities/detail/use-activity';
 import { ShowMore } from '@/features/friends/ShowMore';
 import { call, useAction, usePagedQuery } from '@/lib/api';
+import { useMarks } from '@/lib/use-marks';
 
 /** Invitations that wait for me, in Community. With none, it takes no room. */
 export function Invitations(): ReactNode {
   const { t } = useTranslation();
   const { items, query } = usePagedQuery(invitationRoutes.received, { query: { limit: 3 } });
-  const [dismissed, setDismissed] = useState<string[]>([]);
+  const dismissed = useMarks();
   const dismiss = useAction({
     write: (id: string) => call(invitationRoutes.dismiss, { params: { id } }),
     refreshes: [invitationRoutes.received],
-    optimistic(id) {
-      setDismissed((ids) => [...ids, id]);
-      return () => setDismissed((ids) => ids.filter((other) => other !== id));
-    },
+    optimistic: dismissed.add,
   });
-  const shown = items.filter(({ id }) => !dismissed.includes(id));
+  const shown = items.filter(({ id }) => !dismissed.has(id));
   if (shown.length === 0) return null;
   return (
     <>

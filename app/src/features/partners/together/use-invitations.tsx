@@ -1,9 +1,10 @@
 import type { Person } from '@dive/core/accounts';
 import { invitationRoutes } from '@dive/core/partners';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Pill } from '@/components';
 import { call, useAction, useRouteQuery } from '@/lib/api';
+import { useMarks } from '@/lib/use-marks';
 
 export interface Invitee {
   activityId: string;
@@ -22,18 +23,15 @@ const keyOf = ({ activityId, friend }: Invitee): string => `${activityId} ${frie
 export function useInvitations(of: { activityId: string } | { inviteeId: string }): Invitations {
   const { t } = useTranslation();
   const { data } = useRouteQuery(invitationRoutes.sent, { query: { ...of, limit: 100 } });
-  const [justSent, setJustSent] = useState<string[]>([]);
+  const justSent = useMarks();
   const { run } = useAction({
     write: ({ activityId: id, friend: { username } }: Invitee) =>
       call(invitationRoutes.send, { params: { id }, body: { username } }),
     refreshes: [invitationRoutes.sent],
-    optimistic(invitee) {
-      setJustSent((keys) => [...keys, keyOf(invitee)]);
-      return () => setJustSent((keys) => keys.filter((key) => key !== keyOf(invitee)));
-    },
+    optimistic: (invitee) => justSent.add(keyOf(invitee)),
   });
   const isInvited = (invitee: Invitee): boolean =>
-    justSent.includes(keyOf(invitee)) ||
+    justSent.has(keyOf(invitee)) ||
     !!data?.items.some(
       (sent) => sent.activityId === invitee.activityId && sent.inviteeId === invitee.friend.id,
     );
