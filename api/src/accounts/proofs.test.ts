@@ -149,13 +149,13 @@ describe('an unproven address', () => {
     await open(noa.confirmation.code);
     const give = (email: string, currentPassword = PASSWORD) =>
       noa.put('/me/email', { email, currentPassword });
-    expect(await give('noa@example.org', '')).toMatchObject(refused(403, 'wrong_current_password'));
-    expect(await give(noa.email)).toMatchObject(refused(409, 'address_in_use'));
+    expect(await give('noa@example.org', '')).toMatchObject(refusal(403, 'wrong_current_password'));
+    expect(await give(noa.email)).toMatchObject(refusal(409, 'address_in_use'));
     expect((await give('noa@exmaple.org')).status).toBe(204);
     expect((await give(' Noa@Example.org')).status).toBe(204);
     expect((await noa.get('/me/account')).body.emailVerified).toBe(false);
     expect((await open(await codeFor('noa@example.org'), {}, noa)).body.user.id).toBe(noa.id);
-    expect(await give('other@example.org')).toMatchObject(refused(409, 'address_confirmed'));
+    expect(await give('other@example.org')).toMatchObject(refusal(409, 'address_confirmed'));
   });
 });
 
