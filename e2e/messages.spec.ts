@@ -124,4 +124,11 @@ test('a result and an activity are sent to a buddy, and each Message button open
     await button(benPage, name).click();
     await expect(shown(benPage, /35\s?%/)).toBeVisible();
   }
+
+  const box = benPage.getByRole('textbox', { name: 'Message' }).last();
+  await box.fill('Two');
+  await expect(button(benPage, 'Send')).toBeEnabled();
+  for (const key of ['Shift+Enter', '!', 'Enter']) await box.press(key);
+  await expect(box).toHaveValue('');
+  await expect.poll(async () => (await ana.get(`/messages?with=${ben.id}`)).items[0].body).toBe('Two\n!');
 });

@@ -11,7 +11,7 @@ import { Thread } from './Thread';
 
 export function ChatScreen(): ReactNode {
   const { t } = useTranslation();
-  const { username } = useLocalSearchParams<{ username: string }>();
+  const { username, about } = useLocalSearchParams<{ username: string; about?: string }>();
   const query = useRouteQuery(messageRoutes.peer, { params: { username } });
   const isConnected = useIsConnected();
   const peer = hasStatus(query.error, 404) ? undefined : query.data;
@@ -43,7 +43,7 @@ export function ChatScreen(): ReactNode {
           />
         </>
       }
-      footer={<Composer peerId={peer.id} />}
+      footer={<Composer peerId={peer.id} about={about} />}
     >
       <Thread peer={peer} />
     </Screen>

@@ -73,6 +73,25 @@ test('a conversation is read and answered, and a drop keeps the draft and misses
   expect(items.map(({ body }) => body)).toEqual(['Nine is good', 'Bring a torch', 'Dive at nine?']);
 });
 
+test('the first message to an organizer names the activity', async () => {
+  const [organizer, diver] = await Promise.all([newDiver(), newDiver()]);
+  const { id } = await organizer.publish();
+  await openApp(`/activity/${id}`, diver);
+  await press('Message the organizer');
+  await screen.findByText('Goes with your message');
+  await connected();
+  for (const text of ['Can I rent a suit?', 'Size M']) {
+    await type('Message', text);
+    await press('Send');
+  }
+  await waitFor(async () =>
+    expect((await organizer.get(`/messages?with=${diver.id}`)).items).toMatchObject([
+      { body: 'Size M', activity: null },
+      { body: 'Can I rent a suit?', activity: { id } },
+    ]),
+  );
+});
+
 test('a refused message keeps its text and says why, until sign-out', async () => {
   const [ana, ben] = await Promise.all([newDiver(), newDiver()]);
   await openApp(`/chat/${ana.username}`, ben);

@@ -11,6 +11,7 @@ const outgoing = z.object({
   clientId: z.string(),
   to: z.string(),
   body: z.string(),
+  activityId: z.string().optional(),
   sentAt: z.number(),
   /** Set once it is no longer being sent: the server's reason, or '' when there was no answer. */
   failure: z.string().optional(),
@@ -58,15 +59,15 @@ export function noteFailure(clientId: string, failure: string): void {
 }
 
 /** Safe to repeat: the server stores one message for each `clientId`. */
-export function transmit({ clientId, to, body }: Outgoing): void {
+export function transmit({ clientId, to, body, activityId }: Outgoing): void {
   amend(clientId, { sentAt: Date.now(), failure: undefined });
-  useSocket.getState().send?.({ type: 'message.send', to, body, clientId });
+  useSocket.getState().send?.({ type: 'message.send', to, body, activityId, clientId });
 }
 
-export function sendDraft(to: string): void {
+export function sendDraft(to: string, activityId?: string): void {
   const body = useUnsent.getState().drafts[to]?.trim();
   if (!body) return;
-  const message = { clientId: randomId(), to, body, sentAt: Date.now() };
+  const message = { clientId: randomId(), to, body, activityId, sentAt: Date.now() };
   useUnsent.setState((state) => ({ outgoing: [...state.outgoing, message] }));
   setDraft(to, '');
   transmit(message);

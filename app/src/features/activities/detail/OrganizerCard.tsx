@@ -58,7 +58,7 @@ export function OrganizerCard({ activity }: SectionProps): ReactNode {
             icon="message-circle"
             label={t('registrations.organizer.message')}
             spokenLabel={t('registrations.organizer.messageSpoken')}
-            onPress={afterSignIn(() => router.push(`/chat/${contact}`))}
+            onPress={afterSignIn(() => router.push(`/chat/${contact}?about=${id}`))}
           />
         )}
         {discussion}
