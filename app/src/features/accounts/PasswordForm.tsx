@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { TextField } from '@/components';
 import { call } from '@/lib/api';
 import { useWriteForm } from '@/lib/use-write-form';
+import { PasswordField } from './fields';
 import { adoptSession } from './session';
 import { SlowSubmit } from './SlowSubmit';
 import { useKeepTyped, useTyped } from './typed';
@@ -29,13 +30,10 @@ export function PasswordForm(): ReactNode {
         autoCorrect={false}
         onSubmitEditing={() => form.setFocus('password')}
       />
-      <TextField
+      <PasswordField
         control={form.control}
         name="password"
         label={t('accounts.password')}
-        secureTextEntry
-        autoComplete="current-password"
-        autoCapitalize="none"
         onSubmitEditing={form.submit}
       />
       <SlowSubmit form={form} label={t('common.signIn')} />

@@ -1,9 +1,9 @@
 import { signInInput, signUpInput } from '@dive/core/accounts';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Notice, Text, TextField } from '@/components';
+import { Button, Notice, Text } from '@/components';
 import { useWriteForm } from '@/lib/use-write-form';
-import { NameFields, VERBATIM } from './fields';
+import { NameFields, PasswordField } from './fields';
 import type { Question, Redeem } from './proof';
 import { adoptSession } from './session';
 import { SlowSubmit } from './SlowSubmit';
@@ -25,14 +25,11 @@ function JoinForm({ redeem, onDone }: AnswerProps): ReactNode {
   return (
     <>
       <Text>{t('accounts.proof.join')}</Text>
-      <TextField
-        {...VERBATIM}
+      <PasswordField
         control={form.control}
         name="password"
         label={t('accounts.password')}
         hint={t('accounts.proof.forgot')}
-        secureTextEntry
-        autoComplete="current-password"
         onSubmitEditing={form.submit}
       />
       <SlowSubmit form={form} label={t('accounts.proof.keep')} />

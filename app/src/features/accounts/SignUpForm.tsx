@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { TextField } from '@/components';
 import { call } from '@/lib/api';
 import { useWriteForm } from '@/lib/use-write-form';
-import { NameFields, VERBATIM } from './fields';
+import { NameFields, PasswordField, VERBATIM } from './fields';
 import { adoptSession } from './session';
 import { SlowSubmit } from './SlowSubmit';
 import { useKeepTyped, useTyped } from './typed';
@@ -29,12 +29,11 @@ export function SignUpForm(): ReactNode {
         inputMode="email"
         autoComplete="email"
       />
-      <TextField
-        {...verbatim}
+      <PasswordField
+        control={form.control}
         name="password"
         label={t('accounts.password')}
         hint={t('accounts.passwordHint')}
-        secureTextEntry
         autoComplete="new-password"
         onSubmitEditing={form.submit}
       />

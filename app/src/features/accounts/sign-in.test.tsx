@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { fireEvent } from '@testing-library/react-native';
 import {
   FIXED_USER,
   newDiver,
@@ -102,6 +103,9 @@ test('a mistyped address is replaced, and the new one confirmed', async () => {
   await press('Use another address');
   await type('New address', email);
   await type('Your password', PASSWORD);
+  expect(screen.getByLabelText('Your password').props.secureTextEntry).toBe(true);
+  fireEvent.press(screen.getAllByRole('button', { name: 'Show what I typed' })[0]);
+  expect(screen.getByLabelText('Your password').props.secureTextEntry).toBe(false);
   await press('Save address');
   await press('Send a confirmation link');
   await screen.findByText(/printed on its console/);

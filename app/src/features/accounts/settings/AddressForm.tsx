@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, SubmitButton, TextField } from '@/components';
 import { call, refresh } from '@/lib/api';
 import { useWriteForm } from '@/lib/use-write-form';
-import { VERBATIM } from '../fields';
+import { PasswordField, VERBATIM } from '../fields';
 
 export function AddressForm({
   status,
@@ -34,12 +34,10 @@ export function AddressForm({
         autoFocus
       />
       {status.needsCurrentPassword && (
-        <TextField
+        <PasswordField
           {...field}
           name="currentPassword"
           label={t('accounts.address.password')}
-          secureTextEntry
-          autoComplete="current-password"
         />
       )}
       <SubmitButton form={form} label={t('accounts.address.save')} />

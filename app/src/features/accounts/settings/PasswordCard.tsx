@@ -1,11 +1,11 @@
 import { accountRoutes, passwordChange, type AccountStatus } from '@dive/core/accounts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, SubmitButton, TextField } from '@/components';
+import { Card, SubmitButton } from '@/components';
 import { call, refresh } from '@/lib/api';
 import { useWriteForm } from '@/lib/use-write-form';
 import { showToast } from '@/stores/toast';
-import { VERBATIM } from '../fields';
+import { PasswordField } from '../fields';
 
 export function PasswordCard({ status }: { status: AccountStatus }): ReactNode {
   const { t } = useTranslation();
@@ -22,20 +22,18 @@ export function PasswordCard({ status }: { status: AccountStatus }): ReactNode {
       showToast(t('accounts.change.done'));
     },
   });
-  const secret = { ...VERBATIM, control: form.control, secureTextEntry: true };
   return (
     <Card title={t('accounts.password')}>
       {status.needsCurrentPassword && (
-        <TextField
-          {...secret}
+        <PasswordField
+          control={form.control}
           name="currentPassword"
           label={t('accounts.change.current')}
-          autoComplete="current-password"
           onSubmitEditing={() => form.setFocus('password')}
         />
       )}
-      <TextField
-        {...secret}
+      <PasswordField
+        control={form.control}
         name="password"
         label={t('accounts.change.new')}
         hint={t('accounts.change.hint')}
