@@ -2,7 +2,8 @@ import { lastDayOf, type Activity } from '@dive/core/activities';
 import { MAX_FILE_MB } from '@dive/core/files';
 import type { DocumentKind } from '@dive/core/profile';
 import { lastsThrough, longestLasting } from '@dive/core/registrations';
-import type { ReactNode } from 'react';
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, Notice } from '@/components';
@@ -23,7 +24,10 @@ export function RequiredDocument({ activity, kind, form }: RequiredDocumentProps
   const name = `files.${kind}` as const;
   const label = t(`profile.documentKinds.${kind}`);
   const fileId = useWatch({ control: form.control, name });
-  const own = longestLasting(useDocuments().data?.items ?? [], kind);
+  const [uploadedId, setUploadedId] = useState<string>();
+  const documents = useDocuments().data?.items ?? [];
+  const isNew = fileId === uploadedId && !documents.some((one) => one.fileId === fileId);
+  const own = longestLasting(documents, kind);
   const isUsable = own !== undefined && lastsThrough(own, activity);
   const validThrough = t('registrations.check.validThrough', {
     day: formatDay(lastDayOf(activity)),
@@ -36,7 +40,18 @@ export function RequiredDocument({ activity, kind, form }: RequiredDocumentProps
         name={name}
         label={label}
         hint={`${validThrough}. ${t('files.hint', { max: MAX_FILE_MB })}`}
+        onUploaded={({ id }) => setUploadedId(id)}
       />
+      {isNew && (
+        <Button
+          variant="link"
+          className="self-start"
+          icon="bookmark"
+          label={t('registrations.form.keep')}
+          spokenLabel={`${t('registrations.form.keep')}: ${label}`}
+          onPress={() => router.push(`/document/new?kind=${kind}&file=${fileId}`)}
+        />
+      )}
       {isUsable && own.fileId !== fileId && (
         <Button
           compact

@@ -14,6 +14,7 @@ import {
   waitFor,
   within,
 } from '../../../test/app';
+import { willPick } from '../../../test/mocks/pickers';
 
 const footBar = async () => within(await screen.findByTestId('foot-bar'));
 
@@ -27,6 +28,7 @@ test('acceptance 6: the third diver waits, and is confirmed when one cancels', a
   await type('Note for the organizer', 'I have my own gear');
   await press('Join waitlist');
   expect(await (await footBar()).findByText('Waitlist #1')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Leave waitlist' })).toBeOnTheScreen();
   expect(screen.getByText('I have my own gear')).toBeOnTheScreen();
   closeApp();
   await AsyncStorage.clear();
@@ -55,6 +57,20 @@ test('acceptance 7: a lower rank is blocked, with the reason', async () => {
   ).toBeOnTheScreen();
   expect(screen.getByText(/This needs Advanced Open Water Diver or higher/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Send registration' })).toBeDisabled();
+});
+
+test('a document uploaded in the form is kept on the profile, and the form carries on', async () => {
+  const [organizer, diver] = await Promise.all([newDiver(), newDiver()]);
+  const { id } = await organizer.publish({ requiredDocKinds: ['insurance'] });
+  await openApp(`/activity/${id}/register`, diver);
+  willPick('policy.pdf', Buffer.from('%PDF-1.4\n%%EOF'));
+  await press('Choose PDF: Dive insurance');
+  await press(/^Keep on my profile/);
+  await press('Save');
+  await press('Send registration');
+  await (await footBar()).findByText('Confirmed');
+  const [{ fileId }] = (await diver.get(`/activities/${id}`)).registration.documents;
+  expect((await diver.get('/me/documents')).items).toMatchObject([{ kind: 'insurance', fileId }]);
 });
 
 test('a guest reads the place’s own time, gets directions and shares the link', async () => {

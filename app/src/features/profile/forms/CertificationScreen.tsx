@@ -97,6 +97,7 @@ function CertificationForm({ item }: { item?: Certification }): ReactNode {
         control={control}
         name="number"
         label={t('profile.certifications.number')}
+        hint={t('profile.certifications.numberHint')}
         autoCapitalize="characters"
         autoCorrect={false}
       />

@@ -18,11 +18,11 @@ import { LoadedItem } from './Loaded';
 
 function DocumentForm({ item }: { item?: ProfileDocument }): ReactNode {
   const { t } = useTranslation();
-  const asked = useLocalSearchParams<{ kind?: string }>().kind;
+  const { kind: asked, file = '' } = useLocalSearchParams<{ kind?: string; file?: string }>();
   const kind = DOCUMENT_KINDS.find((known) => known === asked) ?? 'medical';
   const form = useWriteForm({
     schema: documentInput,
-    defaultValues: item ?? { kind, fileId: '', expiresOn: null, public: false },
+    defaultValues: item ?? { kind, fileId: file, expiresOn: null, public: false },
     write: (body, signal): Promise<ProfileDocument> => {
       if (!item) return call(documentRoutes.add, { body }, { signal });
       const change = changedValues(body, form.formState.defaultValues);
