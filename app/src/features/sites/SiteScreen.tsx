@@ -2,6 +2,7 @@ import { siteRoutes, type SiteDetail } from '@dive/core/sites';
 import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import {
   Button,
   Card,
@@ -14,6 +15,7 @@ import {
   Text,
 } from '@/components';
 import { ActivityCard } from '@/features/activities/ActivityCard';
+import { openDirections } from '@/features/activities/detail/directions';
 import { MapPreview } from '@/features/map/MapPreview';
 import { usePagedQuery } from '@/lib/api';
 import { useUserId } from '@/stores/session';
@@ -41,10 +43,19 @@ function Overview({ site }: { site: SiteDetail }): ReactNode {
       )}
       <Card>
         <MapPreview position={site} label={name} height={180} />
-        <Text variant="caption" selectable>
-          {lat.toFixed(5)}, {lon.toFixed(5)}
-          {credit ? `\n${t('sites.source', { credit })}` : ''}
-        </Text>
+        <View className="flex-row flex-wrap items-center justify-between gap-2">
+          <Text selectable>
+            {lat.toFixed(5)}, {lon.toFixed(5)}
+          </Text>
+          <Button
+            compact
+            variant="outline"
+            icon="navigation"
+            label={t('registrations.place.directions')}
+            onPress={() => openDirections(site)}
+          />
+        </View>
+        {credit ? <Text variant="caption">{t('sites.source', { credit })}</Text> : null}
       </Card>
     </>
   );

@@ -1,3 +1,4 @@
+import { isActive } from '@dive/core/activities';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -29,6 +30,8 @@ export function ActivityScreen(): ReactNode {
       </Screen>
     );
   }
+  // For a diver who is booked and meets every requirement, where to meet matters more.
+  const isSettled = isActive(activity.standing?.status) && activity.standing.unmet.length === 0;
   return (
     <Screen
       title={t(`activities.types.${activity.type}`)}
@@ -42,15 +45,16 @@ export function ActivityScreen(): ReactNode {
       <InvitedNotice activity={activity} />
       <WhenCard activity={activity} />
       <BuddyCard activity={activity} />
-      <Checklist activity={activity} />
+      {!isSettled && <Checklist activity={activity} />}
       <MeetingPoint activity={activity} />
       {!query.data && query.isPaused && (
         <Notice tone="muted" icon="wifi-off" message={t('registrations.detail.partial')} />
       )}
       {!query.data && query.isError && <QueryFallback query={query} />}
-      <About activity={activity} />
       <MaterialsCard activity={activity} />
       <MyRegistration activity={activity} />
+      <About activity={activity} />
+      {isSettled && <Checklist activity={activity} />}
       <OrganizerCard activity={activity} />
       <Footnotes activity={activity} />
     </Screen>

@@ -1,3 +1,4 @@
+import type { Position } from '@dive/core/geo';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
@@ -11,12 +12,20 @@ import { copyText } from '@/lib/copy-text';
 import { openDirections } from './directions';
 import type { SectionProps } from './use-activity';
 
+/** "Away" is from the device alone: a traveller is seldom in the town that they searched for. */
+function useHowFar(to: Position): string | undefined {
+  const { t } = useTranslation();
+  const origin = useOrigin();
+  if (!origin || origin.kind === 'area') return undefined;
+  const values = { distance: wordDistance(origin, to), place: origin.label.split(', ')[0] };
+  return t(`registrations.place.${origin.kind === 'device' ? 'away' : 'from'}`, values);
+}
+
 export function MeetingPoint({ activity }: SectionProps): ReactNode {
   const { t } = useTranslation();
   const { lat, lon, placeName, meetingNote, siteId } = activity;
   const position = [lat, lon].map((degrees) => Number(degrees.toFixed(5))).join(', ');
-  const distance = wordDistance(useOrigin(), activity);
-  const away = distance && t('registrations.place.away', { distance });
+  const away = useHowFar(activity);
   return (
     <Card title={t('registrations.place.title')}>
       <MapPreview position={activity} label={placeName} />
