@@ -28,6 +28,10 @@ function MyCircle({ onShowLink }: SectionProps): ReactNode {
   const waiting = [received, partners, friends, sent].find(({ query }) => !query.data);
   if (waiting) return <QueryFallback query={waiting.query} />;
 
+  // Some of my own people always come before the cards, which fill a phone's screen.
+  const hasPartners = partners.divers.length > 0;
+  const plans = <ActivitySection label={t('friends.groups.going')} paged={going} />;
+
   return (
     <>
       <DiverGroup
@@ -53,7 +57,7 @@ function MyCircle({ onShowLink }: SectionProps): ReactNode {
       >
         <ShowMore query={partners.query} />
       </DiverGroup>
-      <ActivitySection label={t('friends.groups.going')} paged={going} />
+      {hasPartners && plans}
       <DiverGroup
         label={t('friends.groups.friends')}
         count={counts?.friends}
@@ -68,6 +72,7 @@ function MyCircle({ onShowLink }: SectionProps): ReactNode {
           />
         )}
       </DiverGroup>
+      {!hasPartners && plans}
       <DiverGroup
         label={t('friends.groups.suggestions')}
         divers={suggestions.items}

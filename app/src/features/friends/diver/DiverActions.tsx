@@ -9,13 +9,13 @@ import { useFriendAction, type FriendMove } from '../use-friend-action';
 
 interface Offer {
   move: FriendMove;
-  label: 'add' | 'withdrawRequest' | 'accept' | 'decline' | 'propose' | 'withdrawProposal';
+  label: 'add' | 'withdraw' | 'accept' | 'decline' | 'propose' | 'withdrawProposal';
   variant?: 'outline';
 }
 
 const OFFERS: Partial<Record<FriendStanding, Offer[]>> = {
   none: [{ move: 'request', label: 'add' }],
-  sent: [{ move: 'end', label: 'withdrawRequest', variant: 'outline' }],
+  sent: [{ move: 'end', label: 'withdraw', variant: 'outline' }],
   received: [
     { move: 'decline', label: 'decline', variant: 'outline' },
     { move: 'accept', label: 'accept' },
@@ -58,6 +58,7 @@ export function DiverActions({ diver }: { diver: Diver }): ReactNode {
           key={place}
           variant={variant}
           label={t(`friends.${label}`)}
+          spokenLabel={move === 'end' ? t('friends.spoken.withdraw', { name: diver.displayName }) : undefined}
           onPress={() => act(move)}
           className={HALF}
         />
