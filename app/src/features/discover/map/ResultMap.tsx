@@ -1,5 +1,5 @@
 import type { ActivityCard } from '@dive/core/activities';
-import { project } from '@dive/core/basemap';
+import { project, shifted } from '@dive/core/basemap';
 import type { Marker } from '@dive/core/discover';
 import type { Bounds, Position } from '@dive/core/geo';
 import { router } from 'expo-router';
@@ -67,6 +67,7 @@ export function ResultMap({
   const isLocating = useNearMe((nearMe) => nearMe.busy);
   const lit = card ? markers.find((marker) => standsFor(marker, card)) : opened;
   const coveredBottom = opened ? cardsHeight + CARD_MARGIN : 0;
+  const inset = { top: coveredTop + CHIP_HEIGHT, bottom: coveredBottom };
 
   const asked = JSON.stringify(filters);
   useEffect(() => () => useHighlight.setState(useHighlight.getInitialState()), [asked]);
@@ -91,6 +92,15 @@ export function ResultMap({
     map.current?.show({ bounds: marker.bounds, maxZoom });
   }
 
+  function zoomBy(step: number): void {
+    if (!view) return;
+    noteMove();
+    const zoom = view.zoom + step;
+    // `show` centres in the uncovered part, and the view's centre is that of the whole map.
+    const center = shifted(view.center, zoom, 0, (inset.top - inset.bottom) / 2);
+    map.current?.show({ center, zoom });
+  }
+
   return (
     <View className="flex-1" onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
       <GeoMap<DrawnMarker>
@@ -99,7 +109,7 @@ export function ResultMap({
         initialCamera={camera}
         markers={markers}
         selectedKey={lit?.key}
-        inset={{ top: coveredTop + CHIP_HEIGHT, bottom: coveredBottom }}
+        inset={inset}
         onMarkerPress={press}
         onMarkerHover={(marker) => besideList && useHighlight.setState({ marker })}
         onPress={() => open(null)}
@@ -122,19 +132,30 @@ export function ResultMap({
           />
         ) : null}
       </View>
-      <View className="absolute right-5 gap-2" style={{ bottom: coveredBottom + CARD_MARGIN }}>
-        {!opened && (
-          <IconButton
-            icon="map-pin"
-            label={t('sites.new.title')}
-            onPress={() => router.push('/site/new')}
-          />
+      <View
+        pointerEvents="box-none"
+        className="absolute right-5 items-end gap-2"
+        style={{ bottom: coveredBottom + CARD_MARGIN }}
+      >
+        {besideList && (
+          <>
+            <IconButton icon="plus" label={t('discover.map.zoomIn')} onPress={() => zoomBy(1)} />
+            <IconButton icon="minus" label={t('discover.map.zoomOut')} onPress={() => zoomBy(-1)} />
+          </>
         )}
         <IconButton
           icon={isLocating ? 'loader' : 'navigation'}
           label={t('discover.nearMe.label')}
           onPress={searchNearMe}
         />
+        {!opened && (
+          <Chip
+            icon="plus"
+            label={t('sites.new.short')}
+            spokenLabel={t('sites.new.title')}
+            onPress={() => router.push('/site/new')}
+          />
+        )}
       </View>
       {opened && (
         <View
