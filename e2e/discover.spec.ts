@@ -163,5 +163,10 @@ test.describe('side by side', () => {
     await button(page, 'Search this area').click();
     await expect(field(page)).toHaveValue('Map area');
     expect(new URL(page.url()).search).toBe('?types=dive');
+
+    const offCentre = async () => Math.abs((await pin(west).boundingBox()).x - 900);
+    const before = await offCentre();
+    await button(page, 'Zoom out').click();
+    await expect.poll(offCentre).toBeLessThan(before * 0.75);
   });
 });

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 import { button, expect, expectAccessible, inDays, shown, signIn, test, unique } from './fixtures';
 
 const day = (days: number) => inDays(days).slice(0, 10);
@@ -73,7 +73,11 @@ test('two strangers go from overlapping trips to friends, partners and a pair on
   await button(his, 'Pair up with Mia').click();
   await expect(shown(page, 'Wants to be your buddy')).toBeVisible();
   await expectAccessible(page);
+  const asked = new Promise<Route>((resolve) => void page.route(/\/pairs$/, resolve));
   await button(page, 'Accept Lee as your buddy').click();
+  // It shows before the server has heard of it.
+  await expect(shown(page, /^Your buddy$/)).toBeVisible();
+  await (await asked).continue();
   for (const one of [page, his]) await expect(shown(one, /^Your buddy$/)).toBeVisible();
 
   await openTab(his, /Discover/);

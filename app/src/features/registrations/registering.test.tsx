@@ -82,7 +82,10 @@ test('a guest reads the place’s own time, gets directions and shares the link'
   const { id } = await (await newDiver()).publish(dates);
   const opened = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
   const shared = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
-  await openApp(`/activity/${id}`);
+  await openApp('/?place=Nuweiba%2C%20Egypt&at=29.03%2C34.66&km=100');
+  await screen.findByDisplayValue('Nuweiba, Egypt');
+  act(() => router.push(`/activity/${id}`));
+  expect(await screen.findByText('61 km from Nuweiba')).toBeOnTheScreen();
   expect(await screen.findByText('Fri 13 March 2099, 07:00 – 14:00')).toBeOnTheScreen();
   expect(screen.getByText(/^Fiji time · starts .* your time$/)).toBeOnTheScreen();
 
