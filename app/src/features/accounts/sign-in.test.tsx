@@ -107,6 +107,7 @@ test('a mistyped address is replaced, and the new one confirmed', async () => {
   fireEvent.press(screen.getAllByRole('button', { name: 'Show what I typed' })[0]);
   expect(screen.getByLabelText('Your password').props.secureTextEntry).toBe(false);
   await press('Save address');
+  await screen.findByText(email);
   await press('Send a confirmation link');
   await screen.findByText(/printed on its console/);
   await type('Link or code', lastLink());

@@ -48,7 +48,7 @@ function Unconfirmed({ status }: { status: AccountStatus }): ReactNode {
   if (isEditing) return <AddressForm status={status} onClose={() => setIsEditing(false)} />;
   return (
     <>
-      {status.email !== null && <Confirm email={status.email} />}
+      {status.email !== null && <Confirm key={status.email} email={status.email} />}
       <Button
         variant={status.email ? 'link' : 'outline'}
         label={t(status.email ? 'accounts.address.change' : 'accounts.address.add')}
