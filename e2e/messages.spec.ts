@@ -130,5 +130,7 @@ test('a result and an activity are sent to a buddy, and each Message button open
   await expect(button(benPage, 'Send')).toBeEnabled();
   for (const key of ['Shift+Enter', '!', 'Enter']) await box.press(key);
   await expect(box).toHaveValue('');
-  await expect.poll(async () => (await ana.get(`/messages?with=${ben.id}`)).items[0].body).toBe('Two\n!');
+  await expect
+    .poll(async () => (await ana.get(`/messages?with=${ben.id}`)).items[0].body)
+    .toBe('Two\n!');
 });

@@ -18,7 +18,12 @@ export function MapCredit({ map, bottom }: { map: LibreMap; bottom: number }): R
   useEffect(() => map.on('idle', () => setCredits(creditsOf(map))).unsubscribe, [map]);
   return (
     <View className="absolute inset-x-2 items-start" style={{ bottom, pointerEvents: 'none' }}>
-      <Text variant="caption" tone="text" className="rounded bg-card px-1 opacity-90" style={{ fontSize: 10 }}>
+      <Text
+        variant="caption"
+        tone="text"
+        className="rounded bg-card px-1 opacity-90"
+        style={{ fontSize: 10 }}
+      >
         {credits || t('map.credit')}
       </Text>
     </View>

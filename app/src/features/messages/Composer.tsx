@@ -43,7 +43,11 @@ export function Composer({ peerId, about = '' }: { peerId: string; about?: strin
           title={topic.title}
           caption={t('messages.topic.caption')}
           trailing={
-            <IconButton icon="x" label={t('messages.topic.remove')} onPress={() => setTopicId('')} />
+            <IconButton
+              icon="x"
+              label={t('messages.topic.remove')}
+              onPress={() => setTopicId('')}
+            />
           }
         />
       )}

@@ -4,7 +4,8 @@ import type { TextInputProps } from 'react-native';
 export function onSendKey(send: () => void): TextInputProps['onKeyPress'] {
   return (event) => {
     const { key, shiftKey, isComposing } = event.nativeEvent as KeyboardEvent;
-    if (key !== 'Enter' || shiftKey || isComposing || !matchMedia('(pointer: fine)').matches) return;
+    if (key !== 'Enter' || shiftKey || isComposing || !matchMedia('(pointer: fine)').matches)
+      return;
     event.preventDefault();
     send();
   };

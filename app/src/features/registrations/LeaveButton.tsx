@@ -38,7 +38,9 @@ export function LeaveButton({ registration }: { registration?: Registration | nu
   return (
     <Button
       variant="outline"
-      label={t(`registrations.bar.${registration?.status === 'waitlisted' ? 'leaveWaitlist' : 'leave'}`)}
+      label={t(
+        `registrations.bar.${registration?.status === 'waitlisted' ? 'leaveWaitlist' : 'leave'}`,
+      )}
       busy={leave.busy}
       disabled={!registration}
       onPress={() => registration && ask(registration)}

@@ -15,7 +15,7 @@ import {
   Text,
 } from '@/components';
 import { ActivityCard } from '@/features/activities/ActivityCard';
-import { openDirections } from '@/features/activities/detail/directions';
+import { DirectionsButton } from '@/features/activities/detail/DirectionsButton';
 import { MapPreview } from '@/features/map/MapPreview';
 import { usePagedQuery } from '@/lib/api';
 import { useUserId } from '@/stores/session';
@@ -47,13 +47,7 @@ function Overview({ site }: { site: SiteDetail }): ReactNode {
           <Text selectable>
             {lat.toFixed(5)}, {lon.toFixed(5)}
           </Text>
-          <Button
-            compact
-            variant="outline"
-            icon="navigation"
-            label={t('registrations.place.directions')}
-            onPress={() => openDirections(site)}
-          />
+          <DirectionsButton to={site} />
         </View>
         {credit ? <Text variant="caption">{t('sites.source', { credit })}</Text> : null}
       </Card>

@@ -34,11 +34,7 @@ export function AddressForm({
         autoFocus
       />
       {status.needsCurrentPassword && (
-        <PasswordField
-          {...field}
-          name="currentPassword"
-          label={t('accounts.address.password')}
-        />
+        <PasswordField {...field} name="currentPassword" label={t('accounts.address.password')} />
       )}
       <SubmitButton form={form} label={t('accounts.address.save')} />
       <Button variant="link" label={t('common.cancel')} onPress={onClose} />

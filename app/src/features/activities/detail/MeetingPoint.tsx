@@ -2,14 +2,14 @@ import type { Position } from '@dive/core/geo';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { Button, Card, Icon, Text } from '@/components';
+import { Card, Icon, Text } from '@/components';
 import { wordDistance } from '@/features/discover/distance';
 import { useOrigin } from '@/features/discover/use-origin';
 import { MapPreview } from '@/features/map/MapPreview';
 import { joinFacts } from '@/features/registrations/wording';
 import { SiteRow } from '@/features/sites/SiteRow';
 import { copyText } from '@/lib/copy-text';
-import { openDirections } from './directions';
+import { DirectionsButton } from './DirectionsButton';
 import type { SectionProps } from './use-activity';
 
 /** "Away" is from the device alone: a traveller is seldom in the town that they searched for. */
@@ -43,13 +43,7 @@ export function MeetingPoint({ activity }: SectionProps): ReactNode {
             {away && <Text variant="caption">{away}</Text>}
           </View>
         </Pressable>
-        <Button
-          compact
-          variant="outline"
-          icon="navigation"
-          label={t('registrations.place.directions')}
-          onPress={() => openDirections(activity)}
-        />
+        <DirectionsButton to={activity} />
       </View>
       {meetingNote ? <Text selectable>{meetingNote}</Text> : null}
       {siteId && <SiteRow siteId={siteId} />}

@@ -58,7 +58,9 @@ export function DiverActions({ diver }: { diver: Diver }): ReactNode {
           key={place}
           variant={variant}
           label={t(`friends.${label}`)}
-          spokenLabel={move === 'end' ? t('friends.spoken.withdraw', { name: diver.displayName }) : undefined}
+          spokenLabel={
+            move === 'end' ? t('friends.spoken.withdraw', { name: diver.displayName }) : undefined
+          }
           onPress={() => act(move)}
           className={HALF}
         />
