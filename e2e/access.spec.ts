@@ -21,6 +21,16 @@ const flattenGradients = (page: Page) =>
     }
   });
 
+/** On the tall screen nothing scrolls, so for this rule the app is given a small phone's height. */
+async function scrollingFaults(page: Page) {
+  const limit = (height: string) =>
+    page.locator('#root').evaluate(({ style }, value) => (style.maxHeight = value), height);
+  await limit('568px');
+  const faults = await accessFaults(page, ['scrollable-region-focusable']);
+  await limit('');
+  return faults;
+}
+
 /** Text that runs off the side, outside a row that scrolls that way. */
 const cutOffText = (page: Page) =>
   page.evaluate(() => {
@@ -44,6 +54,7 @@ async function expectNoFaults(page: Page, visits: Visit[]) {
       faults.push(...found.map((one) => `${stop}, ${themes[0]}: ${one}`));
     await flattenGradients(page);
     note([...(await accessFaults(page)), ...(await cutOffText(page))]);
+    note(await scrollingFaults(page));
     await page.emulateMedia({ colorScheme: themes.reverse()[0] });
     await flattenGradients(page);
     note(await accessFaults(page, ['color-contrast']));

@@ -68,6 +68,7 @@ test('a course runs from founding the club to exporting its list', async ({
     const documents = [{ kind: 'medical', fileId }];
     await diver.post(`${path}/registrations`, { note: '=1+1, "hi"\nthere', documents });
   }
+  await expect(shown(editor, '2 divers to approve')).toBeVisible();
   await button(editor, 'Manage').click();
   await expect(shown(editor, 'PADI Open Water Diver')).toBeVisible();
   await button(editor, 'Approve: Łukasz Żak').click();

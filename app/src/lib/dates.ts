@@ -1,5 +1,6 @@
-import { dayIn, toWallClock } from '@dive/core/time';
+import { dayIn, MINUTE_MS, toWallClock } from '@dive/core/time';
 import { format } from 'date-fns/format';
+import { formatDistanceToNow } from 'date-fns/formatDistanceToNow';
 import { formatDistanceToNowStrict } from 'date-fns/formatDistanceToNowStrict';
 import { enGB } from 'date-fns/locale/en-GB';
 import { es } from 'date-fns/locale/es';
@@ -54,7 +55,10 @@ export function formatInstant(instant: string, zone = deviceZone()): string {
 
 /** "2 days ago" or "in 4 days". */
 export function formatFromNow(instant: string | number): string {
-  return formatDistanceToNowStrict(new Date(instant), {
+  const date = new Date(instant);
+  // Nothing redraws the text each second, so seconds are not counted.
+  const isClose = Math.abs(date.getTime() - Date.now()) < MINUTE_MS;
+  return (isClose ? formatDistanceToNow : formatDistanceToNowStrict)(date, {
     addSuffix: true,
     locale: LOCALES[currentLanguage()],
   });

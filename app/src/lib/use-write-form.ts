@@ -67,8 +67,9 @@ export function useWriteForm<Values extends FieldValues, Valid, Reply>(
   const attempt = useRef<AbortController>(null);
   const saved = useRef(false);
 
-  const pointAtFields = (): void =>
-    setOutcome({ tone: 'red', message: i18n.t('common.form.checkFields') });
+  const checkFields = i18n.t('common.form.checkFields');
+  const pointAtFields = (): void => setOutcome({ tone: 'red', message: checkFields });
+  const hasErrors = Object.keys(form.formState.errors).length > 0;
 
   async function explain(error: unknown): Promise<void> {
     if (needsSignIn(error)) {
@@ -121,7 +122,7 @@ export function useWriteForm<Values extends FieldValues, Valid, Reply>(
     ...form,
     submit: () => void submit(),
     busy,
-    outcome,
+    outcome: outcome?.message === checkFields && !hasErrors ? null : outcome,
     isDirty: form.formState.isDirty,
     isSaved: () => saved.current,
     abandon: () => attempt.current?.abort(),

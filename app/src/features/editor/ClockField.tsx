@@ -12,7 +12,7 @@ interface ClockFieldProps {
   hint?: string;
   /** The date may stay empty, and the time is asked only once there is one. */
   optional?: boolean;
-  onDayChange?(day: string | null, previous: string | null): void;
+  onDayChange?(day: string | null): void;
 }
 
 /** A date and a time side by side, with one error for both. */
@@ -37,7 +37,7 @@ export function ClockField(props: ClockFieldProps): ReactNode {
             invalid={fieldState.invalid}
             onChange={(chosen) => {
               onChange({ day: chosen, time });
-              onDayChange?.(chosen, day);
+              onDayChange?.(chosen);
             }}
           />
         </Field>

@@ -1,5 +1,5 @@
-import { fromWallClock } from '@dive/core/time';
-import type { ReactNode } from 'react';
+import { daysBetween, fromWallClock, shiftDay } from '@dive/core/time';
+import { useRef, type ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components';
@@ -7,7 +7,7 @@ import { joinFacts } from '@/features/registrations/wording';
 import { formatInstant, formatZone } from '@/lib/dates';
 import { SearchPicker } from '../places/SearchPicker';
 import { ClockField } from './ClockField';
-import { isComplete, type Clock } from './form-values';
+import { isComplete, isDay, type Clock } from './form-values';
 import type { ActivityForm } from './use-activity-form';
 
 /** What the organizer's own clock shows then, where that differs. */
@@ -23,11 +23,21 @@ export function TimeCard({ form }: { form: ActivityForm }): ReactNode {
   const { t } = useTranslation();
   const { field: zone, fieldState } = useController({ control, name: 'timeZone' });
   const time = ownTime(useWatch({ control, name: 'startAt' }), zone.value);
+  const lastStart = useRef(getValues('startAt').day);
 
-  function moveEnd(day: string | null, previous: string | null): void {
+  /** The end follows the start, so that a postponed weekend is still two days long. */
+  function moveEnd(start: string | null): void {
+    // A browser's field passes through years such as 0002 while it is typed in.
+    if (!isDay(start)) return;
     const end = getValues('endAt');
-    if (end.day && end.day !== previous && (!day || end.day >= day)) return;
-    setValue('endAt', { ...end, day }, { shouldValidate: formState.isSubmitted });
+    const before = lastStart.current;
+    lastStart.current = start;
+    const days = isDay(end.day) ? Math.max(daysBetween(before ?? start, end.day), 0) : 0;
+    setValue(
+      'endAt',
+      { ...end, day: shiftDay(start, days) },
+      { shouldValidate: formState.isSubmitted },
+    );
   }
 
   return (

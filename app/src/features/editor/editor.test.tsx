@@ -170,6 +170,20 @@ test('coordinates and a pin bring their name and zone, and a chosen zone stays',
   });
 });
 
+test('a postponed course keeps its length', async () => {
+  const diver = await newDiver();
+  const weekend = { startAt: `${YEAR}-03-13T07:00:00Z`, endAt: `${YEAR}-03-14T11:00:00Z` };
+  const app = await openApp(`/activity/${(await diver.publish(weekend)).id}/edit`, diver);
+  await type('Title', '');
+  await press('Save changes');
+  await screen.findByText('Check the marked fields.');
+  await type('Title', 'A week later');
+  await waitFor(() => expect(screen.queryByText('Check the marked fields.')).toBeNull());
+  await pick('Start date', `${YEAR}-03-20`);
+  await press('Save changes');
+  expect((await savedActivity(app, diver)).endAt).toBe(`${YEAR}-03-21T11:00:00.000Z`);
+});
+
 test('cancelling needs a reason, which the activity keeps', async () => {
   const diver = await newDiver();
   const app = await openApp(`/activity/${(await diver.publish()).id}/edit`, diver);

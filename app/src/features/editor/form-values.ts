@@ -17,8 +17,10 @@ export type Clock = { [Part in keyof WallClock]: string | null };
 const CLOCK_FIELDS = ['startAt', 'endAt', 'regDeadline'] as const;
 export type ClockName = (typeof CLOCK_FIELDS)[number];
 
+export const isDay = (entered: string | null): entered is string => day.safeParse(entered).success;
+
 export function isComplete(clock: Clock): clock is WallClock {
-  return day.safeParse(clock.day).success && clock.time !== null;
+  return isDay(clock.day) && clock.time !== null;
 }
 
 const isSame = (one: unknown, other: unknown): boolean =>

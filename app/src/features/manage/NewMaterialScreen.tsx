@@ -1,3 +1,4 @@
+import type { StoredFile } from '@dive/core/files';
 import { manageRoutes, newMaterial } from '@dive/core/manage';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -18,16 +19,27 @@ export function NewMaterialScreen(): ReactNode {
     refreshes: [manageRoutes.materials],
     onDone: goBack,
   });
+
+  function suggestTitle({ name }: StoredFile): void {
+    if (!form.getValues('title'))
+      form.setValue('title', name.replace(/\.\w+$/, ''), { shouldValidate: true });
+  }
+
   return (
     <FormScreen form={form} title={t('manage.materials.add')}>
       <Card>
+        <UploadField
+          control={form.control}
+          name="fileId"
+          label={t('files.title')}
+          onUploaded={suggestTitle}
+        />
         <TextField
           control={form.control}
           name="title"
           label={t('manage.materials.name')}
           hint={t('manage.materials.audience')}
         />
-        <UploadField control={form.control} name="fileId" label={t('files.title')} />
       </Card>
     </FormScreen>
   );

@@ -17,6 +17,7 @@ import { DiverRow } from '@/features/friends/DiverRow';
 import { openChat } from '@/features/friends/open-chat';
 import { joinFacts, requirementName, statusLook } from '@/features/registrations/wording';
 import { useUserId } from '@/stores/session';
+import { useIsWide } from '@/theme';
 import { Decisions, type ParticipantProps } from './Decisions';
 import { NobodyYet } from './NobodyYet';
 import { useParticipants, wordBuddy, wordExperience, type TabProps } from './participants';
@@ -50,7 +51,7 @@ function ParticipantCard({ activity, participant }: ParticipantProps): ReactNode
             label={wordBuddy(t, participant)}
           />
         )}
-        {documents.length > 0 && (
+        {documents.length > 0 && !documents.some(({ kind }) => unmet.includes(kind)) && (
           <Pill
             tone={unchecked ? 'muted' : 'good'}
             icon="file-text"
@@ -92,9 +93,11 @@ export function ParticipantsTab({ activity }: TabProps): ReactNode {
     confirmed: confirmedCount,
     waitlisted: waitlistCount,
   };
+  // A mouse cannot easily scroll sideways.
+  const Chips = useIsWide() ? PillRow : ChipRow;
   const filters = (
     <View role="radiogroup" aria-label={t('manage.filter')} className="-my-1">
-      <ChipRow>
+      <Chips>
         {(['active', ...REGISTRATION_STATUSES] as const).map((filter) => (
           <Chip
             key={filter}
@@ -104,7 +107,7 @@ export function ParticipantsTab({ activity }: TabProps): ReactNode {
             onPress={() => setStatus(filter === 'active' ? undefined : filter)}
           />
         ))}
-      </ChipRow>
+      </Chips>
     </View>
   );
   return (

@@ -50,8 +50,7 @@ test('a material is kept on the phone, opens offline, and goes at sign-out', asy
   await openApp(`/activity/${id}/manage`, sam);
   await press('Materials', 'tab');
   await press('Add material');
-  await type('Title', 'Site map');
-  willPick('map.png', PNG);
+  willPick('Site map.png', PNG);
   await press('Choose photo: File');
   await screen.findByText('Attached');
   await press('Save');

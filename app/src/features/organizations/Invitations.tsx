@@ -11,6 +11,7 @@ import { DiverRow } from '@/features/friends/DiverRow';
 import { ShowMore } from '@/features/friends/ShowMore';
 import { call, useAction, usePagedQuery } from '@/lib/api';
 import { useWriteForm } from '@/lib/use-write-form';
+import { showToast } from '@/stores/toast';
 import type { OrganizationProps } from './queries';
 
 export function Invitations({ organization: { id } }: OrganizationProps): ReactNode {
@@ -22,7 +23,10 @@ export function Invitations({ organization: { id } }: OrganizationProps): ReactN
     defaultValues: { username: '', role: 'editor' },
     write: (body, signal) => call(routes.invite, { params: { id }, body }, { signal }),
     refreshes,
-    onDone: (): void => form.reset(),
+    onDone(): void {
+      form.reset();
+      showToast(t('organizations.admin.sent'));
+    },
   });
   const role = useWatch({ control: form.control, name: 'role' }) ?? 'editor';
   const withdraw = useAction({

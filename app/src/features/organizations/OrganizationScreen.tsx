@@ -7,6 +7,7 @@ import {
   Button,
   Card,
   EmptyState,
+  IconButton,
   PagedList,
   Pill,
   ProfileCard,
@@ -18,7 +19,8 @@ import {
 import { ActivityCard } from '@/features/activities/ActivityCard';
 import { DiverRow } from '@/features/friends/DiverRow';
 import { ShowMore } from '@/features/friends/ShowMore';
-import { usePagedQuery } from '@/lib/api';
+import { serverUrl, usePagedQuery } from '@/lib/api';
+import { shareText } from '@/lib/share-text';
 import { InvitationCard, JoinButton, LeaveRow } from './Membership';
 import { useOrganization, type OrganizationProps } from './queries';
 
@@ -96,6 +98,13 @@ export function OrganizationScreen(): ReactNode {
     );
   }
 
+  const share = (
+    <IconButton
+      icon="share"
+      label={t('common.share')}
+      onPress={() => shareText(`${organization.name}\n${serverUrl(organizationPath(id))}`)}
+    />
+  );
   const header = (
     <>
       <InvitationCard organization={organization} />
@@ -117,7 +126,7 @@ export function OrganizationScreen(): ReactNode {
     </>
   );
   return (
-    <Screen scroll={false} title={title} savedAt={query.dataUpdatedAt}>
+    <Screen scroll={false} title={title} actions={share} savedAt={query.dataUpdatedAt}>
       <PagedList
         paged={activities}
         header={header}

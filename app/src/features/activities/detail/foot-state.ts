@@ -51,6 +51,8 @@ function wordStanding(t: TFunction, activity: ShownActivity, phase: Phase): Foot
         : t(`registrations.bar.${status}Caption`);
     return { ...look, caption };
   }
+  if (canManage && activity.pendingCount > 0)
+    return { ...general, caption: t('manage.toApprove', { count: activity.pendingCount }) };
   if (phase !== 'open' || canManage || !unmet?.includes('level')) return general;
   return {
     ...general,
