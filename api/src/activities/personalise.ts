@@ -23,7 +23,7 @@ const standingsQuery = preparedOnce((db) => {
     .prepare('standings');
 });
 
-/** Adds what each card means to the viewer, in one query. A guest's cards stay as they are. */
+/** Adds what each card means to the viewer, in place and in one query. A guest's cards stay as they are. */
 export async function personalise<Card extends ActivityCard>(
   { db }: Context,
   viewerId: string | null,
@@ -33,9 +33,9 @@ export async function personalise<Card extends ActivityCard>(
   const ids = cards.map(({ id }) => id);
   const { facts, going, represented } = found(await standingsQuery(db).execute({ viewerId, ids }));
   const actsFor = new Set<string | undefined>([viewerId, ...represented]);
-  return cards.map((card) => ({
-    ...card,
-    friendsGoing: going[card.id],
-    standing: viewerFields(card, facts, actsFor.has(card.organizer?.id)).standing,
-  }));
+  for (const card of cards) {
+    card.friendsGoing = going[card.id];
+    card.standing = viewerFields(card, facts, actsFor.has(card.organizer?.id)).standing;
+  }
+  return cards;
 }
