@@ -7,7 +7,7 @@ import { removeCopies } from '@/features/files/temporary-copies';
 import { queryClient } from '@/lib/api';
 import { SERVER_URL } from '@/lib/server-url';
 import { useSession } from '@/stores/session';
-import { signUpDiver, type RemoteDiver } from '../../api/test/remote';
+import { PASSWORD, signUpDiver, type RemoteDiver } from '../../api/test/remote';
 import { DateTimePickerAndroid } from './mocks/date-picker';
 import { setConnected } from './mocks/netinfo';
 import { keychain } from './mocks/secure-store';
@@ -44,6 +44,14 @@ export async function press(name: string | RegExp, role = 'button') {
 
 export async function type(label: string | RegExp, text: string) {
   fireEvent.changeText((await screen.findAllByLabelText(label)).at(-1), text);
+}
+
+/** Signs in through the sheet that a form's Save opened, and waits for the form to return. */
+export async function signInOverForm({ email }: { email: string }) {
+  await type('E-mail or username', email);
+  await type('Password', PASSWORD);
+  await press('Sign in');
+  await screen.findByText(/your entries are as you left them/);
 }
 
 export const setOnline = (online: boolean) => act(() => setConnected(online));

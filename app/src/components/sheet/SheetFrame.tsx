@@ -4,9 +4,10 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
-import { BackHandler, Keyboard } from 'react-native';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBackButton } from '@/lib/use-back-button';
 import { useColors } from '@/theme';
 import type { SheetFrameProps } from './frame';
 
@@ -24,7 +25,7 @@ export function SheetFrame({ open, onClose, label, children }: SheetFrameProps):
   const isShown = useRef(false);
   const insets = useSafeAreaInsets();
   const colors = useColors();
-  const closeByBackButton = useEffectEvent(onClose);
+  useBackButton(open, onClose);
 
   useEffect(() => {
     if (!open) return;
@@ -33,12 +34,7 @@ export function SheetFrame({ open, onClose, label, children }: SheetFrameProps):
     Keyboard.dismiss();
     isShown.current = true;
     shown?.present();
-    const backButton = BackHandler.addEventListener('hardwareBackPress', () => {
-      closeByBackButton();
-      return true;
-    });
     return () => {
-      backButton.remove();
       // Dismissed once it has gone, as after a swipe, the library's sheet does not open again.
       if (isShown.current) shown?.dismiss();
       isShown.current = false;

@@ -1,7 +1,8 @@
-import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform, View, type TextInput } from 'react-native';
+import { View, type TextInput } from 'react-native';
 import { Button, COLUMN, SearchField } from '@/components';
+import { useBackButton } from '@/lib/use-back-button';
 import { FONT } from '@/theme';
 import { changeSearch, lookIn } from './changes';
 import type { Search } from './search';
@@ -40,15 +41,7 @@ export function SearchBar({ search, isOpen, onOpenChange, children }: SearchBarP
     if (isOpen) field.current?.focus();
   }
 
-  const closeByBackButton = useEffectEvent(close);
-  useEffect(() => {
-    if (!isOpen || Platform.OS !== 'android') return;
-    const backButton = BackHandler.addEventListener('hardwareBackPress', () => {
-      closeByBackButton();
-      return true;
-    });
-    return () => backButton.remove();
-  }, [isOpen]);
+  useBackButton(isOpen, close);
 
   return (
     <>

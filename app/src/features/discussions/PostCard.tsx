@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Avatar, Button, Card, Row, Text } from '@/components';
-import { joinFacts } from '@/features/registrations/wording';
 import { formatFromNow } from '@/lib/dates';
+import { joinFacts } from '@/lib/join-facts';
 import { useUserId } from '@/stores/session';
 
 export type PostAction = 'reply' | 'delete' | 'report';

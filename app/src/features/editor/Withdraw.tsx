@@ -3,10 +3,9 @@ import { router, useNavigation } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
-import { Button, Sheet, SubmitButton, Text, TextField } from '@/components';
+import { Button, DeleteButton, Sheet, SubmitButton, Text, TextField } from '@/components';
 import { call, queryClient, useAction } from '@/lib/api';
 import { useWriteForm } from '@/lib/use-write-form';
-import { confirm } from '@/stores/confirmation';
 import { showToast } from '@/stores/toast';
 import { showSaved } from './use-activity-form';
 
@@ -72,10 +71,13 @@ export function DeleteDraft({ activity, onWithdrawn }: Props): ReactNode {
       void queryClient.invalidateQueries();
     },
   });
-  const label = t('editor.delete.action');
-  async function ask(): Promise<void> {
-    const [title, message] = [t('editor.delete.title'), t('editor.delete.message')];
-    if (await confirm({ title, message, confirmLabel: label })) remove.run();
-  }
-  return <Button variant="danger" icon="trash-2" label={label} busy={remove.busy} onPress={ask} />;
+  return (
+    <DeleteButton
+      label={t('editor.delete.action')}
+      title={t('editor.delete.title')}
+      message={t('editor.delete.message')}
+      busy={remove.busy}
+      onConfirmed={remove.run}
+    />
+  );
 }

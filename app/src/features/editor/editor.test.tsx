@@ -1,10 +1,10 @@
 import {
   newDiver,
   openApp,
-  PASSWORD,
   pick,
   press,
   screen,
+  signInOverForm,
   type,
   unique,
   waitFor,
@@ -28,13 +28,6 @@ async function fillIn(title: string, place = 'leba', match = /^Łeba/) {
   await choosePlace(place, match);
   await pick('Start date', `${YEAR}-03-13`);
   await type('Capacity', '2');
-}
-
-async function signInAs(diver) {
-  await type('E-mail or username', diver.email);
-  await type('Password', PASSWORD);
-  await press('Sign in');
-  await screen.findByText(/your entries are as you left them/);
 }
 
 async function savedActivity(app, diver) {
@@ -81,7 +74,7 @@ test('a guest fills in every field, signs in on saving, and loses nothing', asyn
   await type('Minimum logged dives', '30');
   await press('Dive insurance', 'checkbox');
   await press('Save draft');
-  await signInAs(diver);
+  await signInOverForm(diver);
   await press('Save draft');
   expect(await savedActivity(app, diver)).toMatchObject({
     status: 'draft',
@@ -111,7 +104,7 @@ test('a session that ends during an edit keeps the edit', async () => {
   await type('Title', 'Canyon at dawn');
   await diver.post('/auth/sign-out');
   await press('Save changes');
-  await signInAs(diver);
+  await signInOverForm(diver);
   await press('Save changes');
   await screen.findByText('Changes saved.');
   expect((await (await newDiver()).get(`/activities/${id}`)).title).toBe('Canyon at dawn');

@@ -9,6 +9,7 @@ import type { Position } from '@dive/core/geo';
 import type { Site } from '@dive/core/sites';
 import { fromWallClock, toWallClock, type WallClock } from '@dive/core/time';
 import * as z from 'zod';
+import { changedValues } from '@/lib/changed-values';
 import { deviceZone } from '@/lib/dates';
 
 /** A date and a time as the pickers hold them: either may be empty. */
@@ -70,10 +71,7 @@ export function activityForm(saved?: Activity): z.ZodType<ActivityInput, FormVal
 
 /** Only what was edited is sent, so that a co-organizer's other changes stand. */
 export function changesTo(saved: Activity, input: ActivityInput): ActivityChanges {
-  const edited = Object.entries(input).filter(
-    ([name, value]) => !isSame(value, saved[name as keyof ActivityInput]),
-  );
-  const changes: ActivityChanges = Object.fromEntries(edited);
+  const changes = changedValues(input, saved);
   const hasMoved = 'lat' in changes || 'lon' in changes;
   // Without a zone, the server would take the new position's, whatever the form showed.
   return hasMoved

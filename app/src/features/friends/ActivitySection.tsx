@@ -1,9 +1,8 @@
 import type { ActivityCard as CardData } from '@dive/core/activities';
 import type { ReactNode } from 'react';
-import { QueryFallback, SectionLabel } from '@/components';
+import { QueryFallback, SectionLabel, ShowMore } from '@/components';
 import type { Paged } from '@/lib/api';
 import { ActivityCard } from '../activities/ActivityCard';
-import { ShowMore } from './ShowMore';
 
 /** Activity cards under a label. With none, it takes no room. */
 export function ActivitySection({

@@ -1,8 +1,7 @@
 import type { Diver } from '@dive/core/friends';
 import type { ReactNode } from 'react';
-import { QueryFallback, SearchField, Text } from '@/components';
+import { QueryFallback, SearchField, ShowMore, Text } from '@/components';
 import { DiverRow } from './DiverRow';
-import { ShowMore } from './ShowMore';
 import { useFriendSearch } from './use-friend-search';
 
 interface FriendPickerProps {

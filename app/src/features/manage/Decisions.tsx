@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components';
-import { SEAT_ROUTES } from '@/features/registrations/queries';
+import { SEAT_READS } from '@/features/registrations/queries';
 import { call, useAction } from '@/lib/api';
 import { confirm } from '@/stores/confirmation';
 import { showParticipant } from './participants';
@@ -36,7 +36,7 @@ export function Decisions({ activity, participant }: ParticipantProps): ReactNod
   const send = useAction({
     write: (decision: Decision) =>
       call(registrationRoutes.update, { params: { id }, body: { status: STATUS_SENT[decision] } }),
-    refreshes: SEAT_ROUTES,
+    refreshes: SEAT_READS,
     onDone: showParticipant,
   });
 

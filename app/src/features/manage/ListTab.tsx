@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, PagedList, Pill, Text } from '@/components';
 import { saveAndShare } from '@/features/files/save-and-share';
-import { joinFacts, statusLook } from '@/features/registrations/wording';
+import { statusLook } from '@/features/registrations/wording';
+import { joinFacts } from '@/lib/join-facts';
 import { NobodyYet } from './NobodyYet';
 import { useParticipants, wordBuddy, wordExperience, type TabProps } from './participants';
 

@@ -14,7 +14,7 @@ import {
   Text,
 } from '@/components';
 import { useActivity } from '@/features/activities/detail/use-activity';
-import { hasStatus } from '@/lib/api';
+import { unlessGone } from '@/lib/api';
 import { formatInstant } from '@/lib/dates';
 import { goBack } from '@/lib/navigation';
 import { DocumentsTab } from './DocumentsTab';
@@ -61,7 +61,7 @@ export function ManageScreen(): ReactNode {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useActivity(id);
-  const activity = hasStatus(query.error, 404) ? undefined : query.data;
+  const activity = unlessGone(query);
 
   function content(): ReactNode {
     if (!activity) return <QueryFallback query={query} />;

@@ -15,7 +15,8 @@ import {
 } from '@/components';
 import { DiverRow } from '@/features/friends/DiverRow';
 import { openChat } from '@/features/friends/open-chat';
-import { joinFacts, requirementName, statusLook } from '@/features/registrations/wording';
+import { requirementName, statusLook } from '@/features/registrations/wording';
+import { joinFacts } from '@/lib/join-facts';
 import { useUserId } from '@/stores/session';
 import { useIsWide } from '@/theme';
 import { Decisions, type ParticipantProps } from './Decisions';

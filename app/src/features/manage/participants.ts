@@ -1,8 +1,8 @@
 import type { Activity, RegistrationStatus } from '@dive/core/activities';
 import { registrationRoutes, type Participant } from '@dive/core/registrations';
 import type { TFunction } from 'i18next';
-import { joinFacts } from '@/features/registrations/wording';
 import { editPages, routeKey, usePagedQuery, type Paged } from '@/lib/api';
+import { joinFacts } from '@/lib/join-facts';
 
 const PAGE_SIZE = 50;
 

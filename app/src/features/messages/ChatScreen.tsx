@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton, Pill, Screen, SignedInOnly } from '@/components';
 import { DiverFallback } from '@/features/friends/DiverFallback';
-import { hasStatus, useRouteQuery } from '@/lib/api';
+import { unlessGone, useRouteQuery } from '@/lib/api';
 import { Composer } from './Composer';
 import { useIsConnected } from './socket';
 import { Thread } from './Thread';
@@ -14,7 +14,7 @@ export function ChatScreen(): ReactNode {
   const { username, about } = useLocalSearchParams<{ username: string; about?: string }>();
   const query = useRouteQuery(messageRoutes.peer, { params: { username } });
   const isConnected = useIsConnected();
-  const peer = hasStatus(query.error, 404) ? undefined : query.data;
+  const peer = unlessGone(query);
 
   if (!peer) {
     return (

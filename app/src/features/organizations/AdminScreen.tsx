@@ -2,18 +2,17 @@ import { organizationPath, organizationRoutes } from '@dive/core/organizations';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar, Button, Card, Row, Screen } from '@/components';
+import { Avatar, Card, DeleteButton, Row, Screen } from '@/components';
 import { call, useAction } from '@/lib/api';
-import { confirm } from '@/stores/confirmation';
 import { showToast } from '@/stores/toast';
 import { Invitations } from './Invitations';
 import { OwnersOnly } from './OwnersOnly';
 import { ORGANIZATION_READS, type OrganizationProps } from './queries';
 import { Team } from './Team';
 
-function DeleteButton({ organization: { id, name } }: OrganizationProps): ReactNode {
+function DeleteOrganization({ organization: { id, name } }: OrganizationProps): ReactNode {
   const { t } = useTranslation();
-  const label = t('organizations.delete.action');
+
   const remove = useAction({
     write: () => call(organizationRoutes.remove, { params: { id } }),
     refreshes: ORGANIZATION_READS,
@@ -23,12 +22,15 @@ function DeleteButton({ organization: { id, name } }: OrganizationProps): ReactN
       else router.replace('/community');
     },
   });
-  async function ask(): Promise<void> {
-    const title = t('organizations.delete.title', { name });
-    if (await confirm({ title, message: t('organizations.delete.message'), confirmLabel: label }))
-      remove.run();
-  }
-  return <Button variant="danger" icon="trash-2" label={label} busy={remove.busy} onPress={ask} />;
+  return (
+    <DeleteButton
+      label={t('organizations.delete.action')}
+      title={t('organizations.delete.title', { name })}
+      message={t('organizations.delete.message')}
+      busy={remove.busy}
+      onConfirmed={remove.run}
+    />
+  );
 }
 
 export function AdminScreen(): ReactNode {
@@ -48,7 +50,7 @@ export function AdminScreen(): ReactNode {
           </Card>
           <Team organization={organization} />
           <Invitations organization={organization} />
-          <DeleteButton organization={organization} />
+          <DeleteOrganization organization={organization} />
         </Screen>
       )}
     </OwnersOnly>

@@ -6,9 +6,8 @@ import {
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Card, ChoiceField, IconButton, SubmitButton, TextField } from '@/components';
+import { Card, ChoiceField, IconButton, ShowMore, SubmitButton, TextField } from '@/components';
 import { DiverRow } from '@/features/friends/DiverRow';
-import { ShowMore } from '@/features/friends/ShowMore';
 import { call, useAction, usePagedQuery } from '@/lib/api';
 import { useWriteForm } from '@/lib/use-write-form';
 import { showToast } from '@/stores/toast';

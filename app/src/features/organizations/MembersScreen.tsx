@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, PagedList, Screen, SignedInOnly } from '@/components';
 import { DiverRow } from '@/features/friends/DiverRow';
-import { joinFacts } from '@/features/registrations/wording';
 import { usePagedQuery } from '@/lib/api';
+import { joinFacts } from '@/lib/join-facts';
 
 export function MembersScreen(): ReactNode {
   const { t } = useTranslation();

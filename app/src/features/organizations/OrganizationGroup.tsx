@@ -2,10 +2,9 @@ import { organizationPath, type OrganizationCard } from '@dive/core/organization
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar, Card, Pill, PillRow, Row, SectionLabel } from '@/components';
-import { ShowMore } from '@/features/friends/ShowMore';
-import { joinFacts } from '@/features/registrations/wording';
+import { Avatar, Card, Pill, PillRow, Row, SectionLabel, ShowMore } from '@/components';
 import type { Paged } from '@/lib/api';
+import { joinFacts } from '@/lib/join-facts';
 
 /** Organizations in one card under a label. With none, it takes no room. */
 export function OrganizationGroup({

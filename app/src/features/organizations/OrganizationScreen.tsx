@@ -15,10 +15,10 @@ import {
   Row,
   Screen,
   SectionLabel,
+  ShowMore,
 } from '@/components';
 import { ActivityCard } from '@/features/activities/ActivityCard';
 import { DiverRow } from '@/features/friends/DiverRow';
-import { ShowMore } from '@/features/friends/ShowMore';
 import { serverUrl, usePagedQuery } from '@/lib/api';
 import { shareText } from '@/lib/share-text';
 import { InvitationCard, JoinButton, LeaveRow } from './Membership';

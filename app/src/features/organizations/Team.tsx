@@ -6,9 +6,17 @@ import {
 } from '@dive/core/organizations';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, IconButton, QueryFallback, Row, Sheet, Text, type IconName } from '@/components';
+import {
+  Card,
+  IconButton,
+  QueryFallback,
+  Row,
+  Sheet,
+  ShowMore,
+  Text,
+  type IconName,
+} from '@/components';
 import { DiverRow } from '@/features/friends/DiverRow';
-import { ShowMore } from '@/features/friends/ShowMore';
 import { call, useAction, usePagedQuery } from '@/lib/api';
 import { goBack } from '@/lib/navigation';
 import { confirm } from '@/stores/confirmation';

@@ -3,7 +3,7 @@ import { organizationRoutes, type Organization } from '@dive/core/organizations'
 import { registrationRoutes } from '@dive/core/registrations';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
-import { hasStatus, useRouteQuery } from '@/lib/api';
+import { unlessGone, useRouteQuery } from '@/lib/api';
 
 /** Every reply that can change with an organization's profile or with someone's role in it. */
 export const ORGANIZATION_READS = [
@@ -28,5 +28,5 @@ export function useOrganization(): {
     { params: { id } },
     { offline: true, staleTime: 0 },
   );
-  return { id, query, organization: hasStatus(query.error, 404) ? undefined : query.data };
+  return { id, query, organization: unlessGone(query) };
 }

@@ -10,13 +10,12 @@ import {
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
-import { Button, Card, FormScreen, Notice, PickerField } from '@/components';
+import { Card, DeleteButton, FormScreen, Notice, PickerField } from '@/components';
 import { PlaceField } from '@/features/places/PlaceField';
 import { LoadedItem } from '@/features/profile/forms/Loaded';
 import { call, queryClient, routeKey, useAction } from '@/lib/api';
 import { goBack } from '@/lib/navigation';
 import { useWriteForm } from '@/lib/use-write-form';
-import { confirm } from '@/stores/confirmation';
 import { choosePlace } from './chosen-place';
 import { ALL_TRIPS, useTrips } from './queries';
 
@@ -73,15 +72,6 @@ function TripForm({ item: trip }: { item?: Trip }): ReactNode {
     },
   });
 
-  async function askToDelete({ id, placeName: place }: Trip): Promise<void> {
-    const isSure = await confirm({
-      title: t('partners.trip.deleteTitle', { place }),
-      message: t('partners.trip.deleteMessage'),
-      confirmLabel: t('partners.trip.delete'),
-    });
-    if (isSure) removal.run(id);
-  }
-
   const { control } = form;
   return (
     <FormScreen
@@ -106,12 +96,12 @@ function TripForm({ item: trip }: { item?: Trip }): ReactNode {
       </Card>
       <Notice icon="eye" message={t('partners.trip.whoSees')} />
       {trip && (
-        <Button
-          variant="danger"
-          icon="trash-2"
+        <DeleteButton
           label={t('partners.trip.delete')}
+          title={t('partners.trip.deleteTitle', { place: trip.placeName })}
+          message={t('partners.trip.deleteMessage')}
           busy={removal.busy}
-          onPress={() => askToDelete(trip)}
+          onConfirmed={() => removal.run(trip.id)}
         />
       )}
     </FormScreen>

@@ -5,9 +5,9 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Notice, Row, SearchField, SectionLabel, Text } from '@/components';
-import { joinFacts } from '@/features/registrations/wording';
 import { errorMessage, useRouteQuery } from '@/lib/api';
 import { wordProblem } from '@/lib/i18n';
+import { joinFacts } from '@/lib/join-facts';
 import { useDebounced } from '@/lib/use-debounced';
 
 /** A position, with the place or dive site that it came from, if any. */

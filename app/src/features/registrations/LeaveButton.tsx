@@ -7,7 +7,7 @@ import { call, useAction } from '@/lib/api';
 import { confirm } from '@/stores/confirmation';
 import { useConnection } from '@/stores/connection';
 import { showToast } from '@/stores/toast';
-import { SEAT_ROUTES, showOwnRegistration } from './queries';
+import { SEAT_READS, showOwnRegistration } from './queries';
 
 /** Cancels the viewer's registration, after asking. It waits until that has loaded. */
 export function LeaveButton({ registration }: { registration?: Registration | null }): ReactNode {
@@ -15,7 +15,7 @@ export function LeaveButton({ registration }: { registration?: Registration | nu
   const leave = useAction({
     write: (id: string) =>
       call(registrationRoutes.update, { params: { id }, body: { status: 'cancelled' } }),
-    refreshes: SEAT_ROUTES,
+    refreshes: SEAT_READS,
     onDone(cancelled) {
       showOwnRegistration(cancelled);
       showToast(t('registrations.leave.done'));

@@ -17,9 +17,10 @@ import {
 import { ChecklistLine } from '@/features/activities/detail/Checklist';
 import { wordDates } from '@/features/activities/detail/dates';
 import { TYPE_ICONS } from '@/features/activities/look';
+import { joinFacts } from '@/lib/join-facts';
 import { RequiredDocument } from './RequiredDocument';
 import { useRegisterForm } from './use-register-form';
-import { joinFacts, requirementName } from './wording';
+import { requirementName } from './wording';
 
 /** What sending the form will lead to. */
 function outlook(t: TFunction, activity: Activity): { tone: Tone; message: string } {

@@ -4,8 +4,9 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, QueryFallback, Screen, SignedInOnly } from '@/components';
 import { useMe } from '@/features/accounts/session';
-import { useActivity, useNow } from '@/features/activities/detail/use-activity';
+import { useActivity } from '@/features/activities/detail/use-activity';
 import { goBack } from '@/lib/navigation';
+import { useNow } from '@/lib/use-now';
 import { RegisterForm } from './RegisterForm';
 
 function takesForm(activity: Activity, now: string): boolean {

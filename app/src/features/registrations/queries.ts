@@ -7,7 +7,7 @@ import { registrationRoutes, type MyList, type Participant } from '@dive/core/re
 import { queryClient, routeKey, usePagedQuery, type Paged } from '@/lib/api';
 
 /** The routes whose replies change when a seat does. */
-export const SEAT_ROUTES = [
+export const SEAT_READS = [
   activityRoutes.get,
   registrationRoutes.mine,
   registrationRoutes.list,

@@ -13,7 +13,7 @@ import * as z from 'zod';
 import { call } from '@/lib/api';
 import { useWriteForm, type WriteForm } from '@/lib/use-write-form';
 import { showToast } from '@/stores/toast';
-import { SEAT_ROUTES, showOwnRegistration } from './queries';
+import { SEAT_READS, showOwnRegistration } from './queries';
 
 export interface RegisterValues {
   note?: string;
@@ -75,7 +75,7 @@ export function useRegisterForm(
       const changes = { params: { id: amended.id }, body: { ...body, documents } };
       return call(registrationRoutes.update, changes, { signal });
     },
-    refreshes: [...SEAT_ROUTES, accountRoutes.me],
+    refreshes: [...SEAT_READS, accountRoutes.me],
     onDone(saved) {
       showOwnRegistration(saved);
       if (amended) showToast(t('registrations.form.saved'));

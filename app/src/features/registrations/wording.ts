@@ -31,7 +31,3 @@ export function requirementName(
   if (requirement === 'dives') return t('registrations.dives', { count: minDives ?? 0 });
   return t(`profile.documentKinds.${requirement}`);
 }
-
-export function joinFacts(...facts: (string | false | null | undefined | 0)[]): string {
-  return facts.filter(Boolean).join(' · ');
-}

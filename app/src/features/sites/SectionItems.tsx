@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Button, QueryFallback, Text } from '@/components';
+import { QueryFallback, ShowMore, Text } from '@/components';
 import type { Paged } from '@/lib/api';
 
 interface SectionItemsProps {
@@ -11,22 +10,13 @@ interface SectionItemsProps {
 
 /** One of a site's lists. They share a page, so each grows by a button and not by scrolling. */
 export function SectionItems({ paged, empty, children }: SectionItemsProps): ReactNode {
-  const { t } = useTranslation();
   const { query, items } = paged;
   if (!query.data) return <QueryFallback query={query} />;
   if (items.length === 0) return <Text tone="muted">{empty}</Text>;
   return (
     <>
       {children}
-      {query.hasNextPage && (
-        <Button
-          variant="link"
-          label={t(query.isFetchNextPageError ? 'common.retry' : 'sites.showMore')}
-          busy={query.isFetchingNextPage}
-          disabled={query.isPaused}
-          onPress={query.fetchNextPage}
-        />
-      )}
+      <ShowMore query={query} />
     </>
   );
 }

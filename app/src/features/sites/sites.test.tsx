@@ -3,9 +3,9 @@ import {
   FIXED_USER,
   newDiver,
   openApp,
-  PASSWORD,
   press,
   screen,
+  signInOverForm,
   type,
   unique,
   waitFor,
@@ -25,13 +25,6 @@ async function addSite() {
   return { diver, site };
 }
 
-async function signInThroughSheet() {
-  await type('E-mail or username', FIXED_USER.email);
-  await type('Password', PASSWORD);
-  await press('Sign in');
-  await screen.findByText(/your entries are as you left them/);
-}
-
 afterEach(() => (extra.hasGoogleMapsKey = true));
 
 test('acceptance 9: a guest saves a condition, signs in, and finds the note intact', async () => {
@@ -45,7 +38,7 @@ test('acceptance 9: a guest saves a condition, signs in, and finds the note inta
   await press('Add conditions');
   await type('Note', 'Surge at the entry');
   await press('Save');
-  await signInThroughSheet();
+  await signInOverForm(FIXED_USER);
   expect(screen.getByDisplayValue('Surge at the entry')).toBeOnTheScreen();
 
   await press('Save');
@@ -65,7 +58,7 @@ test("a guest's photo survives the sign-in", async () => {
   await screen.findByText('arch.png');
   await type(/^Caption/, 'The arch');
   await press('Save');
-  await signInThroughSheet();
+  await signInOverForm(FIXED_USER);
   await press('Save');
   expect(await screen.findByRole('button', { name: 'The arch' })).toBeOnTheScreen();
   const [{ fileId }] = (await diver.get(`/sites/${site.id}/photos`)).items;

@@ -14,6 +14,7 @@ import { useMemo } from 'react';
 import { useSession } from '@/stores/session';
 import { cacheOwner, OFFLINE_MS, queryClient } from './cache';
 import { call } from './client';
+import { hasStatus } from './error';
 
 interface CommonOptions {
   enabled?: boolean;
@@ -107,6 +108,11 @@ export function useRouteQuery<R extends Route>(
     ...routeQuery(route, input, options),
     enabled: useMayAsk(route, options.enabled),
   });
+}
+
+/** The reply, but not once the record is gone or out of sight: the cache would go on showing it. */
+export function unlessGone<Reply>({ data, error }: UseQueryResult<Reply>): Reply | undefined {
+  return hasStatus(error, 404) ? undefined : data;
 }
 
 export type ItemOf<R extends Route> = RouteReply<R> extends Page<infer Item> ? Item : never;

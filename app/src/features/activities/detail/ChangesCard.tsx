@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Row } from '@/components';
 import { formatKm } from '@/features/discover/distance';
-import { joinFacts } from '@/features/registrations/wording';
+import { joinFacts } from '@/lib/join-facts';
 import { wordDates, wordZone } from './dates';
 import type { SectionProps } from './use-activity';
 

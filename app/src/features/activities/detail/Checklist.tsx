@@ -5,9 +5,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, Pill, Row, type IconName, type Tone } from '@/components';
 import { requirementName } from '@/features/registrations/wording';
+import { useNow } from '@/lib/use-now';
 import { ensureSignedIn, useUserId } from '@/stores/session';
 import { wordLine } from './checklist-lines';
-import { useNow, type SectionProps } from './use-activity';
+import { type SectionProps } from './use-activity';
 
 const PLAIN_ICONS: Partial<Record<Requirement, IconName>> = { level: 'award', dives: 'book' };
 

@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { Button, IconTile, Text } from '@/components';
 import { LeaveButton } from '@/features/registrations/LeaveButton';
+import { useNow } from '@/lib/use-now';
 import { afterSignIn } from '@/stores/session';
 import { footState } from './foot-state';
-import { useNow, type SectionProps } from './use-activity';
+import { type SectionProps } from './use-activity';
 
 // Narrower than this, the icon would leave the status too little room beside the button.
 const WIDTH_FOR_ICON = 360;

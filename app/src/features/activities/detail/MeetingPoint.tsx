@@ -6,9 +6,9 @@ import { Card, Icon, Text } from '@/components';
 import { wordDistance } from '@/features/discover/distance';
 import { useOrigin } from '@/features/discover/use-origin';
 import { MapPreview } from '@/features/map/MapPreview';
-import { joinFacts } from '@/features/registrations/wording';
 import { SiteRow } from '@/features/sites/SiteRow';
 import { copyText } from '@/lib/copy-text';
+import { joinFacts } from '@/lib/join-facts';
 import { DirectionsButton } from './DirectionsButton';
 import type { SectionProps } from './use-activity';
 

@@ -6,7 +6,8 @@ import { Button, Card, Row } from '@/components';
 import { ShowGoingRow } from '@/features/partners/together/ShowGoingRow';
 import { LeaveButton } from '@/features/registrations/LeaveButton';
 import { formatFromNow } from '@/lib/dates';
-import { useNow, type SectionProps } from './use-activity';
+import { useNow } from '@/lib/use-now';
+import { type SectionProps } from './use-activity';
 
 export function MyRegistration({ activity }: SectionProps): ReactNode {
   const { t } = useTranslation();

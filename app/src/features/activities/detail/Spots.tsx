@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '@/components';
-import { joinFacts } from '@/features/registrations/wording';
+import { joinFacts } from '@/lib/join-facts';
 import type { SectionProps } from './use-activity';
 
 export function Spots({ activity }: SectionProps): ReactNode {

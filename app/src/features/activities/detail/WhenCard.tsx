@@ -3,11 +3,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Row } from '@/components';
 import { FriendsLine } from '@/features/partners/together/FriendsLine';
-import { joinFacts } from '@/features/registrations/wording';
 import { formatFromNow, formatInstant } from '@/lib/dates';
+import { joinFacts } from '@/lib/join-facts';
+import { useNow } from '@/lib/use-now';
 import { wordDates, wordDatesCaption } from './dates';
 import { Spots } from './Spots';
-import { useNow, type SectionProps } from './use-activity';
+import { type SectionProps } from './use-activity';
 
 function Deadline({ activity }: SectionProps): ReactNode {
   const { t } = useTranslation();

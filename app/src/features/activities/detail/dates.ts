@@ -1,8 +1,8 @@
 import { lastDayOf, type Plan } from '@dive/core/activities';
 import { DAY_MS, dayIn, daysBetween, toWallClock } from '@dive/core/time';
 import type { TFunction } from 'i18next';
-import { joinFacts } from '@/features/registrations/wording';
 import { deviceZone, formatDay, formatInstant, formatZone } from '@/lib/dates';
+import { joinFacts } from '@/lib/join-facts';
 
 type Dates = Pick<Plan, 'startAt' | 'endAt' | 'timeZone'>;
 

@@ -1,8 +1,9 @@
 import { isActive, isOver, phaseOf, type Phase } from '@dive/core/activities';
 import type { TFunction } from 'i18next';
 import type { IconName, Tone } from '@/components';
-import { joinFacts, requirementName, statusLook } from '@/features/registrations/wording';
+import { requirementName, statusLook } from '@/features/registrations/wording';
 import { formatFromNow } from '@/lib/dates';
+import { joinFacts } from '@/lib/join-facts';
 import type { ShownActivity } from './use-activity';
 
 export type FootAction = 'register' | 'joinWaitlist' | 'leave' | 'manage';

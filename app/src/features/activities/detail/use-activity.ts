@@ -2,7 +2,7 @@ import { activityRoutes, type Activity, type ActivityCard } from '@dive/core/act
 import type { Page } from '@dive/core/contract';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { hasStatus, queryClient, useRouteQuery } from '@/lib/api';
 
 const FRESH_MS = 10_000;
@@ -47,14 +47,4 @@ export function useShownActivity(id: string): {
   const query = useActivity(id);
   const card = useMemo(() => findListedCard(id), [id]);
   return { query, activity: hasStatus(query.error, 404) ? undefined : (query.data ?? card) };
-}
-
-/** The current instant, which moves on, so that a deadline passes on an open screen, offline too. */
-export function useNow(): string {
-  const [now, setNow] = useState(() => new Date().toISOString());
-  useEffect(() => {
-    const tick = setInterval(() => setNow(new Date().toISOString()), FRESH_MS);
-    return () => clearInterval(tick);
-  }, []);
-  return now;
 }

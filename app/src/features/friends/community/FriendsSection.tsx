@@ -2,14 +2,13 @@ import { friendRoutes } from '@dive/core/friends';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, EmptyState, QueryFallback, SignedInOnly } from '@/components';
+import { Button, EmptyState, QueryFallback, ShowMore, SignedInOnly } from '@/components';
 import { Invitations } from '@/features/partners/together/Invitations';
 import { usePagedQuery } from '@/lib/api';
 import { ActivitySection } from '../ActivitySection';
 import { useGroup } from '../expected';
 import { mutualSentence } from '../mutual-sentence';
 import { useFriendCounts } from '../queries';
-import { ShowMore } from '../ShowMore';
 import { DiverGroup } from './DiverGroup';
 import type { SectionProps } from './section-props';
 

@@ -3,7 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice, Screen, Text } from '@/components';
-import { hasStatus, usePagedQuery, useRouteQuery } from '@/lib/api';
+import { unlessGone, usePagedQuery, useRouteQuery } from '@/lib/api';
 import { ActivitySection } from '../ActivitySection';
 import { DiverFallback } from '../DiverFallback';
 import { DiverIdentity } from './DiverIdentity';
@@ -52,7 +52,7 @@ export function DiverScreen(): ReactNode {
   const { username, preview } = useLocalSearchParams<{ username: string; preview?: string }>();
   const query = useRouteQuery(diverRoutes.get, { params: { username } }, FRESH);
   // After a block, what was fetched before must not stay on show.
-  const profile = hasStatus(query.error, 404) ? undefined : query.data;
+  const profile = unlessGone(query);
   const isPreview = preview === '1' && profile?.standing === 'self';
   return (
     <Screen

@@ -1,10 +1,9 @@
 import { diverRoutes, type Diver } from '@dive/core/friends';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, SectionLabel } from '@/components';
+import { Card, SectionLabel, ShowMore } from '@/components';
 import { usePagedQuery } from '@/lib/api';
 import { DiverRow } from '../DiverRow';
-import { ShowMore } from '../ShowMore';
 
 export function MutualFriends({ diver: { username, mutualCount } }: { diver: Diver }): ReactNode {
   const { t } = useTranslation();

@@ -3,8 +3,8 @@ import { SPOKEN_LANGUAGE_NAMES, type Interest, type SpokenLanguage } from '@dive
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Pill, PillRow, Row, SectionLabel } from '@/components';
-import { joinFacts } from '@/features/registrations/wording';
 import { formatDay, today } from '@/lib/dates';
+import { joinFacts } from '@/lib/join-facts';
 
 function Group({ label, children }: { label: string; children: ReactNode[] }): ReactNode {
   if (children.length === 0) return null;

@@ -3,9 +3,8 @@ import { discoverRoutes } from '@dive/core/discover';
 import { MATCH_RADIUS_KM, partnerRoutes, type MatchPage, type Trip } from '@dive/core/partners';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, QueryFallback, SectionLabel } from '@/components';
+import { EmptyState, QueryFallback, SectionLabel, ShowMore } from '@/components';
 import { ActivitySection } from '@/features/friends/ActivitySection';
-import { ShowMore } from '@/features/friends/ShowMore';
 import { usePagedQuery } from '@/lib/api';
 import { MatchCard } from './MatchCard';
 

@@ -4,8 +4,8 @@ import { daysBetween } from '@dive/core/time';
 import type { TFunction } from 'i18next';
 import type { PillProps } from '@/components';
 import { monthOrYear } from '@/features/friends/month-or-year';
-import { joinFacts } from '@/features/registrations/wording';
 import { formatDayRange, today } from '@/lib/dates';
+import { joinFacts } from '@/lib/join-facts';
 
 /** "Dahab", from "Dahab, South Sinai, Egypt". */
 export const townOf = (placeName: string): string => placeName.replace(/,.*/, '');

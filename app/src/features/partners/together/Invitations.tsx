@@ -3,10 +3,9 @@ import { invitationRoutes } from '@dive/core/partners';
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Avatar, IconButton, Notice, SectionLabel, Text } from '@/components';
+import { Avatar, IconButton, Notice, SectionLabel, ShowMore, Text } from '@/components';
 import { ActivityCard } from '@/features/activities/ActivityCard';
 import type { SectionProps } from '@/features/activities/detail/use-activity';
-import { ShowMore } from '@/features/friends/ShowMore';
 import { call, useAction, usePagedQuery } from '@/lib/api';
 import { useMarks } from '@/lib/use-marks';
 

@@ -4,13 +4,12 @@ import { discoverRoutes } from '@dive/core/discover';
 import { diverRoutes } from '@dive/core/friends';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { QueryFallback, Row, SearchField, Text } from '@/components';
-import { useNow } from '@/features/activities/detail/use-activity';
-import { ShowMore } from '@/features/friends/ShowMore';
+import { QueryFallback, Row, SearchField, ShowMore, Text } from '@/components';
 import { useMyActivities } from '@/features/registrations/queries';
 import { usePagedQuery } from '@/lib/api';
 import { formatInstant } from '@/lib/dates';
 import { useDebounced } from '@/lib/use-debounced';
+import { useNow } from '@/lib/use-now';
 import { useInvitations } from './use-invitations';
 
 /** My own activities to invite a friend to, and any other by search. Put it in a `Sheet`. */

@@ -10,9 +10,9 @@ import { useTranslation } from 'react-i18next';
 import { ChoiceField, PickerField, SwitchField } from '@/components';
 import { UploadField } from '@/features/files/UploadField';
 import { call } from '@/lib/api';
+import { changedValues } from '@/lib/changed-values';
 import { useWriteForm } from '@/lib/use-write-form';
 import { useDocuments } from '../queries';
-import { changedValues } from './changed-values';
 import { closeForm, ItemFormScreen } from './ItemFormScreen';
 import { LoadedItem } from './Loaded';
 

@@ -25,8 +25,8 @@ import { useMe } from '@/features/accounts/session';
 import { UploadField } from '@/features/files/UploadField';
 import { PlaceField } from '@/features/places/PlaceField';
 import { call } from '@/lib/api';
+import { changedValues } from '@/lib/changed-values';
 import { useWriteForm } from '@/lib/use-write-form';
-import { changedValues } from './changed-values';
 import { closeForm } from './ItemFormScreen';
 import { NotLoaded } from './Loaded';
 

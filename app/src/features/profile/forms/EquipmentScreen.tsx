@@ -17,10 +17,10 @@ import {
   TextField,
 } from '@/components';
 import { call } from '@/lib/api';
+import { changedValues } from '@/lib/changed-values';
 import { formatDay, today } from '@/lib/dates';
 import { useWriteForm } from '@/lib/use-write-form';
 import { useEquipment } from '../queries';
-import { changedValues } from './changed-values';
 import { closeForm, ItemFormScreen } from './ItemFormScreen';
 import { LoadedItem } from './Loaded';
 

@@ -1,10 +1,9 @@
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, FormScreen } from '@/components';
+import { Card, DeleteButton, FormScreen } from '@/components';
 import { call, useAction } from '@/lib/api';
 import { goBack } from '@/lib/navigation';
 import type { Submission } from '@/lib/use-write-form';
-import { confirm } from '@/stores/confirmation';
 import { profileChanged, type ItemRoutes } from '../queries';
 
 /** Goes back to whatever opened the form, such as an activity's checklist, and reloads it. */
@@ -39,15 +38,6 @@ export function ItemFormScreen({
     },
   });
 
-  async function askToDelete({ id, name }: { id: string; name: string }): Promise<void> {
-    const yes = await confirm({
-      title: t('profile.deleteTitle', { name }),
-      message: t(of === 'documents' ? 'profile.documents.deleteMessage' : 'profile.deleteMessage'),
-      confirmLabel: t('common.delete'),
-    });
-    if (yes) removal.run(id);
-  }
-
   return (
     <FormScreen
       title={t(`profile.${of}.${stored ? 'one' : 'add'}`)}
@@ -55,12 +45,14 @@ export function ItemFormScreen({
     >
       <Card>{children}</Card>
       {stored && (
-        <Button
-          variant="danger"
-          icon="trash-2"
+        <DeleteButton
           label={t('common.delete')}
+          title={t('profile.deleteTitle', { name: stored.name })}
+          message={t(
+            of === 'documents' ? 'profile.documents.deleteMessage' : 'profile.deleteMessage',
+          )}
           busy={removal.busy}
-          onPress={() => askToDelete(stored)}
+          onConfirmed={() => removal.run(stored.id)}
         />
       )}
     </FormScreen>

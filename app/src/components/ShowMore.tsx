@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components';
 import type { Paged } from '@/lib/api';
+import { Button } from './Button';
 
 /** Loads the next page of a short list that shares its screen with others. */
 export function ShowMore({ query }: Pick<Paged<unknown>, 'query'>): ReactNode {
@@ -10,8 +10,9 @@ export function ShowMore({ query }: Pick<Paged<unknown>, 'query'>): ReactNode {
   return (
     <Button
       variant="link"
-      label={t(query.isFetchNextPageError ? 'common.retry' : 'friends.showMore')}
+      label={t(query.isFetchNextPageError ? 'common.retry' : 'common.showMore')}
       busy={query.isFetchingNextPage}
+      disabled={query.isPaused}
       onPress={query.fetchNextPage}
     />
   );
