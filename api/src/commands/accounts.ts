@@ -20,18 +20,26 @@ export async function userNamed(db: Db, given: string): Promise<UserRow> {
 }
 
 async function suspend({ db, now }: Instance, { id, username }: UserRow): Promise<void> {
-  const { hidden, released } = await db.transaction(async (tx) => {
+  const hidden = await db.transaction(async (tx) => {
     await tx.update(users).set({ suspendedAt: now() }).where(eq(users.id, id));
     await revokeAccess(tx, id);
-    await lockActivitiesOf(tx, id);
-    return {
-      hidden: await hideActivitiesOf(tx, id, now),
-      released: await releaseComingSeatsOf(tx, id, now),
-    };
+    return hideActivitiesOf(tx, id, now);
   });
-  console.log(
-    `@${username} is suspended and signed out. Activities hidden: ${hidden}. Registrations cancelled: ${released}.`,
-  );
+  console.log(`@${username} is suspended and signed out. Activities hidden: ${hidden}.`);
+  console.log(`They keep their spots. To cancel those for good: free-spots ${username}`);
+}
+
+// Apart from `suspend`, which can be undone.
+async function freeSpots(
+  { db, now }: Instance,
+  { id, username, suspendedAt }: UserRow,
+): Promise<void> {
+  if (!suspendedAt) throw new OperatorError(`@${username} is not suspended. Nothing was changed.`);
+  const released = await db.transaction(async (tx) => {
+    await lockActivitiesOf(tx, id);
+    return releaseComingSeatsOf(tx, id, now);
+  });
+  console.log(`Registrations cancelled: ${released}.`);
 }
 
 async function unsuspend({ db, now }: Instance, { id, username }: UserRow): Promise<void> {
@@ -50,7 +58,8 @@ async function printLink(instance: Instance, user: UserRow): Promise<void> {
 
 export function addAccountCommands(program: Command): void {
   const commands = [
-    ['suspend', 'lock an account out, hide it and its activities, and free its spots', suspend],
+    ['suspend', 'sign an account out, keep it out, and hide it and its own activities', suspend],
+    ['free-spots', 'cancel the coming registrations of a suspended account, for good', freeSpots],
     ['unsuspend', 'lift a suspension', unsuspend],
     ['sign-in-link', 'print a link for someone who is locked out', printLink],
   ] as const;

@@ -165,20 +165,27 @@ test('a suspension keeps an account out, and a link lets a locked-out diver in',
   });
 });
 
-test('a suspension frees the spots to come, and the diver may register again', SLOW, async () => {
-  const [diver, organizer] = [await signUpDiver(server.url), await signUpDiver(server.url)];
-  const at = `/activities/${(await organizer.publish({ capacity: 1 })).id}`;
-  for (const one of [diver, reader]) await one.post(`${at}/registrations`, {});
-  expect(await run('suspend', diver.username)).toContain('Registrations cancelled: 1.');
-  expect((await reader.get(at)).standing.status).toBe('confirmed');
-  expect((await organizer.get('/notifications')).items[0].kind).toBe('registration_withdrawn');
+test(
+  'a suspended diver’s spots are freed only when asked, and they may register again',
+  SLOW,
+  async () => {
+    const [diver, organizer] = [await signUpDiver(server.url), await signUpDiver(server.url)];
+    const at = `/activities/${(await organizer.publish({ capacity: 1 })).id}`;
+    for (const one of [diver, reader]) await one.post(`${at}/registrations`, {});
+    expect((await attempt('free-spots', diver.username)).output).toContain('is not suspended');
+    await run('suspend', diver.username);
+    expect((await reader.get(at)).standing.status).toBe('waitlisted');
+    expect(await run('free-spots', diver.username)).toContain('Registrations cancelled: 1.');
+    expect((await reader.get(at)).standing.status).toBe('confirmed');
+    expect((await organizer.get('/notifications')).items[0].kind).toBe('registration_withdrawn');
 
-  await run('unsuspend', diver.username);
-  const session = await guest.post('/auth/password', { email: diver.email, password: PASSWORD });
-  const back = createClient(() => server.url, session.body.token);
-  expect((await back.get('/notifications')).body.items[0].kind).toBe('registration_released');
-  expect((await back.post(`${at}/registrations`, {})).body.status).toBe('waitlisted');
-});
+    await run('unsuspend', diver.username);
+    const session = await guest.post('/auth/password', { email: diver.email, password: PASSWORD });
+    const back = createClient(() => server.url, session.body.token);
+    expect((await back.get('/notifications')).body.items[0].kind).toBe('registration_released');
+    expect((await back.post(`${at}/registrations`, {})).body.status).toBe('waitlisted');
+  },
+);
 
 test('in local use a link is printed on the console, and OAuth is not offered', async () => {
   expect((await guest.get('/auth/methods')).body).toEqual({
