@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
-import { button, expect, inDays, shown, signIn, test, unique } from './fixtures';
+import { button, chooseFile, expect, inDays, shown, signIn, test, unique } from './fixtures';
 
 const footBar = (page: Page) => page.getByTestId('foot-bar').filter({ visible: true }).last();
 
@@ -60,10 +60,8 @@ test('acceptance 7: a lower rank is blocked with the reason, and the fix comes b
 
   const create = { width: 60, height: 40, channels: 3, background: 'white' } as const;
   const buffer = await sharp({ create }).png().toBuffer();
-  const choosing = page.waitForEvent('filechooser');
   await page.route('**/api/files', (route) => route.fulfill({ status: 500 }), { times: 1 });
-  await button(page, /^Choose photo/).click();
-  await (await choosing).setFiles({ name: 'medical.png', mimeType: 'image/png', buffer });
+  await chooseFile(page, /^Choose photo/, 'medical.png', buffer);
   await button(page, 'Retry').click();
   await button(page, 'Send registration').click();
 

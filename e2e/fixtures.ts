@@ -1,6 +1,6 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { extname, join } from 'node:path';
 import { AxeBuilder } from '@axe-core/playwright';
 import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
 import { serveProcess } from '../api/test/process';
@@ -46,6 +46,21 @@ export async function accessFaults(page: Page, rules?: string[]) {
 }
 
 /** For a state that access.spec.ts does not reach. */
+export const field = (page: Page, label: string) => page.getByLabel(label, { exact: true }).last();
+
+/** Presses a button that opens the file chooser. The name's ending gives the declared type. */
+export async function chooseFile(
+  page: Page,
+  source: string | RegExp,
+  name: string,
+  buffer: Buffer,
+) {
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, source).click();
+  const types = { '.pdf': 'application/pdf', '.png': 'image/png' };
+  await (await chooser).setFiles({ name, buffer, mimeType: types[extname(name)] ?? 'image/jpeg' });
+}
+
 export async function expectAccessible(page: Page) {
   expect(await accessFaults(page)).toEqual([]);
 }

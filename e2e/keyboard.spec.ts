@@ -1,11 +1,10 @@
 // Nothing here clicks, fills or sets the focus: every step is a key.
 import type { Locator, Page } from '@playwright/test';
-import { button, expect, PASSWORD, shown, signIn, test, unique } from './fixtures';
+import { button, expect, field, PASSWORD, shown, signIn, test, unique } from './fixtures';
 
 const YEAR = new Date().getFullYear() + 1;
 const MOST_TABS = 60;
 
-const field = (page: Page, name: string) => page.getByLabel(name, { exact: true }).last();
 const choice = (page: Page, role: 'radio' | 'checkbox' | 'tab', name: string | RegExp) =>
   page.getByRole(role, { name, exact: true }).last();
 

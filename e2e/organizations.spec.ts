@@ -2,18 +2,14 @@ import { readFileSync } from 'node:fs';
 import type { Page } from '@playwright/test';
 import { parse } from 'csv-parse/sync';
 import { fileForm, PDF, PNG } from '../api/test/files';
-import { button, expect, shown, signIn, test, unique } from './fixtures';
+import { button, chooseFile, expect, field, shown, signIn, test, unique } from './fixtures';
 
 const YEAR = new Date().getFullYear() + 1;
-const field = (page: Page, label: string) => page.getByLabel(label, { exact: true }).last();
 const choose = (page: Page, role: 'radio' | 'tab' | 'checkbox', name: string | RegExp) =>
   page.getByRole(role, { name, exact: true }).last().click();
 
 async function attach(page: Page, source: string, name: string, buffer: Buffer) {
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, source).click();
-  const mimeType = buffer === PDF ? 'application/pdf' : 'image/png';
-  await (await chooser).setFiles({ name, buffer, mimeType });
+  await chooseFile(page, source, name, buffer);
   await expect(shown(page, 'Attached')).toBeVisible();
 }
 

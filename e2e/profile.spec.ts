@@ -1,18 +1,9 @@
 import { randomBytes } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { shiftMonths } from '@dive/core/profile';
-import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 import { HEIC, PDF } from '../api/test/files';
-import { button, expect, expectAccessible, shown, signIn, test } from './fixtures';
-
-async function choose(page: Page, source: string, name: string, buffer: Buffer) {
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, source).click();
-  await (
-    await chooser
-  ).setFiles({ name, buffer, mimeType: source.includes('PDF') ? 'application/pdf' : 'image/jpeg' });
-}
+import { button, chooseFile, expect, expectAccessible, shown, signIn, test } from './fixtures';
 
 test('acceptance 10: equipment serviced 11 months ago, every 12, is due soon, offline too', async ({
   page,
@@ -53,9 +44,9 @@ test('a HEIC card and an oversized avatar are converted before they are sent', a
   await button(page, 'Add certification').click();
   await page.getByRole('radio', { name: 'BSAC' }).click();
   await page.getByRole('radio', { name: 'Sports Diver' }).click();
-  await choose(page, 'Choose photo: Card photo', 'notes.jpg', Buffer.from('not a photo'));
+  await chooseFile(page, 'Choose photo: Card photo', 'notes.jpg', Buffer.from('not a photo'));
   await expect(shown(page, 'This file is not a JPEG, PNG or PDF.')).toBeVisible();
-  await choose(page, 'Choose photo: Card photo', 'card.jpg', HEIC);
+  await chooseFile(page, 'Choose photo: Card photo', 'card.jpg', HEIC);
   await expect(shown(page, 'Attached')).toBeVisible();
   await button(page, 'Save').click();
   await expect(shown(page, 'BSAC · Rescue level')).toBeVisible();
@@ -74,7 +65,7 @@ test('a HEIC card and an oversized avatar are converted before they are sent', a
   const noise = await sharp(randomBytes(2000 * 1800 * 3), { raw })
     .png({ compressionLevel: 0 })
     .toBuffer();
-  await choose(page, 'Choose photo: Profile photo', 'me.png', noise);
+  await chooseFile(page, 'Choose photo: Profile photo', 'me.png', noise);
   await expect(shown(page, 'Attached')).toBeVisible();
   await button(page, 'Save').click();
   await expect(shown(page, /^@.* · Valletta/)).toBeVisible();
@@ -97,7 +88,7 @@ test('a document’s upload is retried, shown by our own reader, saved and delet
   await button(page, 'Add document').click();
   await page.getByLabel('Expires on').fill('2020-02-29');
   await page.route('**/api/files', (route) => route.abort(), { times: 1 });
-  await choose(page, 'Choose PDF: File', 'medical.pdf', PDF);
+  await chooseFile(page, 'Choose PDF: File', 'medical.pdf', PDF);
   await expect(shown(page, 'Not uploaded')).toBeVisible();
   await expectAccessible(page);
   await button(page, 'Save').click();

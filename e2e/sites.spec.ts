@@ -3,6 +3,7 @@ import sharp from 'sharp';
 import type { RemoteDiver } from '../api/test/remote';
 import {
   button,
+  chooseFile,
   expect,
   expectAccessible,
   PASSWORD,
@@ -55,9 +56,7 @@ test("a guest's photo survives the sign-in, and is listed as a thumbnail", async
   const create = { width: 1200, height: 900, channels: 3, background: 'teal' } as const;
   const buffer = await sharp({ create }).jpeg().toBuffer();
   await page.goto(`/site/${(await addSite(diver)).id}/add-photo`);
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, 'Choose photo: Photo').click();
-  await (await chooser).setFiles({ name: 'arch.jpg', mimeType: 'image/jpeg', buffer });
+  await chooseFile(page, 'Choose photo: Photo', 'arch.jpg', buffer);
   await expect(shown(page, 'arch.jpg')).toBeVisible();
   await page.getByLabel('Caption').fill('The arch');
   await button(page, 'Save').click();

@@ -1,5 +1,6 @@
 import type { ActiveStatus, Registration, Requirement } from '@dive/core/activities';
 import type { WordProblem } from '@dive/core/contract';
+import { cardName } from '@dive/core/profile';
 import { unmetRequirements } from '@dive/core/registrations';
 import { toWallClock } from '@dive/core/time';
 import { stringify } from 'csv-stringify/sync';
@@ -79,7 +80,7 @@ export async function exportParticipants(
           note: row.note,
           registered: `${day} ${time}`,
           ...(row.seesPrivate && {
-            card: row.card && `${row.card.agency} ${row.card.level}`,
+            card: row.card && cardName(row.card),
             logged_dives: row.loggedDives,
             documents: row.documents.map(wordDocument).join(', '),
             unmet: unmetRequirements(activity, row).map(wordRequirement).join(', '),

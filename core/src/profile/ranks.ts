@@ -67,3 +67,8 @@ export function rankOf(card: { agency: string; level: string; rank?: Rank | null
 export function levelForRank(agency: string, rank: Rank): string | undefined {
   return levelsOf(agency).find((level) => (level.rank ?? 0) >= rank)?.name;
 }
+
+/** "PADI Rescue Diver". */
+export function cardName({ agency, level }: { agency: string; level: string }): string {
+  return `${agency} ${level}`;
+}

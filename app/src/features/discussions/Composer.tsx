@@ -14,7 +14,7 @@ interface ComposerProps {
 
 export function Composer({ form, parent, onStopReplying }: ComposerProps): ReactNode {
   const { t } = useTranslation();
-  const name = parent?.author?.displayName ?? t('discussions.formerDiver');
+  const name = parent?.author?.displayName ?? t('common.deletedAccount');
   return (
     <>
       <SubmitNotice form={form} />

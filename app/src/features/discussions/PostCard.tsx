@@ -29,7 +29,7 @@ export function PostCard({ post, marked, onAction }: PostCardProps): ReactNode {
     );
   }
 
-  const name = author?.displayName ?? t('discussions.formerDiver');
+  const name = author?.displayName ?? t('common.deletedAccount');
   const actions: (PostAction | false)[] = [
     'reply',
     canDelete && 'delete',

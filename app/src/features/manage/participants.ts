@@ -1,4 +1,5 @@
 import type { Activity, RegistrationStatus } from '@dive/core/activities';
+import { cardName } from '@dive/core/profile';
 import { registrationRoutes, type Participant } from '@dive/core/registrations';
 import type { TFunction } from 'i18next';
 import { editPages, routeKey, usePagedQuery, type Paged } from '@/lib/api';
@@ -28,7 +29,7 @@ export function showParticipant(changed: Participant): void {
 /** "PADI Rescue Diver · 42 logged dives", or as much of it as the organizer may see. */
 export function wordExperience(t: TFunction, { card, loggedDives }: Participant): string {
   return joinFacts(
-    card && `${card.agency} ${card.level}`,
+    card && cardName(card),
     loggedDives !== null && t('registrations.dives', { count: loggedDives }),
   );
 }

@@ -1,4 +1,5 @@
 import type { Activity } from '@dive/core/activities';
+import { cardName } from '@dive/core/profile';
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
@@ -90,7 +91,7 @@ export function RegisterForm({
           title={t('registrations.form.sharedTitle')}
           caption={
             card
-              ? t('registrations.form.sharedCard', { card: `${card.agency} ${card.level}` })
+              ? t('registrations.form.sharedCard', { card: cardName(card) })
               : t('registrations.form.shared')
           }
         />

@@ -33,7 +33,7 @@ function Entry({ entry }: { entry: SiteCondition }): ReactNode {
         <View className="flex-1">
           <Text variant="strong">{date}</Text>
           <Text variant="caption">
-            {entry.author?.displayName ?? t('sites.formerDiver')} · {wordAge(entry.observedOn)}
+            {entry.author?.displayName ?? t('common.deletedAccount')} · {wordAge(entry.observedOn)}
           </Text>
         </View>
         {entry.author?.id === userId && (

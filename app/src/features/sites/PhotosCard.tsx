@@ -27,7 +27,7 @@ export function PhotosCard({ siteId }: { siteId: string }): ReactNode {
     refreshes: [siteRoutes.photos],
   });
   const creditOf = ({ author }: SitePhoto): string =>
-    t('sites.photos.by', { name: author?.displayName ?? t('sites.formerDiver') });
+    t('sites.photos.by', { name: author?.displayName ?? t('common.deletedAccount') });
 
   async function askToRemove({ id }: SitePhoto): Promise<void> {
     setIsOpen(false);

@@ -1,3 +1,4 @@
+import { formatPosition } from '@dive/core/places';
 import { siteRoutes, type SiteDetail } from '@dive/core/sites';
 import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { useCallback, type ReactNode } from 'react';
@@ -27,7 +28,7 @@ import { formatMeasure } from './wording';
 
 function Overview({ site }: { site: SiteDetail }): ReactNode {
   const { t } = useTranslation();
-  const { name, lat, lon, near, maxDepthM, credit } = site;
+  const { name, near, maxDepthM, credit } = site;
   return (
     <>
       <Text variant="detail" role="heading" aria-level={2}>
@@ -44,9 +45,7 @@ function Overview({ site }: { site: SiteDetail }): ReactNode {
       <Card>
         <MapPreview position={site} label={name} height={180} />
         <View className="flex-row flex-wrap items-center justify-between gap-2">
-          <Text selectable>
-            {lat.toFixed(5)}, {lon.toFixed(5)}
-          </Text>
+          <Text selectable>{formatPosition(site)}</Text>
           <DirectionsButton to={site} />
         </View>
         {credit ? <Text variant="caption">{t('sites.source', { credit })}</Text> : null}

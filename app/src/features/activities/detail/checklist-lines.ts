@@ -1,5 +1,5 @@
 import { isActive, lastDayOf, type Qualifications, type Requirement } from '@dive/core/activities';
-import { levelForRank, type DocumentKind } from '@dive/core/profile';
+import { cardName, levelForRank, type DocumentKind } from '@dive/core/profile';
 import { longestLasting } from '@dive/core/registrations';
 import type { TFunction } from 'i18next';
 import { formatDay, today } from '@/lib/dates';
@@ -21,7 +21,7 @@ interface Subject {
 function wordLevel({ t, activity, own, isMet }: Subject): LineWords {
   const fix = { label: t('registrations.check.addCard'), href: '/certification/new' };
   if (!own.card) return { caption: t('registrations.check.noCard'), fix };
-  const card = `${own.card.agency} ${own.card.level}`;
+  const card = cardName(own.card);
   if (isMet) return { caption: t('registrations.check.cardCounts', { card }) };
   const needed = levelForRank(own.card.agency, activity.minCertRank ?? 1);
   const caption = needed
