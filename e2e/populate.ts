@@ -54,6 +54,8 @@ async function addSite(diver: RemoteDiver) {
 export async function populate(newDiver: (name: string) => Promise<RemoteDiver>) {
   const [me, friend, asker, organizer, invited, blocked] = await Promise.all(NAMES.map(newDiver));
   const [mine, site] = await Promise.all([fillProfile(me), addSite(me), fillProfile(friend)]);
+  // The overdue equipment's banner would come at any moment, and cover a header's buttons.
+  await me.patch('/me/notification-prefs', { serviceReminders: false });
   await befriend(me, friend);
   await asker.post('/friendships', { username: me.username });
   await me.post('/blocks', { username: blocked.username });

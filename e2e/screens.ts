@@ -16,7 +16,7 @@ export function screensOf(content: Content): Record<string, Visit[]> {
   const [mine, ours] = [`/activity/${course.id}`, `/organization/${club.id}`];
   return {
     'index': [
-      ['/', booked.title, 'Filters', 'Close', 'Dates', 'Close', 'Show map', 'Show list'],
+      ['/?q=wall', booked.title, 'Filters', 'Close', 'Dates', 'Close', 'Show map', 'Show list'],
     ],
     'activity/new': [['/activity/new', 'Publish as', /^Meeting point/]],
     'activity/[id]/index': [

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, Pressable } from 'react-native';
 import { useColors } from '@/theme';
 import { CountBadge, type CountBadgeProps } from './CountBadge';
+import { withFontScale } from './font-scale';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -56,6 +57,8 @@ export function Button(props: ButtonProps): ReactNode {
       disabled={disabled || busy}
       onPress={() => onPress()}
       className={look({ variant, compact, disabled, className })}
+      // With large text, buttons in a row then stack instead of breaking their words.
+      style={variant === 'link' ? undefined : { minWidth: withFontScale(80) }}
     >
       {busy && <ActivityIndicator aria-hidden size="small" color={colors[tone]} />}
       {icon && !busy && <Icon name={icon} size={16} tone={tone} />}

@@ -28,7 +28,7 @@ export function Notice({
       className={`flex-row items-center gap-2.5 rounded-2xl px-3.5 py-3 ${TINT[tone]}`}
     >
       <Icon name={icon ?? ICONS[tone]} tone={tone} />
-      <Text variant="control" tone={tone} className="flex-1">
+      <Text variant="control" tone={tone} className="min-w-0 flex-1">
         {message}
       </Text>
     </View>

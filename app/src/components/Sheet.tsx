@@ -21,7 +21,7 @@ export function Sheet({ open, onClose, title, children }: SheetProps): ReactNode
       <InSheet value>
         <View className="gap-3 px-5 pb-6">
           <View className="flex-row items-center gap-3">
-            <Text variant="detail" role="heading" aria-level={2} className="flex-1">
+            <Text variant="detail" role="heading" aria-level={2} className="min-w-0 flex-1">
               {title}
             </Text>
             <IconButton icon="x" label={t('common.close')} onPress={onClose} />

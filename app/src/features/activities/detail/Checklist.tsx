@@ -37,7 +37,6 @@ export function ChecklistLine({
         fix && (
           <Button
             variant="link"
-            className="max-w-[35%]"
             label={fix.label}
             spokenLabel={`${fix.label}: ${name}`}
             onPress={() => router.push(fix.href)}
