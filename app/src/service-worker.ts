@@ -6,7 +6,7 @@ import { NavigationRoute, registerRoute } from 'workbox-routing';
 import { NetworkOnly, StaleWhileRevalidate } from 'workbox-strategies';
 
 /** What a start needs, filled in by the build. A new release changes it, which replaces the cache. */
-declare const APP_SHELL: { url: string; revision: string }[];
+declare const APP_SHELL: { url: string; revision: string | null }[];
 declare const self: { skipWaiting(): Promise<void> };
 
 const PAGE_WAIT_SECONDS = 2;

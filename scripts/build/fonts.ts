@@ -23,41 +23,48 @@ const OTHER_RANGES: Range[] = [
 /** What browsers apply unasked. The font's optional styles would double its size. */
 const FEATURES = ['calt', 'ccmp', 'kern', 'locl', 'mark', 'mkmk'];
 
+/** The folder of the cuts that every start needs. */
+export const FIRST_FONTS = 'fonts/first';
+
+// They have no stand-in that looks alike, so the first text waits the moment that they take.
+const CUTS = [
+  { folder: FIRST_FONTS, ranges: FIRST_RANGES, display: 'block' },
+  { folder: 'fonts/other', ranges: OTHER_RANGES, display: 'swap' },
+];
+
 const charactersIn = ([first, last]: Range): string =>
   String.fromCodePoint(...Array.from({ length: last - first + 1 }, (_, step) => first + step));
 
+/** Returns the CSS rule that declares it. */
 async function writeFace(
   webFolder: string,
   family: string,
-  ranges: Range[],
-): Promise<{ url: string; rule: string }> {
+  { folder, ranges, display }: (typeof CUTS)[number],
+): Promise<string> {
   const weight = family.replace('Inter_', '');
   const file = import.meta.resolve(`@expo-google-fonts/inter/${weight}/${family}.ttf`);
   const options = { targetFormat: 'woff2', keepFeatures: FEATURES, noHinting: true } as const;
   const text = ranges.map(charactersIn).join('');
   const bytes = await subsetFont(await readFile(new URL(file)), text, options);
-  const url = `/fonts/${family}.${createHash('md5').update(bytes).digest('hex')}.woff2`;
+  const url = `/${folder}/${family}.${createHash('md5').update(bytes).digest('hex')}.woff2`;
+  await mkdir(join(webFolder, folder), { recursive: true });
   await writeFile(join(webFolder, url), bytes);
   const codes = ranges.map((range) => `U+${range.map((code) => code.toString(16)).join('-')}`);
-  const rule = `@font-face{font-family:${family};src:url(${url});font-display:swap;unicode-range:${codes.join()}}`;
-  return { url, rule };
+  return `@font-face{font-family:${family};src:url(${url});font-display:${display};unicode-range:${codes.join()}}`;
 }
 
-/** Gives the page small cuts of the fonts, which arrive beside the script instead of after it. */
+/** Gives the page small cuts of the fonts. Only the icons, which a start waits for, are preloaded. */
 export async function addFonts(webFolder: string): Promise<void> {
-  await mkdir(join(webFolder, 'fonts'));
-  const writeFaces = (ranges: Range[]): Promise<{ url: string; rule: string }[]> =>
-    Promise.all(Object.values(FONT).map((family) => writeFace(webFolder, family, ranges)));
-  const [first, others] = [await writeFaces(FIRST_RANGES), await writeFaces(OTHER_RANGES)];
+  const rules = await Promise.all(
+    CUTS.flatMap((cut) => Object.values(FONT).map((family) => writeFace(webFolder, family, cut))),
+  );
   const icons = (await readdir(join(webFolder, 'assets'), { recursive: true }))
     .filter((file) => file.endsWith('.ttf'))
     .map((file) => `/assets/${file.replaceAll('\\', '/')}`);
 
   const tags = [
-    ...[...first.map(({ url }) => url), ...icons].map(
-      (url) => `<link rel="preload" as="font" crossorigin href="${url}">`,
-    ),
-    `<style>${[...first, ...others].map(({ rule }) => rule).join('')}</style>`,
+    ...icons.map((url) => `<link rel="preload" as="font" crossorigin href="${url}">`),
+    `<style>${rules.join('')}</style>`,
   ];
   const page = join(webFolder, 'index.html');
   const html = await readFile(page, 'utf8');

@@ -1,9 +1,10 @@
 import { createHash } from 'node:crypto';
-import { readFile, writeFile } from 'node:fs/promises';
+import { readdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { build } from 'esbuild';
 import sharp from 'sharp';
 import tokens from '../../app/src/theme/tokens.json' with { type: 'json' };
+import { FIRST_FONTS } from './fonts';
 
 async function writeManifest(webFolder: string): Promise<void> {
   const icons = await Promise.all(
@@ -24,11 +25,22 @@ async function writeManifest(webFolder: string): Promise<void> {
   await writeFile(join(webFolder, 'manifest.webmanifest'), JSON.stringify(manifest));
 }
 
-/** The page and all that it links to. */
+/** The page, all that it links to, and its fonts. */
 async function shellUrls(webFolder: string): Promise<string[]> {
   const page = await readFile(join(webFolder, 'index.html'), 'utf8');
   const linked = [...page.matchAll(/(?:src|href)="(\/[^"]+)"/g)].flatMap((match) => match.slice(1));
-  return [...new Set(['/index.html', ...linked])];
+  const fonts = (await readdir(join(webFolder, FIRST_FONTS))).map(
+    (name) => `/${FIRST_FONTS}/${name}`,
+  );
+  return [...new Set(['/index.html', ...linked, ...fonts])];
+}
+
+/** Workbox downloads a file with a revision afresh, so one with a hash in its name gets none. */
+async function revisionOf(webFolder: string, url: string): Promise<string | null> {
+  if (/[0-9a-f]{32}/.test(url)) return null;
+  return createHash('sha256')
+    .update(await readFile(join(webFolder, url)))
+    .digest('hex');
 }
 
 export async function writeServiceWorker(webFolder: string): Promise<void> {
@@ -36,9 +48,7 @@ export async function writeServiceWorker(webFolder: string): Promise<void> {
   const shell = await Promise.all(
     (await shellUrls(webFolder)).map(async (url) => ({
       url,
-      revision: createHash('sha256')
-        .update(await readFile(join(webFolder, url)))
-        .digest('hex'),
+      revision: await revisionOf(webFolder, url),
     })),
   );
   await build({
