@@ -1,3 +1,4 @@
+export * from './AfterFirstFrame';
 export * from './Avatar';
 export * from './Button';
 export * from './Card';

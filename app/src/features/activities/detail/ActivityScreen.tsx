@@ -2,7 +2,7 @@ import { isActive } from '@dive/core/activities';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice, QueryFallback, Screen } from '@/components';
+import { AfterFirstFrame, Notice, QueryFallback, Screen } from '@/components';
 import { DraftCard } from '@/features/editor/DraftCard';
 import { MaterialsCard } from '@/features/manage/MaterialsCard';
 import { BuddyCard } from '@/features/partners/together/BuddyCard';
@@ -44,19 +44,21 @@ export function ActivityScreen(): ReactNode {
       <ChangesCard activity={activity} />
       <InvitedNotice activity={activity} />
       <WhenCard activity={activity} />
-      <BuddyCard activity={activity} />
-      {!isSettled && <Checklist activity={activity} />}
-      <MeetingPoint activity={activity} />
-      {!query.data && query.isPaused && (
-        <Notice tone="muted" icon="wifi-off" message={t('registrations.detail.partial')} />
-      )}
-      {!query.data && query.isError && <QueryFallback query={query} />}
-      <MaterialsCard activity={activity} />
-      <MyRegistration activity={activity} />
-      <About activity={activity} />
-      {isSettled && <Checklist activity={activity} />}
-      <OrganizerCard activity={activity} />
-      <Footnotes activity={activity} />
+      <AfterFirstFrame>
+        <BuddyCard activity={activity} />
+        {!isSettled && <Checklist activity={activity} />}
+        <MeetingPoint activity={activity} />
+        {!query.data && query.isPaused && (
+          <Notice tone="muted" icon="wifi-off" message={t('registrations.detail.partial')} />
+        )}
+        {!query.data && query.isError && <QueryFallback query={query} />}
+        <MaterialsCard activity={activity} />
+        <MyRegistration activity={activity} />
+        <About activity={activity} />
+        {isSettled && <Checklist activity={activity} />}
+        <OrganizerCard activity={activity} />
+        <Footnotes activity={activity} />
+      </AfterFirstFrame>
     </Screen>
   );
 }
