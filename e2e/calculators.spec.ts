@@ -76,9 +76,19 @@ test.describe('from a cold start, offline', () => {
 test('a new release replaces the cached one', async ({ page }, { outputDir }) => {
   const folder = `${outputDir}/web`;
   cpSync('dist/web', folder, { recursive: true });
-  const server = express().use(express.static(folder)).listen(0, '127.0.0.1');
+  const sent: string[] = [];
+  const files = express.static(folder, {
+    setHeaders(response, path) {
+      if (!path.endsWith('.css')) return;
+      response.set('Cache-Control', 'max-age=3600');
+      sent.push(path);
+    },
+  });
+  const server = express().use(files).listen(0, '127.0.0.1');
   await once(server, 'listening');
   await visitOnce(page, `http://127.0.0.1:${server.address().port}/`);
+  // What the page has just loaded, the service worker takes from the browser's cache.
+  expect(sent).toEqual([...new Set(sent)]);
 
   const released = readFileSync(`${folder}/index.html`, 'utf8').replace(
     '<body',

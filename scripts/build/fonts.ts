@@ -3,6 +3,7 @@ import { mkdir, readdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import subsetFont from 'subset-font';
 import { FONT } from '../../app/src/theme/font-names';
+import { FIRST_FONTS } from './service-worker';
 
 type Range = [first: number, last: number];
 
@@ -22,9 +23,6 @@ const OTHER_RANGES: Range[] = [
 ];
 /** What browsers apply unasked. The font's optional styles would double its size. */
 const FEATURES = ['calt', 'ccmp', 'kern', 'locl', 'mark', 'mkmk'];
-
-/** The folder of the cuts that every start needs. */
-export const FIRST_FONTS = 'fonts/first';
 
 // They have no stand-in that looks alike, so the first text waits the moment that they take.
 const CUTS = [

@@ -4,7 +4,9 @@ import { join } from 'node:path';
 import { build } from 'esbuild';
 import sharp from 'sharp';
 import tokens from '../../app/src/theme/tokens.json' with { type: 'json' };
-import { FIRST_FONTS } from './fonts';
+
+/** The folder of the fonts that every start needs. */
+export const FIRST_FONTS = 'fonts/first';
 
 async function writeManifest(webFolder: string): Promise<void> {
   const icons = await Promise.all(

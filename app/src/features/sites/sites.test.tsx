@@ -91,7 +91,7 @@ test('a build with no Google key says so on Android, and draws the map on iOS', 
   extra.hasGoogleMapsKey = false;
   const { site } = await addSite();
   await openApp(`/site/${site.id}`);
-  await screen.findByText(site.name);
+  await (Platform.OS === 'ios' ? screen.findByTestId('map') : screen.findByText(/Google Maps/));
   expect(screen.queryByText(/no Google Maps key/) !== null).toBe(Platform.OS === 'android');
   expect(screen.queryByTestId('map') !== null).toBe(Platform.OS === 'ios');
 });
