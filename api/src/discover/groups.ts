@@ -68,11 +68,13 @@ export async function readGroups(
   );
 }
 
-/** Widens `into` to hold `other` too. It keeps its cell and its middle. */
+const isWestOf = (a: number, b: number): boolean => (Math.abs(a - b) > 180 ? a > b : a < b);
+
+/** Widens `into` to hold `other` too, across 180° if need be. It keeps its cell and its middle. */
 export function absorb(into: Group, other: Group): void {
   into.count += other.count;
-  into.west = Math.min(into.west, other.west);
+  if (isWestOf(other.west, into.west)) into.west = other.west;
   into.south = Math.min(into.south, other.south);
-  into.east = Math.max(into.east, other.east);
+  if (isWestOf(into.east, other.east)) into.east = other.east;
   into.north = Math.max(into.north, other.north);
 }

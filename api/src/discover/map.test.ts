@@ -33,6 +33,19 @@ test('parts a cluster when zoomed to its bounds', async () => {
   expect(pins.map(({ type }) => type).sort()).toEqual(['course', 'dive']);
 });
 
+test.each([WORLD, '170,-25,-170,-10'])(
+  'joins markers that would cover each other across 180°, seen in %s',
+  async (view) => {
+    await add('Taveuni', { lat: -16.8, lon: 179.95 });
+    await add('Qamea', { lat: -16.8, lon: -179.95 });
+    const bounds = [179.95, -16.8, -179.95, -16.8];
+    expect(await markers(`bounds=${view}`)).toMatchObject([
+      { kind: 'cluster', activityCount: 2, bounds },
+    ]);
+    expect(await markers(`bounds=${bounds}`)).toMatchObject([{ kind: 'pin' }, { kind: 'pin' }]);
+  },
+);
+
 test('shows sites whatever the filters, and follows them when they move', async () => {
   const site = await addSite('Blue Hole');
   await server.db.update(sites).set({ lat: 36.05, lon: 14.19 }).where(eq(sites.id, site.id));

@@ -1,8 +1,8 @@
 import { MAX_MARKERS, type MapMarkers, type MapQuery, type Marker } from '@dive/core/discover';
-import { radians, type Bounds } from '@dive/core/geo';
+import { radians, wrapLongitude, type Bounds } from '@dive/core/geo';
 import type { Context } from '../platform/context';
 import { criteriaOf, siteCriteria } from './criteria';
-import { CELL_SIZES, mostCells, widenToCells } from './grid';
+import { CELL_SIZES, mostCells, widenToCells, widthOf } from './grid';
 import { absorb, type Group } from './groups';
 import { survey } from './survey';
 
@@ -31,6 +31,9 @@ function gatherings(groups: Group[], size: number, layer: keyof typeof ROOM): Ga
       Object.assign(group, {
         key: `${layer}/${size}/${group.column}/${group.row}`,
         siteCount: layer === 'site' ? group.count : 0,
+        // Sums of positions round, and must not carry a marker off its point or off the map.
+        lat: Math.min(group.north, Math.max(group.south, group.lat)),
+        lon: Math.min(group.east, Math.max(group.west, group.lon)),
       }),
     );
 }
@@ -42,7 +45,8 @@ function joinOverlapping(all: Gathering[], size: number): Gathering[] {
     const wide = size * (next.siteCount > 0 ? ROOM.site : ROOM.activity);
     const tall = wide * Math.cos(radians(next.lat));
     const host = kept.find(
-      ({ lat, lon }) => Math.abs(lon - next.lon) <= wide && Math.abs(lat - next.lat) <= tall,
+      ({ lat, lon }) =>
+        Math.abs(lat - next.lat) <= tall && Math.abs(wrapLongitude(lon - next.lon)) <= wide,
     );
     if (host) {
       absorb(host, next);
@@ -55,16 +59,16 @@ function joinOverlapping(all: Gathering[], size: number): Gathering[] {
 function toMarker(gathering: Gathering): Marker {
   const { key, count, siteCount, lone, lat, lon, west, south, east, north } = gathering;
   if (count === 1 && lone) return { kind: 'pin', key: lone.id, lat, lon, ...lone };
+  const bounds: Bounds = [west, south, east, north];
   return {
-    kind: east - west <= ONE_POINT && north - south <= ONE_POINT ? 'stack' : 'cluster',
+    kind: widthOf(bounds) <= ONE_POINT && north - south <= ONE_POINT ? 'stack' : 'cluster',
     key,
-    // Sums of positions round, and must not carry a marker off its point or off the map.
-    lat: Math.min(north, Math.max(south, lat)),
-    lon: Math.min(east, Math.max(west, lon)),
+    lat,
+    lon,
     activityCount: count - siteCount,
     siteCount,
     type: count - siteCount === 1 && lone?.type !== 'site' ? lone?.type : undefined,
-    bounds: [west, south, east, north],
+    bounds,
   };
 }
 
