@@ -102,6 +102,29 @@ test('the list pages to its end, and Back keeps the scroll position', async ({
   }
 });
 
+test.describe('on a touch screen', () => {
+  test.use({ hasTouch: true });
+
+  test('a pull refreshes the list', async ({ page, newDiver }) => {
+    const organizer = await newDiver();
+    const word = unique('wall');
+    await organizer.publish({ title: `Old ${word}` });
+    await page.goto(`/?q=${word}`);
+    await expect(card(page, `Old ${word}`)).toBeVisible();
+    await organizer.publish({ title: `New ${word}` });
+
+    const screen = await page.context().newCDPSession(page);
+    const touch = (type, ...touchPoints) =>
+      screen.send('Input.dispatchTouchEvent', { type, touchPoints });
+    await touch('touchStart', { x: 200, y: 280 });
+    for (const y of [320, 360, 400]) await touch('touchMove', { x: 200, y });
+    await expect(page.getByRole('progressbar')).toBeVisible();
+    await touch('touchEnd');
+    await expect(card(page, `New ${word}`)).toBeVisible();
+    await expect(shown(page, '2 activities')).toBeVisible();
+  });
+});
+
 test.describe('side by side', () => {
   test.use({
     viewport: { width: 1280, height: 800 },

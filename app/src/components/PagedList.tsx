@@ -4,6 +4,7 @@ import { useCallback, useState, type ReactElement, type ReactNode, type Ref } fr
 import { View } from 'react-native';
 import { refresh, type Paged } from '@/lib/api';
 import { ListCell } from './ListCell';
+import { PullToRefresh } from './PullToRefresh';
 import { COLUMN } from './Screen';
 import { QueryFallback, Skeleton } from './States';
 import { WhileShown } from './WhileShown';
@@ -71,8 +72,7 @@ export function PagedList<Item>({
         }}
         onEndReachedThreshold={2}
         maintainVisibleContentPosition={{ disabled: true }}
-        refreshing={pulling}
-        onRefresh={pull}
+        refreshControl={<PullToRefresh refreshing={pulling} onRefresh={pull} />}
         keyboardShouldPersistTaps="handled"
         {...list}
       />

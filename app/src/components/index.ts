@@ -11,6 +11,7 @@ export * from './IdentityCard';
 export * from './keyboard/role-keys';
 export * from './Notice';
 export * from './PagedList';
+export * from './PullToRefresh';
 export * from './Pill';
 export * from './Row';
 export * from './Screen';

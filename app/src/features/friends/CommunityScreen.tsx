@@ -3,8 +3,16 @@ import { organizationRoutes } from '@dive/core/organizations';
 import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl, ScrollView, View } from 'react-native';
-import { Chip, ChipRow, COLUMN, IconButton, Screen, SearchField } from '@/components';
+import { ScrollView, View } from 'react-native';
+import {
+  Chip,
+  ChipRow,
+  COLUMN,
+  IconButton,
+  PullToRefresh,
+  Screen,
+  SearchField,
+} from '@/components';
 import { queryClient, refresh, routeKey } from '@/lib/api';
 import { afterSignIn } from '@/stores/session';
 import { Bell } from '../notifications/Bell';
@@ -54,7 +62,7 @@ function Sections({ onShowLink }: { onShowLink(): void }): ReactNode {
     <ScrollView
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
-      refreshControl={<RefreshControl refreshing={pulling} onRefresh={pull} />}
+      refreshControl={<PullToRefresh refreshing={pulling} onRefresh={pull} />}
     >
       <View className={`${COLUMN} gap-3 pb-6 pt-1`}>
         <View role="radiogroup" aria-label={t('friends.sections')} className="-mb-2">
