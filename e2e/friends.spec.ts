@@ -60,7 +60,8 @@ test('an answer shows before the server has it, and rolls back when refused', as
   const [me, kai] = await Promise.all([newDiver(), newDiver('Kai')]);
   const request = await kai.post('/friendships', { username: me.username });
   await signIn(page, me);
-  await page.goto('/community');
+  // A count that is still loading would replace the one shown ahead of the reply.
+  await page.goto('/community', { waitUntil: 'networkidle' });
   let release: () => void;
   const held = new Promise<void>((resolve) => (release = resolve));
   await page.route(`**/friendships/${request.id}`, (route) => held.then(() => route.continue()));
