@@ -122,6 +122,8 @@ test('a shared link has a preview and a calendar entry; a draft is not found', a
   const download = page.waitForEvent('download');
   await button(page, 'Add to calendar').click();
   expect(await readFile(await (await download).path(), 'utf8')).toContain(`UID:${id}`);
+  await button(page, 'Back').click();
+  await expect(page).toHaveURL('/');
 
   expect(await (await page.request.get(`/activity/${draft.id}`)).text()).not.toContain(draft.title);
   await page.goto(`/activity/${draft.id}`);

@@ -6,7 +6,7 @@ import { fromLink, toLink, type LinkParams } from './search-link';
 
 /** Keeps the search in the page's address, and takes over the search of a link that is opened. */
 export function useSearchLink(): void {
-  const navigation = useNavigation<{ setParams(params: LinkParams): void }>();
+  const navigation = useNavigation<{ replaceParams(params: LinkParams): void }>();
   const params = useLocalSearchParams();
   const link = toLink(
     useStoredSearch(),
@@ -16,6 +16,8 @@ export function useSearchLink(): void {
     Object.fromEntries(Object.keys(link).map((name) => [name, params[name]?.toString()])),
   );
   const wanted = JSON.stringify(link);
+  // Beneath a link that opens cold, the router gives this screen that link's `id` too.
+  const hasStrays = Object.keys(params).some((name) => !(name in link));
   const lastShown = useRef('{}');
   const written = useRef('');
 
@@ -32,7 +34,7 @@ export function useSearchLink(): void {
       // A link was just taken over, and the next render brings it.
       if (JSON.stringify(latest) !== wanted) return;
       written.current = wanted;
-      if (wanted !== shown) navigation.setParams(latest);
-    }, [shown, wanted, navigation]),
+      if (wanted !== shown || hasStrays) navigation.replaceParams(latest);
+    }, [shown, wanted, hasStrays, navigation]),
   );
 }
