@@ -98,7 +98,8 @@ test('a course runs from founding the club to exporting its list', async ({
     },
   ]);
 
-  await page.reload();
+  // The owner's screen has stayed open since the invitation.
+  await expect(shown(page, /Invited, no answer yet/)).toBeHidden();
   await button(page, 'Change role: Sam').click();
   await button(page, /Remove from the team/).click();
   await expect(shown(page, 'Remove Sam from the representatives?')).toBeVisible();
@@ -106,6 +107,13 @@ test('a course runs from founding the club to exporting its list', async ({
   await expect(button(page, 'Change role: Sam')).toBeHidden();
   await editor.reload();
   await expect(shown(editor, 'Only its organizers can manage an activity.')).toBeVisible();
+
+  await button(page, 'Back').click();
+  await button(page, 'Members').click();
+  await button(page, 'Remove: Sam').click();
+  await button(page, 'Remove').click();
+  await expect(shown(page, `@${sam.username}`)).toBeHidden();
+  await expect(shown(page, `@${robin.username}`)).toBeVisible();
 });
 
 test('a link to a reply shows it, however long its thread', async ({ page, newDiver }) => {

@@ -8,14 +8,14 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Card, ChoiceField, IconButton, ShowMore, SubmitButton, TextField } from '@/components';
 import { DiverRow } from '@/features/friends/DiverRow';
-import { call, useAction, usePagedQuery } from '@/lib/api';
+import { call, useAction } from '@/lib/api';
 import { useWriteForm } from '@/lib/use-write-form';
 import { showToast } from '@/stores/toast';
-import type { OrganizationProps } from './queries';
+import { useTeamList, type OrganizationProps } from './queries';
 
 export function Invitations({ organization: { id } }: OrganizationProps): ReactNode {
   const { t } = useTranslation();
-  const open = usePagedQuery(routes.invitations, { params: { id }, query: {} }, { staleTime: 0 });
+  const open = useTeamList('invitations', id);
   const refreshes = [routes.invitations];
   const form = useWriteForm({
     schema: newInvitation,

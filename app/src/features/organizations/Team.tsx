@@ -17,12 +17,12 @@ import {
   type IconName,
 } from '@/components';
 import { DiverRow } from '@/features/friends/DiverRow';
-import { call, useAction, usePagedQuery } from '@/lib/api';
+import { call, useAction } from '@/lib/api';
 import { goBack } from '@/lib/navigation';
 import { confirm } from '@/stores/confirmation';
 import { useUserId } from '@/stores/session';
 import { showToast } from '@/stores/toast';
-import { ORGANIZATION_READS, type OrganizationProps } from './queries';
+import { ORGANIZATION_READS, useTeamList, type OrganizationProps } from './queries';
 
 const ICONS: Record<Role, IconName> = { owner: 'key', editor: 'edit-2', member: 'user-minus' };
 
@@ -80,11 +80,7 @@ function RoleMenu({ orgId, diver }: { orgId: string; diver: Member }): ReactNode
 
 export function Team({ organization: { id } }: OrganizationProps): ReactNode {
   const { t } = useTranslation();
-  const team = usePagedQuery(
-    routes.representatives,
-    { params: { id }, query: {} },
-    { staleTime: 0 },
-  );
+  const team = useTeamList('representatives', id);
   const owners = team.items.filter(({ role }) => role === 'owner');
   const soleOwner = owners.length === 1 && !team.query.hasNextPage ? owners[0] : undefined;
   return (
