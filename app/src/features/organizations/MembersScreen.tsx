@@ -50,7 +50,9 @@ export function MembersScreen(): ReactNode {
               <DiverRow
                 diver={member}
                 caption={joinFacts(`@${member.username}`, t(`organizations.roles.${member.role}`))}
-                trailing={isOwner && member.role === 'member' && <RemoveButton orgId={id} member={member} />}
+                trailing={
+                  isOwner && member.role === 'member' && <RemoveButton orgId={id} member={member} />
+                }
               />
             </Card>
           )}
