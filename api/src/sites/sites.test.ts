@@ -50,6 +50,8 @@ describe('sites', () => {
     expect((await sam.get('/search?q=thistlegrom')).body.sites).toEqual([]);
     const map = await sam.get('/activities/map?bounds=-41,-41,-39,-39&zoom=8&sites=true');
     expect(JSON.stringify(map.body)).toContain(id);
+    const left = await sam.get('/activities/map?bounds=6,6,8,8&zoom=8&sites=true');
+    expect(left.body.markers).toMatchObject([{ id: twin.id }]);
   });
 
   test('bad input is refused with its field', async () => {

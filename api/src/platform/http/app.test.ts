@@ -31,3 +31,16 @@ test('an oversized body is refused with the limit', async () => {
     body: { error: { message: expect.stringContaining('256 KB') } },
   });
 });
+
+test('a page runs only our own scripts, and contacts no other host', async () => {
+  const { headers } = await server.guest.get('/docs/');
+  expect(headers.get('content-security-policy').split(';')).toEqual(
+    expect.arrayContaining([
+      "default-src 'self'",
+      "script-src 'self' 'wasm-unsafe-eval'",
+      "script-src-attr 'none'",
+      "connect-src 'self' blob: data:",
+      "object-src 'none'",
+    ]),
+  );
+});
