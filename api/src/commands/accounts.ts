@@ -8,7 +8,6 @@ import { hideActivitiesOf, unhideActivitiesOf } from '../moderation/activities';
 import { releaseComingSeatsOf } from '../moderation/seats';
 import { OperatorError } from '../platform/config';
 import type { Db } from '../platform/database';
-import { lockActivitiesOf } from '../registrations/seats';
 import { withExistingInstance, type Instance } from './instance';
 
 /** By username only: an address that was never proven says nothing about whose account it is. */
@@ -35,10 +34,7 @@ async function freeSpots(
   { id, username, suspendedAt }: UserRow,
 ): Promise<void> {
   if (!suspendedAt) throw new OperatorError(`@${username} is not suspended. Nothing was changed.`);
-  const released = await db.transaction(async (tx) => {
-    await lockActivitiesOf(tx, id);
-    return releaseComingSeatsOf(tx, id, now);
-  });
+  const released = await db.transaction((tx) => releaseComingSeatsOf(tx, id, now));
   console.log(`Registrations cancelled: ${released}.`);
 }
 
