@@ -45,7 +45,6 @@ export async function accessFaults(page: Page, rules?: string[]) {
     .map(({ id, nodes }) => `${id}: ${nodes[0].html} ${nodes[0].failureSummary}`);
 }
 
-/** For a state that access.spec.ts does not reach. */
 export const field = (page: Page, label: string) => page.getByLabel(label, { exact: true }).last();
 
 /** Presses a button that opens the file chooser. The name's ending gives the declared type. */
@@ -61,6 +60,7 @@ export async function chooseFile(
   await (await chooser).setFiles({ name, buffer, mimeType: types[extname(name)] ?? 'image/jpeg' });
 }
 
+/** For a state that access.spec.ts does not reach. */
 export async function expectAccessible(page: Page) {
   expect(await accessFaults(page)).toEqual([]);
 }

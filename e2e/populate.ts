@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import { fileForm, PDF } from '../api/test/files';
+import { upload } from '../api/test/files';
 import { befriend } from '../api/test/friends';
 import { inDays, type RemoteDiver } from '../api/test/remote';
 
@@ -13,8 +13,6 @@ const NAMES = [
   'Tomás',
 ];
 const day = (days: number) => inDays(days).slice(0, 10);
-const upload = async (diver: RemoteDiver, bytes: Buffer = PDF) =>
-  (await diver.post('/files', fileForm(bytes))).id;
 
 async function fillProfile(diver: RemoteDiver) {
   await diver.patch('/me', {

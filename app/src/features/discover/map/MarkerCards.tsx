@@ -45,7 +45,7 @@ function More({ query }: Pick<Paged<unknown>, 'query'>): ReactNode {
   return (
     <Button
       variant="outline"
-      label={t(query.error ? 'common.retry' : 'discover.map.more')}
+      label={t(query.error ? 'common.retry' : 'common.showMore')}
       busy={query.isFetching}
       onPress={query.hasNextPage ? query.fetchNextPage : query.refetch}
     />
