@@ -36,6 +36,8 @@ test('a backup from the first release is migrated as it loads', async () => {
 
   await restore(db, config.DATA_DIR, file, { replace: true });
 
-  expect(await itemsOf(server.guest, '/activities?country=EG')).toMatchObject([{ title: 'Canyon' }]);
+  expect(await itemsOf(server.guest, '/activities?country=EG')).toMatchObject([
+    { title: 'Canyon' },
+  ]);
   expect((await server.guest.get('/activities/count?country=EG')).body.count).toBe(1);
 });
