@@ -60,8 +60,8 @@ test('an answer shows before the server has it, and rolls back when refused', as
   const [me, kai] = await Promise.all([newDiver(), newDiver('Kai')]);
   const request = await kai.post('/friendships', { username: me.username });
   await signIn(page, me);
-  // A count that is still loading would replace the one shown ahead of the reply.
-  await page.goto('/community', { waitUntil: 'networkidle' });
+  await page.goto('/community');
+  await expect(shown(page, 'Requests · 1')).toBeVisible();
   let release: () => void;
   const held = new Promise<void>((resolve) => (release = resolve));
   await page.route(`**/friendships/${request.id}`, (route) => held.then(() => route.continue()));

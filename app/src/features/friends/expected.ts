@@ -12,8 +12,10 @@ import { queryClient, routeKey, usePagedQuery, type Paged } from '@/lib/api';
 /** Divers as they will be once a write under way is through. Screens lay this over what they fetched. */
 const useExpected = create<Record<string, Diver>>(() => ({}));
 
+const COUNTS = routeKey(friendRoutes.counts, {});
+
 function moveCounts(from: FriendStanding, to: FriendStanding): void {
-  queryClient.setQueryData<FriendCounts>(routeKey(friendRoutes.counts, {}), (counts) => {
+  queryClient.setQueryData<FriendCounts>(COUNTS, (counts) => {
     if (!counts) return counts;
     const moved = { ...counts };
     for (const group of Object.keys(moved) as (keyof FriendCounts)[]) {
@@ -33,6 +35,8 @@ export function settle(expected: Diver): void {
 /** Shows a diver's new standing everywhere at once. Returns what undoes that. */
 export function showAtOnce(expected: Diver, from: FriendStanding): () => void {
   useExpected.setState({ [expected.id]: expected });
+  // Counts on their way from before the action would replace the moved ones.
+  void queryClient.cancelQueries({ queryKey: COUNTS });
   moveCounts(from, expected.standing);
   return () => {
     settle(expected);
