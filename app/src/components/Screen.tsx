@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -32,7 +32,7 @@ export interface ScreenProps {
   children: ReactNode;
 }
 
-function Header({
+const Header = memo(function Header({
   title,
   tabRoot,
   actions,
@@ -66,7 +66,7 @@ function Header({
       </View>
     </View>
   );
-}
+});
 
 export function Screen({
   scroll = true,

@@ -2,21 +2,36 @@ import { router } from 'expo-router';
 import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type LayoutChangeEvent } from 'react-native';
-import { COLUMN, IconButton, Screen } from '@/components';
+import { IconButton, Screen } from '@/components';
 import { Bell } from '@/features/notifications/Bell';
 import { useIsWide } from '@/theme';
-import { changeSearch } from './changes';
-import { FilterChips } from './filters/FilterChips';
 import { FilterSheet, type Panel } from './filters/FilterSheet';
 import { Layer } from './Layer';
 import { ResultList } from './list/ResultList';
 import { ResultMap } from './map/ResultMap';
 import { useResults } from './results';
-import { countFilters, useSearch } from './search';
-import { SearchBar } from './SearchBar';
+import { useSearch } from './search';
+import { SearchControls } from './SearchControls';
 import { useSearchLink } from './use-search-link';
 
 const CONTROLS_HEIGHT = 114;
+
+function HeaderActions(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <IconButton
+        icon="plus"
+        label={t('discover.newActivity')}
+        onPress={() => router.push('/activity/new')}
+      />
+      <Bell />
+    </>
+  );
+}
+
+// One element, so that a new page of results does not redraw the header.
+const ACTIONS = <HeaderActions />;
 
 export function DiscoverScreen(): ReactNode {
   const { t } = useTranslation();
@@ -28,7 +43,6 @@ export function DiscoverScreen(): ReactNode {
   const [sheet, setSheet] = useState({ open: false, panel: 'all' as Panel });
   const [controlsHeight, setControlsHeight] = useState(CONTROLS_HEIGHT);
   const mapFills = !isWide && search.view === 'map';
-  const filterCount = countFilters(search);
   const openPanel = useCallback((panel: Panel) => setSheet({ open: true, panel }), []);
 
   function measureControls({ nativeEvent: { layout } }: LayoutChangeEvent): void {
@@ -41,16 +55,7 @@ export function DiscoverScreen(): ReactNode {
       scroll={false}
       title={t('common.tabs.browse')}
       savedAt={results.paged.query.dataUpdatedAt}
-      actions={
-        <>
-          <IconButton
-            icon="plus"
-            label={t('discover.newActivity')}
-            onPress={() => router.push('/activity/new')}
-          />
-          <Bell />
-        </>
-      }
+      actions={ACTIONS}
     >
       <View className="flex-1 flex-row">
         <View className={isWide ? 'w-[420px] border-r border-line' : 'flex-1'}>
@@ -59,34 +64,12 @@ export function DiscoverScreen(): ReactNode {
             pointerEvents="box-none"
             className={isTyping ? 'z-10 flex-1 bg-page' : 'z-10'}
           >
-            <SearchBar search={search} isOpen={isTyping} onOpenChange={setIsTyping}>
-              <IconButton
-                square
-                icon="filter"
-                label={
-                  filterCount
-                    ? t('discover.filters.withCount', { count: filterCount })
-                    : t('discover.filters.title')
-                }
-                badge={filterCount}
-                badgeTone="accent"
-                onPress={() => openPanel('all')}
-              />
-              {!isWide && (
-                <IconButton
-                  square
-                  filled
-                  icon={mapFills ? 'list' : 'map'}
-                  label={t(mapFills ? 'discover.showList' : 'discover.showMap')}
-                  onPress={() => changeSearch({ view: mapFills ? 'list' : 'map' })}
-                />
-              )}
-            </SearchBar>
-            {!isTyping && (
-              <View className={`${COLUMN} pt-2`}>
-                <FilterChips search={search} onOpen={openPanel} />
-              </View>
-            )}
+            <SearchControls
+              search={search}
+              isTyping={isTyping}
+              onTypingChange={setIsTyping}
+              onOpenPanel={openPanel}
+            />
           </View>
           <Layer isHidden={isTyping || mapFills}>
             <ResultList search={search} results={results} besideMap={isWide} />

@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow } from '@/components';
 import { useIsWide } from '@/theme';
@@ -21,7 +21,7 @@ function ActiveChip({ label, onClear }: { label: string; onClear(): void }): Rea
 }
 
 /** A filter that is off opens its choices; one that is on clears with a tap. */
-export const FilterChips = memo(function FilterChips({
+export function FilterChips({
   search,
   onOpen,
 }: {
@@ -79,4 +79,4 @@ export const FilterChips = memo(function FilterChips({
       )}
     </Row>
   );
-});
+}
