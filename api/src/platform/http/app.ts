@@ -1,4 +1,4 @@
-import { createServer, type Server } from 'node:http';
+import type { Server } from 'node:http';
 import { Refusal } from '@dive/core/contract';
 import cors from 'cors';
 import express, { type RequestHandler } from 'express';
@@ -6,6 +6,7 @@ import type { Context, Feature } from '../context';
 import { apiRouter, type Authenticate } from './api-router';
 import { answerErrors } from './errors';
 import { openApiRouter } from './openapi';
+import { serverFor } from './server-for';
 import { pageHeaders, webAppRouter } from './web-app';
 
 const notFound: RequestHandler = () => {
@@ -21,7 +22,7 @@ export async function createHttpServer(
   }: { features: Feature[]; authenticate: Authenticate; servesWeb: boolean },
 ): Promise<Server> {
   const app = express().disable('x-powered-by').set('trust proxy', config.TRUST_PROXY);
-  const server = createServer(app);
+  const server = serverFor(app);
   const endpoints = features.flatMap((feature) => feature.endpoints);
 
   // Any origin may call the API: a session travels in a header, never in a cookie.
