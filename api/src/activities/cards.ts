@@ -28,6 +28,7 @@ export const cardColumns = {
   confirmedCount: activities.confirmedCount,
   pendingCount: activities.pendingCount,
   waitlistCount: activities.waitlistCount,
+  // The SQL twin of `freeSpotsOf`: a guest's cards are sent as the database writes them.
   freeSpots: sql<number>`${activities}.capacity - ${activities}.confirmed_count - ${activities}.pending_count`,
   minCertRank: activities.minCertRank,
   minDives: activities.minDives,
