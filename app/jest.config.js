@@ -8,6 +8,7 @@ function project(platform) {
     ...shared,
     rootDir: __dirname,
     testMatch: ['<rootDir>/src/**/*.test.{ts,tsx}'],
+    testEnvironment: '<rootDir>/test/environment.js',
     resolver: 'react-native-worklets/jest/resolver',
     transform: {
       ...preset.transform,
@@ -28,7 +29,6 @@ function project(platform) {
 
 module.exports = {
   projects: [project('ios'), project('android')],
-  globalSetup: '<rootDir>/test/start-stand-in.js',
-  globalTeardown: '<rootDir>/test/stop-stand-in.js',
+  globalSetup: '<rootDir>/test/build-data.js',
   testTimeout: 120_000,
 };

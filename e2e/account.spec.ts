@@ -9,7 +9,6 @@ import {
   PASSWORD,
   shown,
   signIn,
-  startEmptyServer,
   unique,
 } from './fixtures';
 
@@ -27,14 +26,8 @@ const test = base.extend<object, { outside: Outside }>({
     },
     { scope: 'worker' },
   ],
-  server: [
-    async ({ outside: { mailbox, issuer } }, use) => {
-      const server = await startEmptyServer({ ...mailbox.settings, ...issuer.settings });
-      await use(server);
-      await server.close();
-    },
-    { scope: 'worker', timeout: 120_000 },
-  ],
+  serverSettings: ({ outside: { mailbox, issuer } }, use) =>
+    use({ ...mailbox.settings, ...issuer.settings }),
 });
 
 const note = (page: Page) => page.getByLabel('Note', { exact: true });

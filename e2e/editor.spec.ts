@@ -1,5 +1,4 @@
 import type { Page } from '@playwright/test';
-import { signUpDiver } from '../api/test/remote';
 import {
   button,
   expect,
@@ -7,7 +6,6 @@ import {
   PASSWORD,
   shown,
   signIn,
-  startEmptyServer,
   test,
   unique,
 } from './fixtures';
@@ -22,34 +20,29 @@ async function searchMeetingPoint(page: Page, typed: string) {
 
 test('acceptance 5: in an empty app, a published course is listed and on the map', async ({
   page,
+  newDiver,
 }) => {
-  const server = await startEmptyServer();
-  try {
-    await signIn(page, await signUpDiver(server.url));
-    await page.goto(server.url);
-    await expect(shown(page, 'No activities yet')).toBeVisible();
-    await button(page, 'New activity').click();
-    await page.getByRole('radio', { name: 'Course' }).click();
-    await field(page, 'Title').fill('Nitrox course');
-    await searchMeetingPoint(page, 'dahab');
-    await expect(button(page, /^Dahab Town/)).toBeVisible();
-    await expectAccessible(page);
-    await button(page, /^Dahab Town/).click();
-    await field(page, 'Start date').fill(`${YEAR}-03-13`);
-    await field(page, 'Capacity').fill('2');
-    await button(page, 'Publish').click();
-    await expect(shown(page, 'Your activity is published.')).toBeVisible();
+  await signIn(page, await newDiver());
+  await page.goto('/');
+  await expect(shown(page, 'No activities yet')).toBeVisible();
+  await button(page, 'New activity').click();
+  await page.getByRole('radio', { name: 'Course' }).click();
+  await field(page, 'Title').fill('Nitrox course');
+  await searchMeetingPoint(page, 'dahab');
+  await expect(button(page, /^Dahab Town/)).toBeVisible();
+  await expectAccessible(page);
+  await button(page, /^Dahab Town/).click();
+  await field(page, 'Start date').fill(`${YEAR}-03-13`);
+  await field(page, 'Capacity').fill('2');
+  await button(page, 'Publish').click();
+  await expect(shown(page, 'Your activity is published.')).toBeVisible();
 
-    await button(page, 'Back').click();
-    await expect(page.getByRole('link', { name: /Nitrox course/ })).toContainText(
-      '2 of 2 spots left',
-    );
-    await button(page, 'Show map').click();
-    await expect(button(page, 'Course: Nitrox course')).toBeInViewport();
-  } finally {
-    await page.close();
-    await server.close();
-  }
+  await button(page, 'Back').click();
+  await expect(page.getByRole('link', { name: /Nitrox course/ })).toContainText(
+    '2 of 2 spots left',
+  );
+  await button(page, 'Show map').click();
+  await expect(button(page, 'Course: Nitrox course')).toBeInViewport();
 });
 
 test('a guest in Warsaw plans 07:00 in Fiji, signs in, and saves again to no effect', async ({

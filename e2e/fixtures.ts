@@ -9,14 +9,6 @@ import { signUpDiver, type RemoteDiver } from '../api/test/remote';
 export { expect };
 export { inDays, PASSWORD, unique } from '../api/test/remote';
 
-/** The built server on an empty embedded database. */
-export async function startEmptyServer(env: Record<string, string> = {}) {
-  const DATA_DIR = mkdtempSync(join(tmpdir(), 'dive-e2e-'));
-  const server = await serveProcess({ DATA_DIR, ...env });
-  const close = () => server.stop().then(() => rmSync(DATA_DIR, { recursive: true }));
-  return { ...server, dataDir: DATA_DIR, close };
-}
-
 /** Opens the app already signed in. Call it before the first `goto`. */
 export async function signIn(page: Page, diver: RemoteDiver) {
   await page.addInitScript((session) => {
@@ -78,45 +70,46 @@ function watch(context: BrowserContext, faults: string[]) {
 }
 
 interface Fixtures {
+  serverSettings: Record<string, string>;
+  /** The built server on an empty embedded database, so that no test sees another's data. */
+  server: Awaited<ReturnType<typeof serveProcess>> & { dataDir: string };
   faults: string[];
   newDiver: (displayName?: string) => Promise<RemoteDiver>;
   /** Another browser, for a second diver. */
   pageOf: (diver: RemoteDiver) => Promise<Page>;
 }
 
-export const test = base.extend<Fixtures, { server: Awaited<ReturnType<typeof startEmptyServer>> }>(
-  {
-    server: [
-      async ({ browserName: _ }, use) => {
-        const server = await startEmptyServer();
-        await use(server);
-        await server.close();
-      },
-      { scope: 'worker', timeout: 120_000 },
-    ],
-    baseURL: ({ server }, use) => use(server.url),
-    // Every test fails on a page error, a policy violation or a request to any host but our own.
-    faults: [
-      async ({ context }, use) => {
-        const faults: string[] = [];
-        watch(context, faults);
-        await use(faults);
-        expect(faults).toEqual([]);
-      },
-      { auto: true },
-    ],
-    newDiver: ({ baseURL }, use) => use((displayName) => signUpDiver(baseURL, displayName)),
-    async pageOf({ browser, faults }, use) {
-      const contexts: BrowserContext[] = [];
-      await use(async (diver) => {
-        const context = await browser.newContext();
-        contexts.push(context);
-        watch(context, faults);
-        const page = await context.newPage();
-        await signIn(page, diver);
-        return page;
-      });
-      await Promise.all(contexts.map((context) => context.close()));
-    },
+export const test = base.extend<Fixtures>({
+  serverSettings: {},
+  async server({ serverSettings }, use) {
+    const dataDir = mkdtempSync(join(tmpdir(), 'dive-e2e-'));
+    const server = await serveProcess({ DATA_DIR: dataDir, ...serverSettings });
+    await use({ ...server, dataDir });
+    await server.stop();
+    rmSync(dataDir, { recursive: true });
   },
-);
+  baseURL: ({ server }, use) => use(server.url),
+  // Every test fails on a page error, a policy violation or a request to any host but our own.
+  faults: [
+    async ({ context }, use) => {
+      const faults: string[] = [];
+      watch(context, faults);
+      await use(faults);
+      expect(faults).toEqual([]);
+    },
+    { auto: true },
+  ],
+  newDiver: ({ baseURL }, use) => use((displayName) => signUpDiver(baseURL, displayName)),
+  async pageOf({ browser, faults }, use) {
+    const contexts: BrowserContext[] = [];
+    await use(async (diver) => {
+      const context = await browser.newContext();
+      contexts.push(context);
+      watch(context, faults);
+      const page = await context.newPage();
+      await signIn(page, diver);
+      return page;
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+  },
+});

@@ -1,7 +1,6 @@
 import type { Page } from '@playwright/test';
 import { serveProcess } from '../api/test/process';
-import { signUpDiver } from '../api/test/remote';
-import { button, expect, inDays, shown, startEmptyServer, test } from './fixtures';
+import { button, expect, inDays, shown, test } from './fixtures';
 
 /** Opens the app and waits for its socket, since a push is for an app that is open. */
 async function openConnected(page: Page, address: string) {
@@ -58,15 +57,18 @@ test('acceptance 8: a new start date is pushed only to those who want it', async
   await expect.poll(() => off.get('/notifications/unread')).toEqual({ count: 0 });
 });
 
-test('two divers chat through a server restart, and nothing is lost', async ({ pageOf }) => {
-  const first = await startEmptyServer();
-  let second: Awaited<ReturnType<typeof serveProcess>> | undefined;
+test('two divers chat through a server restart, and nothing is lost', async ({
+  server,
+  newDiver,
+  pageOf,
+}) => {
+  let restarted: Awaited<ReturnType<typeof serveProcess>> | undefined;
   try {
-    const [ana, ben] = [await signUpDiver(first.url, 'Ana'), await signUpDiver(first.url, 'Ben')];
+    const [ana, ben] = [await newDiver('Ana'), await newDiver('Ben')];
     const [anaPage, benPage] = await Promise.all([pageOf(ana), pageOf(ben)]);
     await Promise.all([
-      openConnected(anaPage, `${first.url}/chat/${ben.username}`),
-      openConnected(benPage, `${first.url}/messages`),
+      openConnected(anaPage, `/chat/${ben.username}`),
+      openConnected(benPage, '/messages'),
     ]);
 
     await say(anaPage, 'Dive at nine?');
@@ -77,10 +79,10 @@ test('two divers chat through a server restart, and nothing is lost', async ({ p
 
     await box(benPage).fill('Nine is good');
     await benPage.context().setOffline(true);
-    await first.stop('SIGKILL');
+    await server.stop('SIGKILL');
     await expect(button(benPage, 'Send')).toBeDisabled();
     await expect(shown(anaPage, /^Reconnecting/)).toBeVisible();
-    second = await serveProcess({ DATA_DIR: first.dataDir, PORT: new URL(first.url).port });
+    restarted = await serveProcess({ DATA_DIR: server.dataDir, PORT: new URL(server.url).port });
 
     await say(anaPage, 'Bring a torch');
     await expect(shown(anaPage, /· Sent$/)).toBeVisible();
@@ -89,8 +91,7 @@ test('two divers chat through a server restart, and nothing is lost', async ({ p
     await button(benPage, 'Send').click();
     await expect(shown(anaPage, 'Nine is good')).toHaveCount(1);
   } finally {
-    await second?.stop();
-    await first.close();
+    await restarted?.stop();
   }
 });
 

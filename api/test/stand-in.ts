@@ -6,10 +6,8 @@ import { signUp } from '../src/accounts/service';
 import { startLocalIssuer } from '../src/demo/issuer';
 import { readConfig } from '../src/platform/config';
 import { startServer } from '../src/server';
-import { setup as buildData } from './build-data';
 import { FIXED_USER } from './remote';
 
-await buildData();
 const DATA_DIR = mkdtempSync(join(tmpdir(), 'dive-stand-in-'));
 const { settings } = await startLocalIssuer();
 const server = await startServer(

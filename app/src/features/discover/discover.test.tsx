@@ -203,7 +203,7 @@ test('the map works across 180°, zooms into a cluster and lists what is on one 
   expect(await screen.findByText(`East ${word}`)).toBeOnTheScreen();
   expect(screen.queryByLabelText(`Dive: Far ${word}`)).toBeNull();
 
-  await press(/^3 activities, \d+ dive sites?$/);
+  await press('3 activities, 1 dive site');
   for (const name of ['One', 'Two', 'Three', 'Wall'])
     expect(await screen.findByText(new RegExp(`${name} ${word}`))).toBeOnTheScreen();
 
