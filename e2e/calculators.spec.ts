@@ -113,3 +113,23 @@ test('a new release replaces the cached one', async ({ page }, { outputDir }) =>
   await expect(page.locator('body')).toHaveAttribute('data-release', 'next');
   await expect(page.getByRole('tab', { name: 'Calculators' })).toBeVisible();
 });
+
+test('typing replaces a field’s value, and a key that comes with the focus is kept', async ({
+  page,
+}) => {
+  await page.goto('/calculators/best-mix?depth=25');
+  const depth = page.getByLabel('Depth (m)');
+  await depth.click();
+  await page.keyboard.type('40');
+  await expect(depth).toHaveValue('40');
+
+  // A busy browser hands over a key before it runs any timer.
+  await depth.evaluate(async (box) => {
+    box.blur();
+    box.focus();
+    document.execCommand('insertText', false, '1');
+    await new Promise((timersRan) => setTimeout(timersRan, 10));
+  });
+  await page.keyboard.type('30');
+  await expect(depth).toHaveValue('130');
+});

@@ -2,6 +2,7 @@ import { use, type ReactNode, type Ref } from 'react';
 import { TextInput as NativeInput, type TextInputProps } from 'react-native';
 import { TextInput } from 'react-native-paper';
 import { withFontScale } from '../font-scale';
+import { selectOnFocus } from '../keyboard/select-on-focus';
 import { InSheet } from '../sheet/frame';
 import { SheetTextInput } from '../sheet/SheetFrame';
 
@@ -33,6 +34,7 @@ export function Input({ label, invalid, style, ...props }: InputProps): ReactNod
       contentStyle={props.multiline ? { paddingTop: 12, paddingBottom: 12 } : undefined}
       render={(box) => <Box {...box} />}
       {...props}
+      {...(props.selectTextOnFocus && selectOnFocus(props.onFocus))}
     />
   );
 }
