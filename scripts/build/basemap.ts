@@ -16,6 +16,7 @@ import type { BuildStep } from './step';
 
 /** At the last zoom, one unit is 19 m or less, which is finer than the data. */
 const EXTENT = 8192;
+const BUFFER = 64;
 /** A lake appears once it is more than a speck. */
 const LAKE_SIZES = [
   { fromZoom: 0, minSquareKm: 1500 },
@@ -25,6 +26,8 @@ const LAKE_SIZES = [
 ];
 /** Tiles of open sea or plain land are this small, and repeat. */
 const PLAIN_TILE_BYTES = 100;
+/** A vector tile's number for that type of geometry. */
+const POINT = 1;
 
 type Layer = (tile: Tile) => GeoJSONVTFeature[];
 
@@ -36,9 +39,30 @@ function layerOf(geometries: Geometry[], fromZoom = 0): Layer {
   }));
   const cutter = new GeoJSONVT(
     { type: 'FeatureCollection', features },
-    { maxZoom: SHAPES_MAX_ZOOM, extent: EXTENT, buffer: 64, tolerance: 6 },
+    { maxZoom: SHAPES_MAX_ZOOM, extent: EXTENT, buffer: BUFFER, tolerance: 6 },
   );
   return ({ z, x, y }) => (z < fromZoom ? [] : (cutter.getTile(z, x, y)?.features ?? []));
+}
+
+/** The data cuts land in two at 180°. That edge is led outside the tile, or it would show as coast. */
+function withoutSeam(ring: [number, number][], { z, x }: Tile): [number, number][] {
+  return ring.flatMap((to, at): [number, number][] => {
+    const from = ring[at - 1];
+    const isOnSeam = (x === 0 && to[0] === 0) || (x === 2 ** z - 1 && to[0] === EXTENT);
+    if (!isOnSeam || from?.[0] !== to[0]) return [to];
+    const outside = to[0] === 0 ? -BUFFER : EXTENT + BUFFER;
+    return [[outside, from[1]], [outside, to[1]], to];
+  });
+}
+
+function landLayer(): Layer {
+  const land = layerOf(readLand());
+  return (tile) =>
+    land(tile).map((feature) =>
+      feature.type === POINT
+        ? feature
+        : { ...feature, geometry: feature.geometry.map((ring) => withoutSeam(ring, tile)) },
+    );
 }
 
 function lakeLayer(): Layer {
@@ -113,7 +137,7 @@ export const basemapStep: BuildStep = {
   run: () =>
     writePack([
       encodeLayer('lakes', lakeLayer()),
-      encodeLayer('land', layerOf(readLand())),
+      encodeLayer('land', landLayer()),
       encodeLayer('borders', layerOf([readBorders()])),
     ]),
 };

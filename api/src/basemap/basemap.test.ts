@@ -51,6 +51,16 @@ test.each([
   }
 });
 
+test.each([179.99, -179.99])('no coast runs along 180° through Taveuni, at %d', async (lon) => {
+  const land = (await tileAt('shapes', 8, -16.87, lon)).featuresOf('land');
+  const seam = lon > 0 ? land[0].extent : 0;
+  const edges = land
+    .flatMap((feature) => feature.loadGeometry())
+    .flatMap((ring) => ring.slice(1).map((to, at) => [ring[at], to]));
+  expect(edges.some(([, to]) => to.x === seam)).toBe(true);
+  expect(edges.filter((ends) => ends.every(({ x }) => x === seam))).toEqual([]);
+});
+
 test('tiles hold borders and town names', async () => {
   expect((await tileAt('shapes', 8, 29.5, 34.9)).featuresOf('borders')).toHaveLength(1);
   expect((await tileAt('shapes', 8, 26, 29)).featuresOf('borders')).toHaveLength(0);
