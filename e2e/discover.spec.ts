@@ -125,6 +125,32 @@ test.describe('on a touch screen', () => {
   });
 });
 
+test.describe('with the service worker', () => {
+  test.use({ serviceWorkers: 'allow' });
+
+  test('a map seen on the first visit opens offline', async ({ page, context, newDiver }) => {
+    const { title } = await (await newDiver()).publish();
+    const pin = button(page, `Dive: ${title}`);
+    // The service worker is held back until the map has loaded without it.
+    await page.addInitScript(() => {
+      const register = navigator.serviceWorker.register.bind(navigator.serviceWorker);
+      navigator.serviceWorker.register = (url) =>
+        new Promise((done) => (window.startWorker = () => done(register(url))));
+    });
+    await page.goto('/?view=map');
+    await expect(pin).toBeVisible();
+    await page.waitForFunction(() => window.startWorker);
+    await page.evaluate(() => window.startWorker());
+    const isKept = async (word) =>
+      (await (await caches.open('on-demand')).keys()).filter(({ url }) => url.includes('maplibre'))
+        .length === 2 && localStorage.getItem('dive.cache')?.includes(word);
+    await expect.poll(() => page.evaluate(isKept, title)).toBe(true);
+    await context.setOffline(true);
+    await page.reload();
+    await expect(pin).toBeVisible();
+  });
+});
+
 test.describe('side by side', () => {
   test.use({
     viewport: { width: 1280, height: 800 },

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { importServed } from '@/lib/import-served';
+import { keepInBrowser, LIBRARY_PATH } from './keep-in-browser';
 
 export type MapLibre = typeof import('maplibre-gl');
 
@@ -7,7 +8,9 @@ let loaded: MapLibre | undefined;
 
 /** The build copies MapLibre as it ships, beside the worker that it looks for. */
 async function load(): Promise<MapLibre> {
-  return (loaded ??= await importServed<MapLibre>('/map/maplibre-gl.mjs'));
+  loaded ??= await importServed<MapLibre>(LIBRARY_PATH);
+  keepInBrowser();
+  return loaded;
 }
 
 /** Fetches MapLibre when the first map is shown. `retry` is there once that has failed. */
