@@ -84,7 +84,7 @@ export function addModerationCommands(program: Command): void {
   program
     .command('hide')
     .addArgument(new Argument('<type>').choices(Object.keys(CONTENT)))
-    .argument('<id>', "its id; an activity's address and a profile's username work too")
+    .argument('<id>', "its id; an activity's or a site's address and a profile's username work too")
     .option('--yes', 'go ahead; without it, the content is only shown', false)
     .description('take content down, and close the reports on it')
     .action((type: ContentType, given: string, { yes }: { yes: boolean }) =>

@@ -134,6 +134,27 @@ test("a profile's text and picture, a post and a site's content are hidden", SLO
     expect((await guest.get(`/files/${file}`)).status).toBe(404);
 });
 
+test('a site is deleted only with --yes, and its activities stay', SLOW, async () => {
+  const site = await author.post('/sites', { name: 'Buy Zzyzx', lat: 10, lon: 10 });
+  const picture = await upload(author, PNG);
+  await author.post(`/sites/${site.id}/photos`, { fileId: picture });
+  const dive = await reader.publish({ siteId: site.id, lat: 10, lon: 10 });
+  const address = `${server.url}/site/${site.id}`;
+  expect(await attempt('hide', 'site', address)).toMatchObject({
+    status: 1,
+    output: expect.stringMatching(/"Buy Zzyzx"[^]*cannot be undone/),
+  });
+  expect((await guest.get(`/files/${picture}`)).status).toBe(200);
+
+  await run('hide', 'site', address, '--yes');
+  for (const path of [`/sites/${site.id}`, `/files/${picture}`])
+    expect((await guest.get(path)).status).toBe(404);
+  expect((await reader.get('/activities/map?bounds=9,9,11,11')).markers).toMatchObject([
+    { kind: 'pin', id: dive.id },
+  ]);
+  expect(await reader.get(`/activities/${dive.id}`)).toMatchObject({ siteId: null, lat: 10 });
+});
+
 test('a suspension keeps an account out, and a link lets a locked-out diver in', SLOW, async () => {
   const { username, id, get, publish } = await signUpDiver(server.url);
   const [dive, offending] = [await publish(), await publish()];

@@ -5,13 +5,14 @@ import { readUser } from '../accounts/service';
 import { users } from '../accounts/tables';
 import { isUnpublished } from '../activities/access';
 import { activities } from '../activities/tables';
+import { forgetWords } from '../discover/forget-words';
 import { erasePost } from '../discussions/erase';
 import { posts } from '../discussions/tables';
 import { releaseFile } from '../files/removal';
 import type { Context } from '../platform/context';
 import { found, type Db } from '../platform/database';
 import { certifications, equipment } from '../profile/tables';
-import { siteConditions, sitePhotos } from '../sites/tables';
+import { siteConditions, sitePhotos, sites } from '../sites/tables';
 import { hideActivity } from './activities';
 import { closeReports } from './reports';
 import { reports } from './tables';
@@ -21,15 +22,19 @@ export interface Excerpt {
   text: string;
 }
 
+interface HeldFile {
+  fileId: string | null;
+}
+
 interface ContentKind {
   /** What hiding does, in the operator's words. */
   effect: string;
   read(db: Db, id: string): Promise<Excerpt[]>;
-  /** Gives the file that the content held, if any. */
-  hide(tx: Db, id: string): Promise<string | null | void>;
+  /** Gives the files that the content held. */
+  hide(tx: Db, id: string): Promise<HeldFile[] | void>;
 }
 
-async function hideProfile(tx: Db, id: string): Promise<string | null> {
+async function hideProfile(tx: Db, id: string): Promise<HeldFile[]> {
   const { username, avatarUrl } = await readUser(tx, id);
   const names = { username, displayName: username };
   await tx
@@ -44,7 +49,14 @@ async function hideProfile(tx: Db, id: string): Promise<string | null> {
     .where(eq(users.id, id));
   for (const items of [certifications, equipment])
     await tx.update(items).set({ public: false }).where(eq(items.userId, id));
-  return fileIdIn(avatarUrl);
+  return [{ fileId: fileIdIn(avatarUrl) }];
+}
+
+async function deleteSite(tx: Db, id: string): Promise<HeldFile[]> {
+  const photos = await tx.delete(sitePhotos).where(eq(sitePhotos.siteId, id)).returning();
+  const site = found(await tx.delete(sites).where(eq(sites.id, id)).returning());
+  await forgetWords(tx, site.searchText);
+  return photos;
 }
 
 export const CONTENT = {
@@ -82,6 +94,15 @@ export const CONTENT = {
         .where(and(eq(posts.id, id), eq(posts.deleted, false))),
     hide: erasePost,
   },
+  site: {
+    effect: 'deletes it with its photos and log, and activities there keep their meeting points',
+    read: (db, id) =>
+      db
+        .select({ authorId: sites.createdBy, text: sites.name })
+        .from(sites)
+        .where(eq(sites.id, id)),
+    hide: deleteSite,
+  },
   photo: {
     effect: "deletes it from the site's page",
     read: (db, id) =>
@@ -92,8 +113,7 @@ export const CONTENT = {
         })
         .from(sitePhotos)
         .where(eq(sitePhotos.id, id)),
-    hide: async (tx, id) =>
-      found(await tx.delete(sitePhotos).where(eq(sitePhotos.id, id)).returning()).fileId,
+    hide: (tx, id) => tx.delete(sitePhotos).where(eq(sitePhotos.id, id)).returning(),
   },
   condition: {
     effect: "deletes it from the site's log",
@@ -117,9 +137,9 @@ export async function hideContent(
   type: ContentType,
   id: string,
 ): Promise<void> {
-  const fileId = await store.db.transaction(async (tx) => {
+  const held = await store.db.transaction(async (tx): Promise<HeldFile[] | void> => {
     await closeReports(tx, eq(reports.targetId, id), store.now());
     return CONTENT[type].hide(tx, id);
   });
-  await releaseFile(store, fileId ?? null);
+  for (const { fileId } of held ?? []) await releaseFile(store, fileId);
 }
