@@ -1,3 +1,4 @@
+import type { Route } from '@playwright/test';
 import { befriend } from '../api/test/friends';
 import { button, expect, expectAccessible, shown, signIn, test, unique } from './fixtures';
 
@@ -72,6 +73,29 @@ test('an answer shows before the server has it, and rolls back when refused', as
   release();
   await expect(shown(page, /It may have been removed/)).toBeVisible();
   await expect(shown(page, 'Nobody dives alone')).toBeVisible();
+});
+
+test('quick taps reach the server in their order, and hold until the reload', async ({
+  page,
+  newDiver,
+}) => {
+  const [me, kai] = await Promise.all([newDiver(), newDiver('Kai')]);
+  await signIn(page, me);
+  await page.goto('/community');
+  await page.getByLabel('Divers and organizations').fill(kai.username);
+  const add = button(page, 'Add Kai as a friend');
+  await expect(add).toBeVisible();
+  const hold = (url: RegExp) =>
+    new Promise<Route>((resolve) => void page.route(url, resolve, { times: 1 }));
+  const [request, reload] = [hold(/\/friendships$/), hold(/\/users\?/)];
+
+  await add.click();
+  await button(page, /^Withdraw.*Kai/).click();
+  await add.click();
+  await (await request).continue();
+  await reload;
+  expect((await kai.get('/friendships')).items).toMatchObject([{ status: 'pending' }]);
+  await expect(shown(page, 'Request sent')).toBeVisible();
 });
 
 test('acceptance 11: a certification marked private is not on the profile', async ({

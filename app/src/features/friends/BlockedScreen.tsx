@@ -11,17 +11,20 @@ import {
   Screen,
   SignedInOnly,
 } from '@/components';
-import { call, queryClient, useAction, usePagedQuery } from '@/lib/api';
-import { useMarks } from '@/lib/use-marks';
+import { call, queryClient, useAction, usePagedQuery, writeQueue } from '@/lib/api';
 import { showToast } from '@/stores/toast';
+
+const { write, usePending } = writeQueue(
+  ({ id }: Block) => call(blockRoutes.remove, { params: { id } }),
+  [blockRoutes.list],
+);
 
 export function BlockedScreen(): ReactNode {
   const { t } = useTranslation();
   const { query, items } = usePagedQuery(blockRoutes.list, { query: {} });
-  const lifted = useMarks();
+  const lifted = usePending().map(({ id }) => id);
   const unblock = useAction({
-    write: ({ id }: Block) => call(blockRoutes.remove, { params: { id } }),
-    optimistic: ({ id }) => lifted.add(id),
+    write,
     onDone: (_, { diver }) => {
       showToast(t('friends.blocked.lifted', { name: diver.displayName }));
       void queryClient.invalidateQueries();
@@ -33,7 +36,7 @@ export function BlockedScreen(): ReactNode {
     <Screen title={t('friends.blocked.title')} scroll={false}>
       <SignedInOnly {...about} title={t('friends.blocked.title')}>
         <PagedList
-          paged={{ query, items: items.filter(({ id }) => !lifted.has(id)) }}
+          paged={{ query, items: items.filter(({ id }) => !lifted.includes(id)) }}
           render={(block) => {
             const { displayName, username, avatarUrl } = block.diver;
             return (

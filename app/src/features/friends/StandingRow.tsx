@@ -5,9 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { Button, IconButton, Text } from '@/components';
 import { DiverRow } from './DiverRow';
-import { useExpectedDiver } from './expected';
 import { openChat } from './open-chat';
-import { useFriendAction } from './use-friend-action';
+import { useExpectedDiver, useFriendAction } from './use-friend-action';
 
 function NextStep({ diver }: { diver: Diver }): ReactNode {
   const { t } = useTranslation();

@@ -4,9 +4,8 @@ import {
   type FriendshipChanges,
   type FriendStanding,
 } from '@dive/core/friends';
-import { call, refresh, useAction } from '@/lib/api';
-import { settle, showAtOnce } from './expected';
-import { FRIEND_READS, GOING_READS } from './queries';
+import { call, useAction, writeQueue } from '@/lib/api';
+import { FRIEND_READS, GOING_READS, moveCounts } from './queries';
 
 interface Move {
   leadsTo: FriendStanding;
@@ -41,37 +40,45 @@ interface Step {
   move: Move;
   from: FriendStanding;
   expected: Diver;
+  /** A second tap needs the id that the first one's reply brings, and is refused with it. */
+  earlier?: Step;
+  sent?: ReturnType<Move['send']>;
 }
 
-// A second tap waits for the first, whose reply may bring the id that it needs.
-const underWay = new Map<string, Promise<string | null>>();
-
-async function write({ move, expected: { id, username, friendshipId } }: Step): Promise<void> {
-  const before = underWay.get(id) ?? Promise.resolve(friendshipId);
-  const sent = before.then((knownId) => move.send(knownId, username));
-  underWay.set(id, sent);
-  try {
-    await sent;
-    if (underWay.get(id) === sent) await refresh(...FRIEND_READS);
-  } catch (error) {
-    // A refusal often means that the other diver acted first.
-    void refresh(...FRIEND_READS);
-    throw error;
-  } finally {
-    if (underWay.get(id) === sent) underWay.delete(id);
-  }
+function send(step: Step): Promise<unknown> {
+  const { move, expected, earlier } = step;
+  const known = earlier?.sent ?? Promise.resolve(expected.friendshipId);
+  return (step.sent = known.then((id) => move.send(id, expected.username)));
 }
+
+const { write, usePending } = writeQueue(send, FRIEND_READS);
+
+const lastStep = (steps: Step[], { id }: Diver): Step | undefined =>
+  steps.findLast(({ expected }) => expected.id === id);
 
 /** Changes how I stand to a diver. It shows at once, and rolls back with a message if refused. */
 export function useFriendAction(diver: Diver): (move: FriendMove) => void {
   const { run } = useAction({
     write,
-    optimistic: ({ expected, from }) => showAtOnce(expected, from),
+    optimistic({ from, expected }) {
+      moveCounts(from, expected.standing);
+      return () => moveCounts(expected.standing, from);
+    },
     refreshes: GOING_READS,
-    onDone: (_, { expected }) => settle(expected),
   });
   return (name) => {
     const move = MOVES[name];
-    run({ move, from: diver.standing, expected: { ...diver, standing: move.leadsTo } });
+    const earlier = lastStep(usePending.getState(), diver);
+    run({ move, from: diver.standing, expected: { ...diver, standing: move.leadsTo }, earlier });
   };
+}
+
+export function useExpectedDiver<Known extends Diver>(diver: Known): Known {
+  const standing = usePending((steps) => lastStep(steps, diver)?.expected.standing);
+  return standing ? { ...diver, standing } : diver;
+}
+
+/** By their ids, the divers as they will be once the writes under way are through. */
+export function useExpectedDivers(): Map<string, Diver> {
+  return new Map(usePending().map(({ expected }) => [expected.id, expected]));
 }

@@ -1,5 +1,5 @@
 import { messageRoutes, type Message, type ReadMark } from '@dive/core/messages';
-import { editPages, queryClient, reload, routeKey, usePagedQuery, type Paged } from '@/lib/api';
+import { editPages, queryClient, reload, reloadQuery, routeKey, usePagedQuery, type Paged } from '@/lib/api';
 
 const PAGE_SIZE = 40;
 
@@ -18,9 +18,8 @@ function editHistory(peerId: string, edit: (items: Message[], page: number) => M
   // A reply already on its way would undo the edit, and an edit would make a stale copy look fresh.
   const needsFetch = query && (query.state.fetchStatus !== 'idle' || query.state.isInvalidated);
   editPages(queryKey, edit);
-  if (needsFetch) void reload({ queryKey });
-  for (const route of [messageRoutes.conversations, messageRoutes.unread])
-    void reload({ queryKey: routeKey(route) });
+  if (needsFetch) void reloadQuery(queryKey);
+  void reload(messageRoutes.conversations, messageRoutes.unread);
 }
 
 export function showMessage(peerId: string, message: Message): void {

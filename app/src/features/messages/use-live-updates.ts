@@ -2,7 +2,7 @@ import { messageRoutes, type ServerFrame } from '@dive/core/messages';
 import { useEffect } from 'react';
 import { registerDevice } from '@/features/notifications/device';
 import { receiveNotification, refreshInbox } from '@/features/notifications/receive';
-import { refresh, reload, routeKey } from '@/lib/api';
+import { refresh, reload } from '@/lib/api';
 import { useConnection } from '@/stores/connection';
 import { useSession } from '@/stores/session';
 import { showMessage, showReadMark } from './queries';
@@ -10,7 +10,7 @@ import { keepConnected } from './socket';
 import { forgetOutgoing, keepUnsentOf, noteFailure, resumeSending } from './unsent';
 
 function catchUp(): void {
-  for (const route of Object.values(messageRoutes)) void reload({ queryKey: routeKey(route) });
+  void reload(...Object.values(messageRoutes));
   refreshInbox();
 }
 

@@ -6,7 +6,7 @@ import {
   type NotificationPref,
 } from '@dive/core/notifications';
 import { create } from 'zustand';
-import { queryClient, reload, routeKey } from '@/lib/api';
+import { queryClient, reload } from '@/lib/api';
 
 /** The push that the banner shows. */
 export const useBanner = create<{ push: Notification | null }>(() => ({ push: null }));
@@ -25,8 +25,7 @@ const CONCERNS: Record<NotificationPref, RegExp | null> = {
 };
 
 export function refreshInbox(): void {
-  for (const route of [notificationRoutes.list, notificationRoutes.unread])
-    void reload({ queryKey: routeKey(route) });
+  void reload(notificationRoutes.list, notificationRoutes.unread);
 }
 
 export function receiveNotification(frame: NotificationFrame): void {

@@ -4,7 +4,6 @@ import {
   useQuery,
   type InfiniteData,
   type Query,
-  type QueryFilters,
   type QueryKey,
   type UseInfiniteQueryResult,
   type UseQueryOptions,
@@ -42,10 +41,14 @@ export async function refresh(...routes: Route[]): Promise<void> {
   );
 }
 
-/** Like `refresh`, for news from the server: a first load under way may be too old, so it restarts. */
-export async function reload(filters: QueryFilters): Promise<void> {
-  await queryClient.cancelQueries(filters);
-  await queryClient.invalidateQueries(filters);
+export async function reloadQuery(queryKey: QueryKey): Promise<void> {
+  await queryClient.cancelQueries({ queryKey });
+  await queryClient.invalidateQueries({ queryKey });
+}
+
+/** Like `refresh`, but a first load under way may be too old, so it restarts. */
+export async function reload(...routes: Route[]): Promise<void> {
+  await Promise.all(routes.map((route) => reloadQuery(routeKey(route))));
 }
 
 /** Shows a change ahead of a paged list's reload, which takes a request for each page. */

@@ -6,11 +6,11 @@ import { Button, EmptyState, QueryFallback, ShowMore, SignedInOnly } from '@/com
 import { Invitations } from '@/features/partners/together/Invitations';
 import { usePagedQuery } from '@/lib/api';
 import { ActivitySection } from '../ActivitySection';
-import { useGroup } from '../expected';
 import { mutualSentence } from '../mutual-sentence';
 import { useFriendCounts } from '../queries';
 import { DiverGroup } from './DiverGroup';
 import type { SectionProps } from './section-props';
+import { useGroup } from './use-group';
 
 const ROWS = 8;
 

@@ -2,7 +2,7 @@ import { isFriend, type PublicProfile } from '@dive/core/friends';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IdentityCard, Pill } from '@/components';
-import { useExpectedDiver } from '../expected';
+import { useExpectedDiver } from '../use-friend-action';
 import { DiverActions } from './DiverActions';
 
 export function DiverIdentity({ profile }: { profile: PublicProfile }): ReactNode {

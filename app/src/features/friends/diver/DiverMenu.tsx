@@ -6,10 +6,9 @@ import { goBack } from '@/lib/navigation';
 import { shareText } from '@/lib/share-text';
 import { confirm } from '@/stores/confirmation';
 import { ReportSheet } from '../../moderation/ReportSheet';
-import { useExpectedDiver } from '../expected';
 import { profileLink } from '../link';
 import { useBlock } from '../use-block';
-import { useFriendAction } from '../use-friend-action';
+import { useExpectedDiver, useFriendAction } from '../use-friend-action';
 
 export function DiverMenu({ diver: fetched }: { diver: Diver }): ReactNode {
   const { t } = useTranslation();

@@ -2,28 +2,22 @@ import { accountRoutes, type User } from '@dive/core/accounts';
 import { MATCH_RADIUS_KM } from '@dive/core/partners';
 import { profileRoutes } from '@dive/core/profile';
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Row, Switch } from '@/components';
-import { call, queryClient, routeKey, useAction } from '@/lib/api';
+import { call, queryClient, routeKey, useAction, writeQueue } from '@/lib/api';
 import { townOf } from './wording';
+
+// The switch moves at once, but the search must wait until the server knows.
+const { write, usePending } = writeQueue(async (body: Pick<User, 'findableNearHome'>) => {
+  const user = await call(profileRoutes.update, { body });
+  queryClient.setQueryData(routeKey(accountRoutes.me, {}), user);
+}, [accountRoutes.me]);
 
 export function HomeRow({ me }: { me: User }): ReactNode {
   const { t } = useTranslation();
-  // The switch moves at once, but the search must wait until the server knows.
-  const [wanted, setWanted] = useState<boolean>();
-  const change = useAction({
-    write: (findableNearHome: boolean) =>
-      call(profileRoutes.update, { body: { findableNearHome } }),
-    optimistic(isOn) {
-      setWanted(isOn);
-      return () => setWanted(undefined);
-    },
-    onDone(user) {
-      queryClient.setQueryData(routeKey(accountRoutes.me, {}), user);
-      setWanted(undefined);
-    },
-  });
+  const { findableNearHome } = usePending().at(-1) ?? me;
+  const change = useAction({ write });
   const title = t('partners.home.title');
 
   if (me.homeLat === null) {
@@ -49,7 +43,7 @@ export function HomeRow({ me }: { me: User }): ReactNode {
         km: MATCH_RADIUS_KM,
       })}
       trailing={
-        <Switch label={title} value={wanted ?? me.findableNearHome} onChange={change.run} />
+        <Switch label={title} value={findableNearHome} onChange={(isOn) => change.run({ findableNearHome: isOn })} />
       }
     />
   );

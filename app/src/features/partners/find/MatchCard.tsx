@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Card, Pill, PillRow } from '@/components';
 import { DiverActions } from '@/features/friends/diver/DiverActions';
 import { DiverRow } from '@/features/friends/DiverRow';
-import { useExpectedDiver } from '@/features/friends/expected';
+import { useExpectedDiver } from '@/features/friends/use-friend-action';
 import { matchFacts, reasonPill } from './wording';
 
 export function MatchCard({ match: fetched }: { match: Match }): ReactNode {

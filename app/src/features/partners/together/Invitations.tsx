@@ -6,20 +6,20 @@ import { View } from 'react-native';
 import { Avatar, IconButton, Notice, SectionLabel, ShowMore, Text } from '@/components';
 import { ActivityCard } from '@/features/activities/ActivityCard';
 import type { SectionProps } from '@/features/activities/detail/use-activity';
-import { call, useAction, usePagedQuery } from '@/lib/api';
-import { useMarks } from '@/lib/use-marks';
+import { call, useAction, usePagedQuery, writeQueue } from '@/lib/api';
+
+const { write, usePending } = writeQueue(
+  (params: { id: string }) => call(invitationRoutes.dismiss, { params }),
+  [invitationRoutes.received],
+);
 
 /** Invitations that wait for me, in Community. With none, it takes no room. */
 export function Invitations(): ReactNode {
   const { t } = useTranslation();
   const { items, query } = usePagedQuery(invitationRoutes.received, { query: { limit: 3 } });
-  const dismissed = useMarks();
-  const dismiss = useAction({
-    write: (id: string) => call(invitationRoutes.dismiss, { params: { id } }),
-    refreshes: [invitationRoutes.received],
-    optimistic: dismissed.add,
-  });
-  const shown = items.filter(({ id }) => !dismissed.has(id));
+  const dismissed = usePending().map(({ id }) => id);
+  const dismiss = useAction({ write });
+  const shown = items.filter(({ id }) => !dismissed.includes(id));
   if (shown.length === 0) return null;
   return (
     <>
@@ -34,7 +34,7 @@ export function Invitations(): ReactNode {
             <IconButton
               icon="x"
               label={t('partners.invite.dismiss', { name })}
-              onPress={() => dismiss.run(id)}
+              onPress={() => dismiss.run({ id })}
             />
           </View>
           <ActivityCard activity={activity} />

@@ -3,8 +3,7 @@ import { invitationRoutes } from '@dive/core/partners';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Pill } from '@/components';
-import { call, useAction, useRouteQuery } from '@/lib/api';
-import { useMarks } from '@/lib/use-marks';
+import { call, useAction, useRouteQuery, writeQueue } from '@/lib/api';
 
 export interface Invitee {
   activityId: string;
@@ -17,24 +16,21 @@ interface Invitations {
   control(invitee: Invitee, name: string): ReactNode;
 }
 
-const keyOf = ({ activityId, friend }: Invitee): string => `${activityId} ${friend.id}`;
+const { write, usePending } = writeQueue(
+  ({ activityId: id, friend: { username } }: Invitee) =>
+    call(invitationRoutes.send, { params: { id }, body: { username } }),
+  [invitationRoutes.sent],
+);
 
 /** My invitations to one activity, or to one friend. */
 export function useInvitations(of: { activityId: string } | { inviteeId: string }): Invitations {
   const { t } = useTranslation();
   const { data } = useRouteQuery(invitationRoutes.sent, { query: { ...of, limit: 100 } });
-  const justSent = useMarks();
-  const { run } = useAction({
-    write: ({ activityId: id, friend: { username } }: Invitee) =>
-      call(invitationRoutes.send, { params: { id }, body: { username } }),
-    refreshes: [invitationRoutes.sent],
-    optimistic: (invitee) => justSent.add(keyOf(invitee)),
-  });
-  const isInvited = (invitee: Invitee): boolean =>
-    justSent.has(keyOf(invitee)) ||
-    !!data?.items.some(
-      (sent) => sent.activityId === invitee.activityId && sent.inviteeId === invitee.friend.id,
-    );
+  const pending = usePending();
+  const { run } = useAction({ write });
+  const isInvited = ({ activityId, friend }: Invitee): boolean =>
+    pending.some((one) => one.activityId === activityId && one.friend.id === friend.id) ||
+    !!data?.items.some((one) => one.activityId === activityId && one.inviteeId === friend.id);
 
   return {
     invite: run,

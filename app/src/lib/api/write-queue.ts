@@ -1,0 +1,41 @@
+import type { Route } from '@dive/core/contract';
+import { create, type StoreApi, type UseBoundStore } from 'zustand';
+import { reload } from './queries';
+
+interface WriteQueue<Input> {
+  /** For `useAction`. */
+  write(input: Input): Promise<unknown>;
+  /** The inputs that screens lay over what they fetched, oldest first. */
+  usePending: UseBoundStore<StoreApi<Input[]>>;
+}
+
+/**
+ * Writes that show ahead of their replies, and reach the server in the order of their taps. Each is
+ * pending until it is refused, or until `reads` have reloaded after the last of them.
+ */
+export function writeQueue<Input extends object>(
+  send: (input: Input) => Promise<unknown>,
+  reads: Route[],
+): WriteQueue<Input> {
+  const usePending = create<Input[]>(() => []);
+  let latest: Promise<unknown> = Promise.resolve();
+
+  async function catchUp(turn: Promise<unknown>): Promise<void> {
+    await turn;
+    // Also after a refusal, which often means that someone else acted first.
+    if (latest === turn) await reload(...reads);
+    if (latest === turn) usePending.setState([], true);
+  }
+
+  function write(input: Input): Promise<unknown> {
+    usePending.setState((pending) => [...pending, input], true);
+    const sent = latest.then(() => send(input));
+    latest = sent.catch(() =>
+      usePending.setState((pending) => pending.filter((other) => other !== input), true),
+    );
+    void catchUp(latest);
+    return sent;
+  }
+
+  return { write, usePending };
+}
