@@ -4,6 +4,7 @@ import { kindsUnder } from '@dive/core/notifications';
 import { and, desc, eq, inArray } from 'drizzle-orm';
 import { personColumns } from '../accounts/columns';
 import { users } from '../accounts/tables';
+import { announceTeams } from '../organizations/announce';
 import { orgInvitations } from '../organizations/tables';
 import { partBlocked } from '../partners/parting';
 import type { Context } from '../platform/context';
@@ -26,9 +27,10 @@ export async function blockDiver(
     if (tie) await sever(tx, tie);
     await partBlocked(tx, viewerId, diver.id, now());
     const both: [string, string] = [viewerId, diver.id];
-    await tx
+    const lapsed = await tx
       .delete(orgInvitations)
-      .where(and(inArray(orgInvitations.invitedBy, both), inArray(orgInvitations.userId, both)));
+      .where(and(inArray(orgInvitations.invitedBy, both), inArray(orgInvitations.userId, both))).returning();
+    await announceTeams(tx, lapsed.map(({ orgId }) => orgId));
     await retract(tx, both, kindsUnder('friendRequests'));
     const rows = await tx
       .insert(blocks)

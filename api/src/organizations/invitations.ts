@@ -8,6 +8,7 @@ import { notify } from '../notifications/notify';
 import { notifications } from '../notifications/tables';
 import { found, holds, type Db } from '../platform/database';
 import { lockOrganization, readRole, requireOwner } from './access';
+import { announceTeams } from './announce';
 import { orgInvitations, orgMembers } from './tables';
 
 /** Removes an organization's invitations that meet the condition, with their notices. */
@@ -30,6 +31,7 @@ export async function dropInvitations(
         inArray(notifications.userId, invited),
       ),
     );
+  if (dropped.length > 0) await announceTeams(tx, [orgId]);
   return dropped;
 }
 
@@ -57,6 +59,7 @@ export function invite(
         .returning(),
     );
     await notify(tx, [diver.id], { kind: 'organization_invitation', actorId: viewerId, orgId });
+    await announceTeams(tx, [orgId]);
     return { ...diver, role, createdAt };
   });
 }

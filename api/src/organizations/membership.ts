@@ -4,6 +4,7 @@ import { and, eq, inArray, ne } from 'drizzle-orm';
 import { lockDiver } from '../accounts/lock';
 import { found, type Db } from '../platform/database';
 import { isMembership, lockOrganization, readRole, requireOwner } from './access';
+import { announceTeams } from './announce';
 import { dropInvitations } from './invitations';
 import { organizations, orgInvitations, orgMembers } from './tables';
 
@@ -27,6 +28,7 @@ async function assign(
     // Or a former owner could return through someone whom they had invited.
     await dropInvitations(tx, id, eq(orgInvitations.invitedBy, userId));
   }
+  if (isRepresentative(await readRole(tx, id, userId))) await announceTeams(tx, [id]);
   if (role) await tx.update(orgMembers).set({ role }).where(isMembership(id, userId));
   else await tx.delete(orgMembers).where(isMembership(id, userId));
 }
@@ -83,4 +85,5 @@ export async function leaveOrganizations(tx: Db, userId: string): Promise<void> 
     .orderBy(organizations.id)
     .for('no key update');
   for (const organization of locked) await assign(tx, organization, userId, null);
+  await announceTeams(tx, tx.select({ id: orgInvitations.orgId }).from(orgInvitations).where(eq(orgInvitations.userId, userId)));
 }

@@ -6,6 +6,7 @@ import { appoint, found } from '../../test/organizations';
 import { divers, register } from '../../test/registrations';
 import { itemsOf, refusal } from '../../test/replies';
 import { useServer, type Diver } from '../../test/server';
+import { connect } from '../../test/socket';
 import { leaveOrganizations } from '.';
 
 const server = useServer();
@@ -79,6 +80,28 @@ describe('organizations', () => {
     await block(guide, owner);
     expect(await itemsOf(guide, '/me/organizations')).toEqual([]);
     expect(await itemsOf(owner, `${club.path}/invitations`)).toEqual([]);
+  });
+
+  test('an owner’s socket hears of each change to the team, whoever makes it', async () => {
+    const [owner, guide, blocker, leaver] = await divers(server, 4);
+    const club = await found(owner);
+    const live = await connect(server.url, owner);
+    const invite = ({ username }: Diver) => owner.post(`${club.path}/invitations`, { username });
+    for (const change of [
+      () => invite(guide),
+      () => guide.delete(`${club.path}/invitations/${guide.id}`),
+      () => invite(guide),
+      () => guide.post(`${club.path}/invitations/accept`),
+      () => guide.delete(`${club.path}/members/${guide.id}`),
+      () => invite(blocker),
+      () => block(blocker, owner),
+      () => invite(leaver),
+      () => server.db.transaction((tx) => leaveOrganizations(tx, leaver.id)),
+    ]) {
+      await change();
+      expect(await live.next('team')).toEqual({ type: 'team', orgId: club.id });
+    }
+    live.socket.close();
   });
 
   test('of two owners who go at the same moment, in any way, one stays', async () => {

@@ -40,5 +40,6 @@ export type ServerFrame =
   | ({ type: 'message.new' } & Message)
   | ({ type: 'message.read' } & ReadMark)
   | { type: 'presence'; userId: string; online: boolean }
+  | { type: 'team'; orgId: string }
   | ({ type: 'error'; clientId?: string } & RefusalBody)
   | NotificationFrame;

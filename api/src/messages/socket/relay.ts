@@ -1,5 +1,6 @@
 import { CLOSE_CODES, type ReadMark } from '@dive/core/messages';
 import { inboxChanged } from '../../notifications/topics';
+import { teamChanged } from '../../organizations/announce';
 import type { Context } from '../../platform/context';
 import { createPump, type Events, type Pump } from '../../platform/events';
 import { messageReader } from '../queries';
@@ -49,5 +50,6 @@ export function startRelay({ db, log }: Context, events: Events, byUser: SocketG
   events.on(messageStored, enqueue);
   events.on(messagesRead, enqueue);
   events.on(inboxChanged, ({ userId, frame }) => byUser.send(userId, frame));
+  events.on(teamChanged, ({ ownerId, orgId }) => byUser.send(ownerId, { type: 'team', orgId }));
   return pump;
 }

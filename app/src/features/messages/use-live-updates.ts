@@ -2,6 +2,7 @@ import { messageRoutes, type ServerFrame } from '@dive/core/messages';
 import { useEffect } from 'react';
 import { registerDevice } from '@/features/notifications/device';
 import { receiveNotification, refreshInbox } from '@/features/notifications/receive';
+import { reloadTeams } from '@/features/organizations/queries';
 import { refresh, reload } from '@/lib/api';
 import { useConnection } from '@/stores/connection';
 import { useSession } from '@/stores/session';
@@ -12,6 +13,7 @@ import { forgetOutgoing, keepUnsentOf, noteFailure, resumeSending } from './unse
 function catchUp(): void {
   void reload(...Object.values(messageRoutes));
   refreshInbox();
+  reloadTeams();
 }
 
 function handleFrame(frame: ServerFrame, userId: string): void {
@@ -28,6 +30,8 @@ function handleFrame(frame: ServerFrame, userId: string): void {
       return showReadMark(frame.from === userId ? frame.to : frame.from, frame);
     case 'presence':
       return void refresh(messageRoutes.conversations, messageRoutes.peer);
+    case 'team':
+      return reloadTeams();
     case 'error':
       if (frame.clientId) noteFailure(frame.clientId, frame.error.message);
       return;

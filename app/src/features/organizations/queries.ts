@@ -2,10 +2,8 @@ import { activityRoutes } from '@dive/core/activities';
 import { organizationRoutes, type Member, type Organization } from '@dive/core/organizations';
 import { registrationRoutes } from '@dive/core/registrations';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useIsFocused, useLocalSearchParams } from 'expo-router';
-import { unlessGone, usePagedQuery, useRouteQuery, type Paged } from '@/lib/api';
-
-const FRESH_MS = 10_000;
+import { useLocalSearchParams } from 'expo-router';
+import { reload, unlessGone, usePagedQuery, useRouteQuery, type Paged } from '@/lib/api';
 
 /** Every reply that can change with an organization's profile or with someone's role in it. */
 export const ORGANIZATION_READS = [
@@ -33,11 +31,10 @@ export function useOrganization(): {
   return { id, query, organization: unlessGone(query) };
 }
 
-/** Kept fresh while its screen is in front, since no push tells an owner of an invitation's answer. */
 export function useTeamList(list: 'representatives' | 'invitations', id: string): Paged<Member> {
-  return usePagedQuery(
-    organizationRoutes[list],
-    { params: { id }, query: {} },
-    { enabled: useIsFocused(), staleTime: 0, refetchInterval: FRESH_MS },
-  );
+  return usePagedQuery(organizationRoutes[list], { params: { id }, query: {} }, { staleTime: 0 });
+}
+
+export function reloadTeams(): void {
+  void reload(organizationRoutes.representatives, organizationRoutes.invitations);
 }
