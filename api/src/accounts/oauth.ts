@@ -6,7 +6,7 @@ import { findProof, storeProof, type Proven } from './proofs';
 
 const TIMEOUT_SECONDS = 8;
 
-export interface Issuer {
+interface Issuer {
   describe(): Promise<OAuthClient>;
   /** Checks the authorization code with the issuer, and gives a code of ours to redeem. */
   prove(grant: OAuthInput): Promise<string>;

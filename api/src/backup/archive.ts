@@ -34,7 +34,7 @@ const manifest = z.object({
 });
 type Manifest = z.output<typeof manifest>;
 
-export interface Contents {
+interface Contents {
   rows: number;
   files: number;
 }

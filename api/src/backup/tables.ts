@@ -7,7 +7,7 @@ import type { Db } from '../platform/database';
 const ROWS_A_FETCH = 2000;
 const BYTES_A_BATCH = 2_000_000;
 
-export type RowCounts = Record<string, number>;
+type RowCounts = Record<string, number>;
 
 const fileOf = (folder: string, table: string): string => join(folder, `${table}.jsonl`);
 

@@ -3,7 +3,7 @@ import type { Tile } from '@dive/core/basemap';
 import { packagePath } from '../platform/paths';
 import { entryOf, INDEX_FILE, TILES_FILE } from './pack';
 
-export interface ShapeTiles {
+interface ShapeTiles {
   /** The tile, gzipped. */
   read(tile: Tile): Promise<Buffer>;
   close(): Promise<void>;

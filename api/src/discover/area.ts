@@ -13,7 +13,7 @@ export function reachOf({ bounds, near, radiusKm }: Area): Bounds {
   return bounds && sizeOf(bounds) < sizeOf(circle) ? bounds : circle;
 }
 
-export type Overlap = 'none' | 'part' | 'all';
+type Overlap = 'none' | 'part' | 'all';
 
 function boxOverlap(bounds: Bounds, [west, south, east, north]: Bounds): Overlap {
   if (north < bounds[1] || south > bounds[3]) return 'none';

@@ -5,7 +5,7 @@ import type { Config } from '../platform/config';
 /** The folder in DATA_DIR. */
 export const UPLOADS = 'uploads';
 
-export interface FileKey {
+interface FileKey {
   id: string;
   ownerId: string;
 }

@@ -29,8 +29,12 @@ export async function blockDiver(
     const both: [string, string] = [viewerId, diver.id];
     const lapsed = await tx
       .delete(orgInvitations)
-      .where(and(inArray(orgInvitations.invitedBy, both), inArray(orgInvitations.userId, both))).returning();
-    await announceTeams(tx, lapsed.map(({ orgId }) => orgId));
+      .where(and(inArray(orgInvitations.invitedBy, both), inArray(orgInvitations.userId, both)))
+      .returning();
+    await announceTeams(
+      tx,
+      lapsed.map(({ orgId }) => orgId),
+    );
     await retract(tx, both, kindsUnder('friendRequests'));
     const rows = await tx
       .insert(blocks)

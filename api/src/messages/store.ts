@@ -9,7 +9,7 @@ import { conversations, messages } from './tables';
 import { messageStored } from './topics';
 
 /** Gives the new message's id; nothing for a resend or a diver who cannot be reached. */
-export type StoreMessage = (from: string, input: NewMessage) => Promise<string | undefined>;
+type StoreMessage = (from: string, input: NewMessage) => Promise<string | undefined>;
 
 /**
  * A message, its place in the conversation, its notification and its event are one statement:

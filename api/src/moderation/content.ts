@@ -17,7 +17,7 @@ import { hideActivity } from './activities';
 import { closeReports } from './reports';
 import { reports } from './tables';
 
-export interface Excerpt {
+interface Excerpt {
   authorId: string | null;
   text: string;
 }

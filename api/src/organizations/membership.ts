@@ -85,5 +85,11 @@ export async function leaveOrganizations(tx: Db, userId: string): Promise<void> 
     .orderBy(organizations.id)
     .for('no key update');
   for (const organization of locked) await assign(tx, organization, userId, null);
-  await announceTeams(tx, tx.select({ id: orgInvitations.orgId }).from(orgInvitations).where(eq(orgInvitations.userId, userId)));
+  await announceTeams(
+    tx,
+    tx
+      .select({ id: orgInvitations.orgId })
+      .from(orgInvitations)
+      .where(eq(orgInvitations.userId, userId)),
+  );
 }

@@ -5,7 +5,7 @@ import KDBush from 'kdbush';
 import { cell, gazetteer, placeOf, positionOf } from './gazetteer';
 import { textAt } from './texts';
 
-export interface TownLabel extends Position {
+interface TownLabel extends Position {
   name: string;
   population: number;
 }

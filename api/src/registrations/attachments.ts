@@ -8,7 +8,7 @@ import { found, type Db } from '../platform/database';
 import { documents } from '../profile/tables';
 import { registrationDocuments } from './tables';
 
-export type Checked = (Attachments[number] & Qualifications['documents'][number])[];
+type Checked = (Attachments[number] & Qualifications['documents'][number])[];
 
 /** Each file must be the diver's own and, if the profile knows its expiry, last through the activity. */
 export async function checkAttachments(

@@ -16,7 +16,7 @@ export const waitlistPosition: SQL<number | null> =
     where ahead.activity_id = ${registrations}.activity_id and ahead.status = 'waitlisted'
       and ahead.ticket <= ${registrations}.ticket) end`;
 
-export interface ViewerFacts extends Qualifications {
+interface ViewerFacts extends Qualifications {
   registrations: Registration[];
 }
 

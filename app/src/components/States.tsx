@@ -10,7 +10,7 @@ import { Card } from './Card';
 import { IconTile, type IconName, type Tone } from './Icon';
 import { Text } from './Text';
 
-export interface EmptyStateProps {
+interface EmptyStateProps {
   icon: IconName;
   title: string;
   message: string;

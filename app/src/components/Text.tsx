@@ -29,7 +29,7 @@ const VARIANTS = {
   },
 } satisfies Record<string, { tone: ColorName; style: TextStyle }>;
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: keyof typeof VARIANTS;
   tone?: ColorName;
 }

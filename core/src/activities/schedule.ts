@@ -24,7 +24,7 @@ export function lastDayOf({ endAt, timeZone }: Pick<Plan, 'endAt' | 'timeZone'>)
   return dayIn(new Date(Date.parse(endAt) - 1), timeZone);
 }
 
-export type PlanChange = 'dates' | 'place';
+type PlanChange = 'dates' | 'place';
 
 const FIELDS_OF_CHANGE: Record<PlanChange, (keyof Plan)[]> = {
   dates: ['startAt', 'endAt', 'timeZone'],

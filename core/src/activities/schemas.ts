@@ -75,7 +75,7 @@ export const activityChanges = fields
 export type ActivityChanges = z.output<typeof activityChanges>;
 
 /** The diver or the organization in whose name an activity is published. */
-export const organizer = z
+const organizer = z
   .object({
     kind: z.enum(['diver', 'organization']),
     id: z.string(),

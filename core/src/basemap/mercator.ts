@@ -4,7 +4,7 @@ import { radians, type Bounds, type Position } from '../geo';
 const EDGE_LATITUDE = 85.051129;
 
 /** A place on the square world: from 0 to 1, eastwards and southwards. */
-export interface WorldPoint {
+interface WorldPoint {
   x: number;
   y: number;
 }

@@ -34,7 +34,7 @@ const group = z.object({
   bounds: boundsOut,
 });
 
-export const marker = z.discriminatedUnion('kind', [pin, group]).meta({ id: 'Marker' });
+const marker = z.discriminatedUnion('kind', [pin, group]).meta({ id: 'Marker' });
 export type Marker = z.output<typeof marker>;
 
 export const mapMarkers = z.object({

@@ -7,7 +7,7 @@ export const MATCH_RADIUS_KM = 100;
 const SAME_PLACE_KM = 15;
 
 /** What a diver has made public. The rule is given nothing else, about either diver. */
-export interface PublicFacts {
+interface PublicFacts {
   rank: Rank | null;
   loggedDives: number | null;
   languages: string[];
@@ -93,7 +93,7 @@ function interests(me: Seeker, other: Candidate): Merit {
 
 const MERITS = [timeTogether, nearness, level, experience, language, interests];
 
-export interface Ranked extends Merit {
+interface Ranked extends Merit {
   id: string;
 }
 

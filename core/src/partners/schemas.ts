@@ -45,7 +45,7 @@ export const trip = z
 export type Trip = z.output<typeof trip>;
 
 /** Why two divers suit each other. Each client words it in its own language. */
-export const reason = z.discriminatedUnion('kind', [
+const reason = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('days'), count: z.number() }),
   z.object({ kind: z.literal('visits'), startOn: dayOut, endOn: dayOut }),
   z.object({
@@ -58,7 +58,7 @@ export const reason = z.discriminatedUnion('kind', [
 ]);
 export type Reason = z.output<typeof reason>;
 
-export const match = diver
+const match = diver
   .extend({
     loggedDives: z.number().nullable(),
     lastDiveOn: dayOut.nullable(),

@@ -1,6 +1,6 @@
 import type { Position } from '../geo';
 
-export type PositionProblem =
+type PositionProblem =
   | 'position_incomplete'
   | 'position_commas'
   | 'position_hemispheres'
@@ -9,7 +9,7 @@ export type PositionProblem =
   | 'position_out_of_range'
   | 'position_not_in_link';
 
-export type PositionReading = { position: Position } | { problem: PositionProblem };
+type PositionReading = { position: Position } | { problem: PositionProblem };
 
 const NUMBER = String.raw`\d+(?:\.\d+)?`;
 const ANGLE = new RegExp(

@@ -2,7 +2,7 @@ import { shiftDay } from '../time';
 
 export const REMINDER_DAYS = 30;
 
-export type DueState = 'fine' | 'soon' | 'past';
+type DueState = 'fine' | 'soon' | 'past';
 
 interface Serviced {
   lastServiceOn?: string | null;

@@ -1,7 +1,7 @@
 import { AGENCIES, AGENCY_LEVELS, SPECIALTIES, type Agency, type LevelEntry } from './agencies';
 import type { Rank } from './kinds';
 
-export interface Level {
+interface Level {
   name: string;
   rank: Rank | null;
 }

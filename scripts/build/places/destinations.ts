@@ -27,7 +27,7 @@ const destinationRow = named.extend({
   radiusKm: z.coerce.number().positive(),
 });
 const seaRow = named.extend({ west: lon, south: lat, east: lon, north: lat });
-export type Destination = z.output<typeof destinationRow>;
+type Destination = z.output<typeof destinationRow>;
 
 function readList<Row>(file: string, row: z.ZodType<Row>): Row[] {
   const text = readFileSync(`scripts/build/places/${file}`);

@@ -36,7 +36,7 @@ export class Connection extends WebSocket {
   }
 }
 
-export interface Services {
+interface Services {
   admit: Admit;
   messages: MessageService;
   readMessages: ReadMessages;

@@ -14,7 +14,7 @@ const LIFETIME = sql`interval '75 seconds'`;
 const PAUSE_MS = 200;
 const IDS_PER_EVENT = 150;
 
-export interface Presence {
+interface Presence {
   /** Call it when one of the user's sockets has opened or closed. */
   note(userId: string): void;
   /** Keeps this process's users online, and takes a dead process's offline. */

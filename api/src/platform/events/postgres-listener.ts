@@ -7,7 +7,7 @@ import { CHANNEL } from './topic';
 const RETRY_MS = 500;
 const PROBE_MS = 15_000;
 
-export interface Listener {
+interface Listener {
   isLive(): boolean;
   close(): Promise<void>;
 }

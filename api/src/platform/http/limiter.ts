@@ -3,7 +3,7 @@ import { MINUTE_MS } from '@dive/core/time';
 import type { Request } from 'express';
 import { ipKeyGenerator, MemoryStore, type Options } from 'express-rate-limit';
 
-export interface Limiter {
+interface Limiter {
   /** Counts one attempt, and refuses with 429 past the limit. */
   take(key: string): Promise<void>;
   /** Uncounts an attempt that turned out well. */

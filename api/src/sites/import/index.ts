@@ -23,7 +23,7 @@ export interface ImportOptions {
   encoding?: string;
 }
 
-export interface ImportReport {
+interface ImportReport {
   added: number;
   /** Rows whose name and position were already stored, or came earlier in the file. */
   known: number;

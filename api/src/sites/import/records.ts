@@ -1,6 +1,6 @@
 import { CsvError, parse, type Options } from 'csv-parse/sync';
 
-export interface CsvRecord {
+interface CsvRecord {
   /** The line that it starts on, from 1. */
   line: number;
   /** Null when its quotes do not pair up. */

@@ -5,7 +5,7 @@ import { MAX_SITE_DEPTH_M, MAX_SITE_NAME, newSite, type NewSite } from '@dive/co
 import type { Header } from './header';
 
 /** A row gives a site, a problem, both (a site without its depth) or neither (it is blank). */
-export interface RowResult {
+interface RowResult {
   site?: NewSite;
   problem?: string;
 }

@@ -10,7 +10,7 @@ import {
   type DayRange,
 } from './date-choice';
 
-export interface DatedText {
+interface DatedText {
   text: string;
   dates: DateChoice;
 }

@@ -6,7 +6,7 @@ import { search, where } from './search';
 const RECENTS_KEPT = 6;
 
 const recent = z.object({ where: where.nullable(), text: text(100) });
-export type Recent = z.output<typeof recent>;
+type Recent = z.output<typeof recent>;
 
 /** What Discover remembers beside the search itself. None of it leaves the device. */
 export const useMemory = createDeviceStore(

@@ -1,5 +1,11 @@
 import { discoverRoutes } from '@dive/core/discover';
-import { diverRoutes, friendRoutes, GROUP_STANDINGS, type FriendCounts, type FriendStanding } from '@dive/core/friends';
+import {
+  diverRoutes,
+  friendRoutes,
+  GROUP_STANDINGS,
+  type FriendCounts,
+  type FriendStanding,
+} from '@dive/core/friends';
 import { invitationRoutes, partnerRoutes } from '@dive/core/partners';
 import { queryClient, routeKey, useRouteQuery } from '@/lib/api';
 

@@ -2,7 +2,7 @@ import type { Finding, GasCheck, Verdict } from '@dive/core/gas';
 import { i18n } from '@/lib/i18n';
 import type { InputState } from './use-inputs';
 
-export interface Figure {
+interface Figure {
   label: string;
   value: string;
 }

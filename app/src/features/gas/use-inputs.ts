@@ -4,7 +4,7 @@ import type * as z from 'zod';
 import { wordProblem } from '@/lib/i18n';
 import { useEntries, useLinkedDepth, type EntryName } from './entries';
 
-export interface InputSpec {
+interface InputSpec {
   name: GasInputName;
   /** Where its text is kept. */
   entry: EntryName;
@@ -17,7 +17,7 @@ export interface InputState extends InputSpec {
   error: string | undefined;
 }
 
-export interface Inputs<Valid> {
+interface Inputs<Valid> {
   fields: InputState[];
   /** Undefined while a field is wrong, or a required one is blank. */
   valid: Valid | undefined;

@@ -1,5 +1,13 @@
 import { messageRoutes, type Message, type ReadMark } from '@dive/core/messages';
-import { editPages, queryClient, reload, reloadQuery, routeKey, usePagedQuery, type Paged } from '@/lib/api';
+import {
+  editPages,
+  queryClient,
+  reload,
+  reloadQuery,
+  routeKey,
+  usePagedQuery,
+  type Paged,
+} from '@/lib/api';
 
 const PAGE_SIZE = 40;
 

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { Bound } from '@/components';
 import { SearchPicker } from './SearchPicker';
 
-export interface NamedPosition extends Position {
+interface NamedPosition extends Position {
   name: string;
 }
 

@@ -15,7 +15,7 @@ import { useWriteForm, type WriteForm } from '@/lib/use-write-form';
 import { showToast } from '@/stores/toast';
 import { SEAT_READS, showOwnRegistration } from './queries';
 
-export interface RegisterValues {
+interface RegisterValues {
   note?: string;
   showGoing?: boolean;
   /** The id of the file attached for each kind. */

@@ -5,7 +5,7 @@ import type { TFunction } from 'i18next';
 import { formatDay, today } from '@/lib/dates';
 import type { ShownActivity } from './use-activity';
 
-export interface LineWords {
+interface LineWords {
   caption: string;
   /** The form that mends an unmet line. */
   fix?: { label: string; href: string };

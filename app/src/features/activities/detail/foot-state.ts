@@ -6,7 +6,7 @@ import { formatFromNow } from '@/lib/dates';
 import { joinFacts } from '@/lib/join-facts';
 import type { ShownActivity } from './use-activity';
 
-export type FootAction = 'register' | 'joinWaitlist' | 'leave' | 'manage';
+type FootAction = 'register' | 'joinWaitlist' | 'leave' | 'manage';
 
 interface FootWords {
   label: string;

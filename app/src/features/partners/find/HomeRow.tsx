@@ -9,10 +9,13 @@ import { call, queryClient, routeKey, useAction, writeQueue } from '@/lib/api';
 import { townOf } from './wording';
 
 // The switch moves at once, but the search must wait until the server knows.
-const { write, usePending } = writeQueue(async (body: Pick<User, 'findableNearHome'>) => {
-  const user = await call(profileRoutes.update, { body });
-  queryClient.setQueryData(routeKey(accountRoutes.me, {}), user);
-}, [accountRoutes.me]);
+const { write, usePending } = writeQueue(
+  async (body: Pick<User, 'findableNearHome'>) => {
+    const user = await call(profileRoutes.update, { body });
+    queryClient.setQueryData(routeKey(accountRoutes.me, {}), user);
+  },
+  [accountRoutes.me],
+);
 
 export function HomeRow({ me }: { me: User }): ReactNode {
   const { t } = useTranslation();
@@ -43,7 +46,11 @@ export function HomeRow({ me }: { me: User }): ReactNode {
         km: MATCH_RADIUS_KM,
       })}
       trailing={
-        <Switch label={title} value={findableNearHome} onChange={(isOn) => change.run({ findableNearHome: isOn })} />
+        <Switch
+          label={title}
+          value={findableNearHome}
+          onChange={(isOn) => change.run({ findableNearHome: isOn })}
+        />
       }
     />
   );

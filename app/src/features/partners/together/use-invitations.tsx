@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Pill } from '@/components';
 import { call, useAction, useRouteQuery, writeQueue } from '@/lib/api';
 
-export interface Invitee {
+interface Invitee {
   activityId: string;
   friend: Person;
 }
