@@ -1,3 +1,4 @@
+import { execFileSync, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 import { request } from 'node:http';
 import { expect, onTestFinished, test, vi } from 'vitest';
@@ -76,6 +77,41 @@ test.runIf(onPostgres && initdb)(
       await ana.post('/messages', { to: ben.id, body: `After a ${mode} stop` });
       expect(await socket.next('message.new')).toMatchObject({ body: `After a ${mode} stop` });
     }
+    expect((await server.stop()).status).toBe(0);
+  },
+);
+
+// With a limit on file sizes the system refuses writes, as on a full disk, and needs no root.
+const withFileLimits = test.runIf(!onPostgres && process.platform === 'linux');
+
+withFileLimits('a first start without room says so, and the next one works', async () => {
+  const env = await newInstance();
+  const command = ['--fsize=1000000', process.execPath, 'dist/server/cli.js'];
+  const cramped = spawnSync('prlimit', command, {
+    env: { ...env, PATH: process.env.PATH, PORT: '0' },
+    timeout: PATIENTLY.timeout,
+  });
+  expect(String(cramped.stderr)).toMatch(/database cannot be written: EFBIG/);
+  expect((await (await serve(env)).api.get('/me')).status).toBe(200);
+});
+
+withFileLimits(
+  'the embedded database refuses writes while it cannot write its log, and then recovers',
+  async () => {
+    const { server, ana, ben, api } = await serve(await newInstance());
+    const limitFiles = (bytes) =>
+      execFileSync('prlimit', [`--pid=${server.pid}`, `--fsize=${bytes}:`]);
+    const socket = await connect(server.url, ben);
+    await ana.patch('/me', { bio: 'Kept' });
+
+    limitFiles(1);
+    expect(await api.patch('/me', { bio: 'Lost' })).toMatchObject(OUTAGE);
+    expect((await api.get('/health')).status).toBe(503);
+
+    limitFiles('unlimited');
+    await vi.waitFor(async () => expect((await ana.get('/me')).bio).toBe('Kept'), PATIENTLY);
+    await ana.post('/messages', { to: ben.id, body: 'There is room again' });
+    expect(await socket.next('message.new')).toMatchObject({ body: 'There is room again' });
     expect((await server.stop()).status).toBe(0);
   },
 );

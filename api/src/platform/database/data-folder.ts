@@ -10,6 +10,7 @@ import {
 } from 'node:fs';
 import { join } from 'node:path';
 import { extract } from 'tar';
+import { OperatorError } from '../config';
 import { EMPTY_CLUSTER } from '../paths';
 import { openEmbedded } from './embedded';
 import { lockDataFolder } from './folder-lock';
@@ -30,7 +31,12 @@ async function createDatabase(folder: string): Promise<void> {
   const unfinished = `${folder}.new`;
   rmSync(unfinished, { recursive: true, force: true });
   mkdirSync(unfinished, { mode: 0o700 });
-  await extract({ file: EMPTY_CLUSTER, cwd: unfinished, preserveOwner: false });
+  try {
+    // Unless it is strict, tar only warns of a file that it could not write.
+    await extract({ file: EMPTY_CLUSTER, cwd: unfinished, preserveOwner: false, strict: true });
+  } catch (error) {
+    throw new OperatorError(`${folder} cannot be written: ${(error as Error).message}`);
+  }
   // Else a power cut could keep the first commits and lose the files that they rest on.
   for (const entry of readdirSync(unfinished, { recursive: true, withFileTypes: true })) {
     if (entry.isFile()) appendFileSync(join(entry.parentPath, entry.name), '', { flush: true });
@@ -48,11 +54,11 @@ export async function openDataFolder(
   try {
     claimVersion(dataDir);
     if (!existsSync(folder)) await createDatabase(folder);
-    const { db, connection, close, onNotice } = await openEmbedded(folder);
+    const { db, connection, close, listen } = await openEmbedded(folder);
     const stopSharing = shared ? await shareConnection(connection, dataDir) : undefined;
     return {
       db,
-      onNotice,
+      listen,
       async close() {
         await stopSharing?.();
         await close().finally(unlock);

@@ -17,6 +17,6 @@ export type Db = PgDatabase<RowsResult>;
 export interface Database {
   db: Db;
   /** The embedded database hands over what its own statements NOTIFY. */
-  onNotice?(handle: (payload: string) => void): void;
+  listen?(channel: string, handle: (payload: string) => void): Promise<void>;
   close(): Promise<void>;
 }

@@ -47,8 +47,7 @@ export async function openEvents(config: Config, database: Database, log: Log): 
     return { on, publish: batchedNotify(database.db), ...listener };
   }
 
-  database.onNotice?.(onNotice);
-  await database.db.execute(sql.raw(`listen ${CHANNEL}`));
+  await database.listen?.(CHANNEL, onNotice);
   return {
     on,
     publish: async ({ name }, payload) => void emitter.emit(name, payload),
