@@ -32,8 +32,14 @@ async function createDatabase(folder: string): Promise<void> {
   rmSync(unfinished, { recursive: true, force: true });
   mkdirSync(unfinished, { mode: 0o700 });
   try {
-    // Unless it is strict, tar only warns of a file that it could not write.
-    await extract({ file: EMPTY_CLUSTER, cwd: unfinished, preserveOwner: false, strict: true });
+    // Unless it is strict, tar only warns of a file that it could not write. Names start with "/".
+    await extract({
+      file: EMPTY_CLUSTER,
+      cwd: unfinished,
+      preserveOwner: false,
+      strict: true,
+      strip: 1,
+    });
   } catch (error) {
     throw new OperatorError(`${folder} cannot be written: ${(error as Error).message}`);
   }
