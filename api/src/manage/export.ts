@@ -1,4 +1,9 @@
-import type { ActiveStatus, Registration, Requirement } from '@dive/core/activities';
+import {
+  ACTIVE_STATUSES,
+  isActive,
+  type Registration,
+  type Requirement,
+} from '@dive/core/activities';
 import type { WordProblem } from '@dive/core/contract';
 import { cardName } from '@dive/core/profile';
 import { unmetRequirements } from '@dive/core/registrations';
@@ -11,10 +16,10 @@ import { activities } from '../activities/tables';
 import { seesDocuments } from '../files';
 import { participantBuddy } from '../partners/columns';
 import type { Context } from '../platform/context';
+import { STATUS_ORDER } from '../registrations/participants';
 import { judgedColumns } from '../registrations/seats';
 import { registrations } from '../registrations/tables';
 
-const STATUS_ORDER: ActiveStatus[] = ['confirmed', 'pending', 'waitlisted'];
 const COLUMNS = [
   'name',
   'username',
@@ -59,7 +64,7 @@ export async function exportParticipants(
     .innerJoin(users, eq(users.id, registrations.userId))
     .innerJoin(activities, eq(activities.id, registrations.activityId))
     .where(
-      and(eq(registrations.activityId, activityId), inArray(registrations.status, STATUS_ORDER)),
+      and(eq(registrations.activityId, activityId), inArray(registrations.status, ACTIVE_STATUSES)),
     )
     .orderBy(registrations.ticket);
 
@@ -67,7 +72,7 @@ export async function exportParticipants(
   const wordDocument = ({ kind, verified }: Registration['documents'][number]): string =>
     `${wordRequirement(kind)} (${word(verified ? 'csv_verified' : 'csv_unverified')})`;
 
-  const records = STATUS_ORDER.flatMap((status) =>
+  const records = STATUS_ORDER.filter(isActive).flatMap((status) =>
     rows
       .filter((row) => row.status === status)
       .map((row, index) => {

@@ -57,6 +57,30 @@ test('Export: a name with accents and a note with a formula and a line break are
   server.setClock();
 });
 
+test('sorted by status, the list is in the order of the export, across its pages', async () => {
+  const [organizer, first, second, third] = await divers(server, 4);
+  const activity = await publish(server, organizer, { capacity: 2, regMode: 'approval' });
+  const path = `/activities/${activity.id}`;
+  await register(first, activity);
+  await setStatus(organizer, await register(second, activity), 'confirmed');
+  await register(third, activity);
+  async function listed(sort: string) {
+    const usernames = [];
+    for (let next = ''; next !== null;) {
+      const { body } = await organizer.get(`${path}/registrations?sort=${sort}&limit=1${next}`);
+      usernames.push(body.items[0].user.username);
+      next = body.nextCursor && `&cursor=${body.nextCursor}`;
+    }
+    return usernames;
+  }
+
+  const { bytes } = await organizer.get(`${path}/participants.csv`);
+  const exported = parse(bytes, { bom: true, from: 2 }).map(([, username]) => username);
+  expect(exported).toEqual([second.username, first.username, third.username]);
+  expect(await listed('status')).toEqual(exported);
+  expect(await listed('arrival')).toEqual([first.username, second.username, third.username]);
+});
+
 test('only an organizer verifies, and only the file that they looked at', async () => {
   const [organizer, diver] = await divers(server, 2);
   const activity = await publish(server, organizer, { requiredDocKinds: ['medical'] });

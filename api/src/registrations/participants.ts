@@ -1,7 +1,11 @@
 import { ACTIVE_STATUSES, type RegistrationStatus } from '@dive/core/activities';
-import type { Page, PageQuery } from '@dive/core/contract';
-import { unmetRequirements, type Participant } from '@dive/core/registrations';
-import { and, eq, getTableColumns, gt, inArray, sql, type SQL } from 'drizzle-orm';
+import type { Page } from '@dive/core/contract';
+import {
+  unmetRequirements,
+  type Participant,
+  type registrationRoutes,
+} from '@dive/core/registrations';
+import { and, eq, getTableColumns, inArray, sql, type SQL } from 'drizzle-orm';
 import * as z from 'zod';
 import { personColumns } from '../accounts/columns';
 import { users } from '../accounts/tables';
@@ -17,12 +21,22 @@ import { waitlistPosition } from './viewer';
 
 const { minCertRank, minDives, requiredDocKinds, endAt, timeZone } = getTableColumns(activities);
 
+export const STATUS_ORDER: RegistrationStatus[] = [
+  'confirmed',
+  'pending',
+  'waitlisted',
+  'rejected',
+  'cancelled',
+];
+const statusPlace = sql`array_position(${sql.param(STATUS_ORDER)}::text[], ${registrations.status})::bigint`;
+
 /** An organizer sees the card and the logged dives for as long as they see the documents. */
 async function selectParticipants(
   { db, now }: Context,
   viewerId: string,
   where: SQL | undefined,
   limit: number,
+  order: SQL[] = [],
 ): Promise<(Participant & { ticket: number })[]> {
   const rows = await db
     .select({
@@ -38,7 +52,7 @@ async function selectParticipants(
     .innerJoin(users, eq(users.id, registrations.userId))
     .innerJoin(activities, eq(activities.id, registrations.activityId))
     .where(where)
-    .orderBy(registrations.ticket)
+    .orderBy(...order)
     .limit(limit);
   return rows.map(({ demands, seesPrivate, ...row }) =>
     seesPrivate
@@ -57,22 +71,26 @@ export async function readParticipant(
   return row;
 }
 
+type ListQuery = z.output<typeof registrationRoutes.list.query>;
+
 export async function listParticipants(
   context: Context,
   viewerId: string,
   activityId: string,
-  { status, active, cursor, limit }: PageQuery & { status?: RegistrationStatus; active?: boolean },
+  { status, active, sort, cursor, limit }: ListQuery,
 ): Promise<Page<Participant>> {
   await requireManaged(context.db, activityId, viewerId);
+  const order = [...(sort === 'status' ? [statusPlace] : []), sql`${registrations.ticket}`];
+  const after = readCursor(cursor, z.array(z.int()).length(order.length));
   const wanted = and(
     eq(registrations.activityId, activityId),
     status && eq(registrations.status, status),
     active ? inArray(registrations.status, ACTIVE_STATUSES) : undefined,
-    gt(registrations.ticket, readCursor(cursor, z.int()) ?? 0),
+    after && sql`${order} > ${after}`,
   );
   return toPage(
-    await selectParticipants(context, viewerId, wanted, limit + 1),
+    await selectParticipants(context, viewerId, wanted, limit + 1, order),
     limit,
-    (row) => row.ticket,
+    (row) => [STATUS_ORDER.indexOf(row.status) + 1, row.ticket].slice(-order.length),
   );
 }

@@ -23,6 +23,12 @@ export const registrationRoutes = {
     query: pageQuery.extend({
       status: z.enum(REGISTRATION_STATUSES).optional(),
       active: queryFlag.optional().describe('Leaves out the rejected and the withdrawn'),
+      sort: z
+        .enum(['arrival', 'status'])
+        .optional()
+        .describe(
+          '`status` puts the confirmed first, then the pending and the waitlist, as the CSV does',
+        ),
     }),
     response: pageOf(participant),
   }),

@@ -12,7 +12,7 @@ import { useParticipants, wordBuddy, wordExperience, type TabProps } from './par
 export function ListTab({ activity }: TabProps): ReactNode {
   const { id } = activity;
   const { t } = useTranslation();
-  const paged = useParticipants(id);
+  const paged = useParticipants(id, { sort: 'status' });
   const [exporting, setExporting] = useState(false);
 
   async function exportList(): Promise<void> {

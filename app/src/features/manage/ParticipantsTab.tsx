@@ -86,7 +86,7 @@ function ParticipantCard({ activity, participant }: ParticipantProps): ReactNode
 export function ParticipantsTab({ activity }: TabProps): ReactNode {
   const { t } = useTranslation();
   const [status, setStatus] = useState<RegistrationStatus>();
-  const paged = useParticipants(activity.id, status);
+  const paged = useParticipants(activity.id, { status });
   const { confirmedCount, pendingCount, waitlistCount } = activity;
   const counts: Record<string, number> = {
     active: confirmedCount + pendingCount + waitlistCount,

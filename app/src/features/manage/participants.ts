@@ -12,10 +12,13 @@ export interface TabProps {
 }
 
 /** With no status, everyone who holds a seat or waits for one. Never kept on the device. */
-export function useParticipants(id: string, status?: RegistrationStatus): Paged<Participant> {
+export function useParticipants(
+  id: string,
+  query: { status?: RegistrationStatus; sort?: 'status' } = {},
+): Paged<Participant> {
   return usePagedQuery(
     registrationRoutes.list,
-    { params: { id }, query: { status, active: !status, limit: PAGE_SIZE } },
+    { params: { id }, query: { ...query, active: !query.status, limit: PAGE_SIZE } },
     { staleTime: 0 },
   );
 }
