@@ -21,7 +21,7 @@ const PATTERNS = {
   date: { en: 'd MMMM yyyy', es: "d 'de' MMMM 'de' yyyy" },
   weekdayDate: { en: 'EEE d MMMM yyyy', es: "EEE d 'de' MMMM 'de' yyyy" },
 };
-export type DayStyle = keyof typeof PATTERNS;
+type DayStyle = keyof typeof PATTERNS;
 
 export function deviceZone(): string {
   return getCalendars()[0]?.timeZone ?? 'UTC';

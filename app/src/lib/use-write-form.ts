@@ -24,7 +24,7 @@ interface WriteFormOptions<Values, Valid, Reply> {
   onDone?(reply: Reply): void;
 }
 
-export interface FormOutcome {
+interface FormOutcome {
   tone: 'red' | 'good';
   message: string;
 }

@@ -5,7 +5,7 @@ import tokens from './tokens.json';
 
 export type Colors = typeof tokens.light;
 export type ColorName = keyof Colors;
-export type Scheme = keyof typeof tokens;
+type Scheme = keyof typeof tokens;
 
 export { FONT } from './font-names';
 
