@@ -7,14 +7,8 @@ import {
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, QueryFallback, Row, Screen, SignedInOnly, Switch, Text } from '@/components';
-import { call, queryClient, routeKey, useAction, useRouteQuery } from '@/lib/api';
+import { call, flipCached, routeKey, useAction, useRouteQuery } from '@/lib/api';
 import { PREF_ICONS } from './describe';
-
-function showPref(pref: NotificationPref, on: boolean): void {
-  const queryKey = routeKey(notificationRoutes.prefs, {});
-  void queryClient.cancelQueries({ queryKey });
-  queryClient.setQueryData<NotificationPrefs>(queryKey, (all) => all && { ...all, [pref]: on });
-}
 
 function PrefRow({ pref, value }: { pref: NotificationPref; value: boolean }): ReactNode {
   const { t } = useTranslation();
@@ -22,10 +16,10 @@ function PrefRow({ pref, value }: { pref: NotificationPref; value: boolean }): R
   const save = useAction({
     write: (on: boolean) => call(notificationRoutes.updatePrefs, { body: { [pref]: on } }),
     refreshes: [notificationRoutes.prefs],
-    optimistic(on) {
-      showPref(pref, on);
-      return () => showPref(pref, !on);
-    },
+    optimistic: flipCached<NotificationPrefs>(
+      routeKey(notificationRoutes.prefs, {}),
+      (all, on) => ({ ...all, [pref]: on }),
+    ),
   });
   return (
     <Row

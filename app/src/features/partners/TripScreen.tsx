@@ -1,7 +1,6 @@
 import { problem, type Page } from '@dive/core/contract';
 import {
   MATCH_RADIUS_KM,
-  partnerRoutes,
   tripDayRules,
   tripFields,
   tripRoutes,
@@ -17,7 +16,7 @@ import { call, queryClient, routeKey, useAction } from '@/lib/api';
 import { goBack } from '@/lib/navigation';
 import { useWriteForm } from '@/lib/use-write-form';
 import { choosePlace } from './chosen-place';
-import { ALL_TRIPS, useTrips } from './queries';
+import { ALL_TRIPS, PARTNER_READS, useTrips } from './queries';
 
 const { placeName, lat, lon } = tripFields.shape;
 const schema = tripFields
@@ -55,7 +54,7 @@ function TripForm({ item: trip }: { item?: Trip }): ReactNode {
         ? call(tripRoutes.replace, { params: { id: trip.id }, body }, { signal })
         : call(tripRoutes.create, { body }, { signal });
     },
-    refreshes: [tripRoutes.list, partnerRoutes.search],
+    refreshes: PARTNER_READS,
     onDone(saved) {
       showTrips((trips) => [...trips.filter(({ id }) => id !== saved.id), saved]);
       choosePlace(saved.id);

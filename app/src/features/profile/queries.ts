@@ -9,7 +9,7 @@ import {
 } from '@dive/core/profile';
 import type { Page } from '@dive/core/contract';
 import type { QueryKey, UseQueryResult } from '@tanstack/react-query';
-import { queryClient, useAction, useRouteQuery, type Action } from '@/lib/api';
+import { flipCached, queryClient, useAction, useRouteQuery, type Action } from '@/lib/api';
 
 export const ALL_ITEMS = { query: { limit: MAX_PROFILE_ITEMS } };
 
@@ -41,18 +41,5 @@ export function useVisibility<Cached>(
   withValue: (cached: Cached, isPublic: boolean) => Cached,
   write: (isPublic: boolean) => Promise<unknown>,
 ): Action<boolean> {
-  const show = (isPublic: boolean): void =>
-    void queryClient.setQueryData<Cached>(
-      queryKey,
-      (cached) => cached && withValue(cached, isPublic),
-    );
-  return useAction({
-    write,
-    optimistic(isPublic) {
-      void queryClient.cancelQueries({ queryKey });
-      show(isPublic);
-      return () => show(!isPublic);
-    },
-    onDone: profileChanged,
-  });
+  return useAction({ write, optimistic: flipCached(queryKey, withValue), onDone: profileChanged });
 }

@@ -66,6 +66,20 @@ export function editPages<Item>(
   );
 }
 
+/** For `optimistic`: moves a switch in a cached reply, and moves it back if the write is refused. */
+export function flipCached<Cached>(
+  queryKey: QueryKey,
+  withValue: (cached: Cached, isOn: boolean) => Cached,
+): (isOn: boolean) => () => void {
+  const show = (isOn: boolean): void =>
+    void queryClient.setQueryData<Cached>(queryKey, (cached) => cached && withValue(cached, isOn));
+  return (isOn) => {
+    void queryClient.cancelQueries({ queryKey });
+    show(isOn);
+    return () => show(!isOn);
+  };
+}
+
 function commonOptions({ offline, keepPrevious, enabled: _, ...rest }: CommonOptions): object {
   const owner = cacheOwner();
   // One account's last reply never stands in for another's.
