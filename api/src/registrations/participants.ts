@@ -5,7 +5,7 @@ import {
   type Participant,
   type registrationRoutes,
 } from '@dive/core/registrations';
-import { and, eq, getTableColumns, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, gt, inArray, sql, type SQL } from 'drizzle-orm';
 import * as z from 'zod';
 import { personColumns } from '../accounts/columns';
 import { users } from '../accounts/tables';
@@ -28,7 +28,10 @@ export const STATUS_ORDER: RegistrationStatus[] = [
   'rejected',
   'cancelled',
 ];
-const statusPlace = sql`array_position(${sql.param(STATUS_ORDER)}::text[], ${registrations.status})::bigint`;
+const arrival = sql`${registrations.ticket}`;
+/** One number orders by status and then by ticket, so both orders have the same kind of cursor. */
+const statusThenArrival = sql`array_position(${sql.param(STATUS_ORDER)}::text[], ${registrations.status})
+  * 1000000000000 + ${arrival}`;
 
 /** An organizer sees the card and the logged dives for as long as they see the documents. */
 async function selectParticipants(
@@ -36,8 +39,8 @@ async function selectParticipants(
   viewerId: string,
   where: SQL | undefined,
   limit: number,
-  order: SQL[] = [],
-): Promise<(Participant & { ticket: number })[]> {
+  order: SQL = arrival,
+): Promise<(Participant & { place: number })[]> {
   const rows = await db
     .select({
       ...getTableColumns(registrations),
@@ -45,6 +48,7 @@ async function selectParticipants(
       waitlistPosition,
       user: personColumns,
       buddy: participantBuddy,
+      place: sql`${order}`.mapWith(Number),
       demands: { minCertRank, minDives, requiredDocKinds, endAt, timeZone },
       seesPrivate: sql<boolean>`(${registrations.userId} = ${viewerId} or ${seesDocuments(viewerId, now())})`,
     })
@@ -52,7 +56,7 @@ async function selectParticipants(
     .innerJoin(users, eq(users.id, registrations.userId))
     .innerJoin(activities, eq(activities.id, registrations.activityId))
     .where(where)
-    .orderBy(...order)
+    .orderBy(order)
     .limit(limit);
   return rows.map(({ demands, seesPrivate, ...row }) =>
     seesPrivate
@@ -80,17 +84,16 @@ export async function listParticipants(
   { status, active, sort, cursor, limit }: ListQuery,
 ): Promise<Page<Participant>> {
   await requireManaged(context.db, activityId, viewerId);
-  const order = [...(sort === 'status' ? [statusPlace] : []), sql`${registrations.ticket}`];
-  const after = readCursor(cursor, z.array(z.int()).length(order.length));
+  const order = sort === 'status' ? statusThenArrival : arrival;
   const wanted = and(
     eq(registrations.activityId, activityId),
     status && eq(registrations.status, status),
     active ? inArray(registrations.status, ACTIVE_STATUSES) : undefined,
-    after && sql`${order} > ${after}`,
+    gt(order, readCursor(cursor, z.int()) ?? 0),
   );
   return toPage(
     await selectParticipants(context, viewerId, wanted, limit + 1, order),
     limit,
-    (row) => [STATUS_ORDER.indexOf(row.status) + 1, row.ticket].slice(-order.length),
+    (row) => row.place,
   );
 }
