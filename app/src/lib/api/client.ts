@@ -19,6 +19,8 @@ const http = create({
   baseURL: `${SERVER_URL}/api`,
   timeout: TIMEOUT_MS,
   paramsSerializer: { indexes: null },
+  // A session is a header. Looking for this cookie would hold each request until a render ends.
+  withXSRFToken: false,
 });
 
 function explain(error: unknown): unknown {
