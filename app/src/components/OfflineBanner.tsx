@@ -2,15 +2,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatFromNow } from '@/lib/dates';
-import { isOnline, useConnection } from '@/stores/connection';
+import { useConnection, useIsOnline } from '@/stores/connection';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
 export function OfflineBanner({ savedAt }: { savedAt?: number }): ReactNode {
   const { t } = useTranslation();
-  const connection = useConnection();
-  if (isOnline(connection)) return null;
-  const cause = t(connection.connected ? 'common.offline.unreachable' : 'common.offline.banner');
+  const connected = useConnection((connection) => connection.connected);
+  if (useIsOnline()) return null;
+  const cause = t(connected ? 'common.offline.unreachable' : 'common.offline.banner');
   return (
     <View
       role="status"
