@@ -6,7 +6,10 @@ const config = getDefaultConfig(__dirname);
 // Large modules that libraries import and this app never uses.
 const LEFT_OUT = [
   { from: /[\\/]zod[\\/]/, name: /\/locales\/index\.c?js$/ },
-  { from: /[\\/]zod[\\/]/, name: /\/(compile|(de)?serialize|from-json-schema)\.c?js$/ },
+  {
+    from: /[\\/]zod[\\/]/,
+    name: /\/(compile|(de)?serialize|from-json-schema|json-schema-(processors|generator))\.c?js$/,
+  },
   { from: /[\\/]react-native-paper[\\/]/, name: /MaterialCommunityIcons$|material-design-icons$/ },
 ];
 

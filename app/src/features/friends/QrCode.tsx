@@ -1,7 +1,7 @@
 import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
 import { encode } from 'uqr';
+import { Path, Svg } from '@/components/svg';
 import tokens from '@/theme/tokens.json';
 
 const SIDE = 224;
