@@ -55,6 +55,18 @@ test('"Dahab, second week of March" takes two taps, and the search can be shared
   await expect(card(page, match.title)).toBeVisible();
 });
 
+test("a start from a link asks for that link's list alone", async ({ page, newDiver }) => {
+  const { title } = await (await newDiver()).publish({ type: 'course' });
+  const asked = new Set();
+  page.on('request', (request) => {
+    const { pathname, search } = new URL(request.url());
+    if (pathname === '/api/activities') asked.add(search);
+  });
+  await page.goto('/?types=course');
+  await expect(card(page, title)).toBeVisible();
+  expect([...asked]).toEqual(['?type=course']);
+});
+
 test('the list pages to its end, and Back keeps the scroll position', async ({
   page,
   newDiver,

@@ -1,13 +1,23 @@
 import type { ActivityCard } from '@dive/core/activities';
 import { discoverRoutes, type FiltersInput, type Sort } from '@dive/core/discover';
 import { useEffect } from 'react';
-import { queryClient, routeKey, usePagedQuery, useRouteQuery, type Paged } from '@/lib/api';
+import {
+  pagedKey,
+  pagedQuery,
+  queryClient,
+  usePagedQuery,
+  useRouteQuery,
+  type Paged,
+} from '@/lib/api';
 import { useIsOnline } from '@/stores/connection';
+import { useSession } from '@/stores/session';
 import { daysOf } from './date-choice';
 import { useMemory } from './memory';
-import type { Search, Where } from './search';
+import { inForce, useStoredSearch, type Search, type Where } from './search';
 
 type ListInput = FiltersInput & { sort?: Sort };
+
+const KEPT = { offline: true, keepPrevious: true };
 
 function areaOf({ lat, lon, extent, country }: Where, radiusKm: number | null): FiltersInput {
   if (radiusKm) return { near: `${lat},${lon}`, radiusKm };
@@ -32,15 +42,20 @@ export function listInputOf(search: Search): ListInput {
 }
 
 const isSaved = (search: Search): boolean =>
-  queryClient.getQueryData([
-    ...routeKey(discoverRoutes.list, { query: listInputOf(search) }),
-    'pages',
-  ]) !== undefined;
+  queryClient.getQueryData(pagedKey(discoverRoutes.list, { query: listInputOf(search) })) !==
+  undefined;
 
 /** The search whose results were shown last, if those of this one were never loaded. */
 function savedInsteadOf(search: Search): Search | undefined {
   const { lastLoaded } = useMemory.getState();
   return lastLoaded && !isSaved(search) && isSaved(lastLoaded) ? lastLoaded : undefined;
+}
+
+/** Asks for the list before its screen is built, so that the reply travels meanwhile. */
+export function prefetchResults(): void {
+  const search = inForce(useStoredSearch.getState(), !useSession.getState().credentials);
+  const list = pagedQuery(discoverRoutes.list, { query: listInputOf(search) }, KEPT);
+  void queryClient.prefetchInfiniteQuery(list);
 }
 
 export interface Results {
@@ -55,15 +70,11 @@ export interface Results {
 export function useResults(search: Search): Results {
   const earlier = useIsOnline() ? undefined : savedInsteadOf(search);
   const query = listInputOf(earlier ?? search);
-  const paged = usePagedQuery(
-    discoverRoutes.list,
-    { query },
-    { offline: true, keepPrevious: true },
-  );
+  const paged = usePagedQuery(discoverRoutes.list, { query }, KEPT);
   const counted = useRouteQuery(
     discoverRoutes.count,
     { query: filtersOf(earlier ?? search) },
-    { offline: true, keepPrevious: true },
+    KEPT,
   );
   const { data, hasNextPage, isPlaceholderData } = paged.query;
   const isLoaded = data !== undefined && !isPlaceholderData;

@@ -41,14 +41,15 @@ export type Search = z.output<typeof search>;
 
 export const useStoredSearch = createDeviceStore('discover', search);
 
-/** The search in force. Personal filters rest while nobody is signed in. */
+/** Personal filters rest while nobody is signed in. */
+export function inForce(stored: Search, isGuest: boolean): Search {
+  return { ...stored, flags: stored.flags.filter((flag) => !(isGuest && FLAGS[flag].personal)) };
+}
+
 export function useSearch(): Search {
   const stored = useStoredSearch();
   const isGuest = !useUserId();
-  return useMemo(
-    () => ({ ...stored, flags: stored.flags.filter((flag) => !(isGuest && FLAGS[flag].personal)) }),
-    [stored, isGuest],
-  );
+  return useMemo(() => inForce(stored, isGuest), [stored, isGuest]);
 }
 
 export function countFilters({ radiusKm, dates, types, flags }: Search): number {

@@ -14,40 +14,41 @@ import { useIsWide } from '@/theme';
 import { AppTheme } from '@/theme/AppTheme';
 import { GestureRoot } from './GestureRoot';
 import { LiveUpdates } from './LiveUpdates';
+import { Startup } from './Startup';
 import { TabBar } from './TabBar';
 import { TABS } from './tabs';
-import { useStartup } from './use-startup';
 
 startCrashReports();
 void SplashScreen.preventAutoHideAsync();
 
 export function RootLayout(): ReactNode {
   const isWide = useIsWide();
-  if (!useStartup()) return null;
   return (
-    <GestureRoot style={{ flex: 1 }}>
-      <QueryClientProvider client={queryClient}>
-        <AppTheme>
-          <SheetProvider>
-            <Tabs
-              backBehavior="history"
-              tabBar={(props) => <TabBar {...props} />}
-              screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}
-            >
-              {TABS.map(({ name }) => (
-                <Tabs.Screen key={name} name={`(${name})`} />
-              ))}
-            </Tabs>
-            <LiveUpdates />
-            <KeepBookedPages />
-            <SignInSheet />
-            <Confirmation />
-            <ServiceReminders />
-            <SettingsSync />
-          </SheetProvider>
-          <Toast />
-        </AppTheme>
-      </QueryClientProvider>
-    </GestureRoot>
+    <Startup>
+      <GestureRoot style={{ flex: 1 }}>
+        <QueryClientProvider client={queryClient}>
+          <AppTheme>
+            <SheetProvider>
+              <Tabs
+                backBehavior="history"
+                tabBar={(props) => <TabBar {...props} />}
+                screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}
+              >
+                {TABS.map(({ name }) => (
+                  <Tabs.Screen key={name} name={`(${name})`} />
+                ))}
+              </Tabs>
+              <LiveUpdates />
+              <KeepBookedPages />
+              <SignInSheet />
+              <Confirmation />
+              <ServiceReminders />
+              <SettingsSync />
+            </SheetProvider>
+            <Toast />
+          </AppTheme>
+        </QueryClientProvider>
+      </GestureRoot>
+    </Startup>
   );
 }

@@ -5,6 +5,7 @@ import {
   type InfiniteData,
   type Query,
   type QueryKey,
+  type UseInfiniteQueryOptions,
   type UseInfiniteQueryResult,
   type UseQueryOptions,
   type UseQueryResult,
@@ -139,13 +140,20 @@ export interface Paged<Item> {
   items: Item[];
 }
 
-/** Reads a list route page by page. */
-export function usePagedQuery<R extends Route>(
+type PagedOptions<Item> = UseInfiniteQueryOptions<
+  Page<Item>,
+  Error,
+  InfiniteData<Page<Item>>,
+  QueryKey,
+  string | null
+>;
+
+export function pagedQuery<R extends Route>(
   route: R,
   input: RouteInput<R>,
   options: CommonOptions = {},
-): Paged<ItemOf<R>> {
-  const query = useInfiniteQuery({
+): PagedOptions<ItemOf<R>> {
+  return {
     queryKey: pagedKey(route, input),
     queryFn: ({ signal, pageParam }) => {
       const paged = {
@@ -154,9 +162,20 @@ export function usePagedQuery<R extends Route>(
       };
       return call(route, paged, { signal }) as Promise<Page<ItemOf<R>>>;
     },
-    initialPageParam: null as string | null,
+    initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
     ...commonOptions(options),
+  };
+}
+
+/** Reads a list route page by page. */
+export function usePagedQuery<R extends Route>(
+  route: R,
+  input: RouteInput<R>,
+  options: CommonOptions = {},
+): Paged<ItemOf<R>> {
+  const query = useInfiniteQuery({
+    ...pagedQuery(route, input, options),
     enabled: useMayAsk(route, options.enabled),
   });
   const items = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data]);
