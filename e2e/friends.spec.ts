@@ -1,6 +1,19 @@
-import type { Route } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 import { befriend } from '../api/test/friends';
-import { button, expect, expectAccessible, shown, signIn, test, unique } from './fixtures';
+import {
+  button,
+  expect,
+  expectAccessible,
+  PASSWORD,
+  shown,
+  signIn,
+  test,
+  unique,
+} from './fixtures';
+
+/** The next request to that address, which waits until the test lets it go on. */
+const hold = (page: Page, url: RegExp) =>
+  new Promise<Route>((resolve) => void page.route(url, resolve, { times: 1 }));
 
 test('two strangers become friends and partners, until one blocks the other', async ({
   page,
@@ -85,9 +98,7 @@ test('quick taps reach the server in their order, and hold until the reload', as
   await page.getByLabel('Divers and organizations').fill(kai.username);
   const add = button(page, 'Add Kai as a friend');
   await expect(add).toBeVisible();
-  const hold = (url: RegExp) =>
-    new Promise<Route>((resolve) => void page.route(url, resolve, { times: 1 }));
-  const [request, reload] = [hold(/\/friendships$/), hold(/\/users\?/)];
+  const [request, reload] = [hold(page, /\/friendships$/), hold(page, /\/users\?/)];
 
   await add.click();
   await button(page, /^Withdraw.*Kai/).click();
@@ -96,6 +107,36 @@ test('quick taps reach the server in their order, and hold until the reload', as
   await reload;
   expect((await kai.get('/friendships')).items).toMatchObject([{ status: 'pending' }]);
   await expect(shown(page, 'Request sent')).toBeVisible();
+});
+
+test('a tap that waits for its turn is not sent for the next diver who signs in', async ({
+  page,
+  newDiver,
+}) => {
+  const names = ['Ana', 'Ben', 'Kai One', 'Kai Two', 'Kai Three'];
+  const [ana, ben, , , third] = await Promise.all(names.map((name) => newDiver(name)));
+  const search = () => page.getByLabel('Divers and organizations').fill('kai');
+  await signIn(page, ana);
+  await page.goto('/community');
+  await search();
+  const slow = hold(page, /\/friendships$/);
+  await button(page, 'Add Kai One as a friend').click();
+  await button(page, 'Add Kai Two as a friend').click();
+
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await button(page, 'Sign out').click();
+  await button(page, 'Sign in').click();
+  await page.getByLabel('E-mail or username').fill(ben.email);
+  await page.getByLabel('Password').fill(PASSWORD);
+  await button(page, 'Sign in').click();
+  await expect(shown(page, `@${ben.username}`).first()).toBeVisible();
+  await page.getByRole('tab', { name: 'Community' }).click();
+  await search();
+  await button(page, 'Add Kai Three as a friend').click();
+  await expect(shown(page, 'Request sent')).toHaveCount(1);
+  await (await slow).continue();
+  await expect.poll(async () => (await third.get('/friendships')).items).toHaveLength(1);
+  expect((await ben.get('/friendships')).items).toHaveLength(1);
 });
 
 test('acceptance 11: a certification marked private is not on the profile', async ({

@@ -1,5 +1,9 @@
 import type { Route } from '@dive/core/contract';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
+import { useSession } from '@/stores/session';
+import { wordProblem } from '../i18n';
+import { cacheOwner } from './cache';
+import { ApiError } from './error';
 import { reload } from './queries';
 
 interface WriteQueue<Input> {
@@ -11,7 +15,8 @@ interface WriteQueue<Input> {
 
 /**
  * Writes that show ahead of their replies, and reach the server in the order of their taps. Each is
- * pending until it is refused, or until `reads` have reloaded after the last of them.
+ * pending until it is refused, or until `reads` have reloaded after the last of them. When its
+ * diver signs out, it no longer shows, and is not sent if it still waits for its turn.
  */
 export function writeQueue<Input extends object>(
   send: (input: Input) => Promise<unknown>,
@@ -19,6 +24,9 @@ export function writeQueue<Input extends object>(
 ): WriteQueue<Input> {
   const usePending = create<Input[]>(() => []);
   let latest: Promise<unknown> = Promise.resolve();
+  useSession.subscribe((session, before) => {
+    if (session.credentials?.userId !== before.credentials?.userId) usePending.setState([], true);
+  });
 
   async function catchUp(turn: Promise<unknown>): Promise<void> {
     await turn;
@@ -29,7 +37,11 @@ export function writeQueue<Input extends object>(
 
   function write(input: Input): Promise<unknown> {
     usePending.setState((pending) => [...pending, input], true);
-    const sent = latest.then(() => send(input));
+    const owner = cacheOwner();
+    const sent = latest.then(() => {
+      if (cacheOwner() === owner) return send(input);
+      throw new ApiError(401, 'sign_in_required', wordProblem('sign_in_required'));
+    });
     latest = sent.catch(() =>
       usePending.setState((pending) => pending.filter((other) => other !== input), true),
     );
