@@ -139,6 +139,34 @@ test('a tap that waits for its turn is not sent for the next diver who signs in'
   expect((await ben.get('/friendships')).items).toHaveLength(1);
 });
 
+test('an answer that went through stays on show when the connection drops', async ({
+  page,
+  context,
+  newDiver,
+}) => {
+  const [me, kai, lee] = await Promise.all([newDiver(), newDiver('Kai'), newDiver('Lee')]);
+  for (const diver of [kai, lee]) await diver.post('/friendships', { username: me.username });
+  await signIn(page, me);
+  await page.goto('/community');
+  await expect(button(page, 'Accept Kai')).toBeVisible();
+  const answer = hold(page, /\/friendships\/[\da-f-]{36}$/);
+  await button(page, 'Accept Kai').click();
+  const response = await (await answer).fetch();
+  await button(page, 'Accept Lee').click();
+  await context.setOffline(true);
+  await expect(shown(page, /You are offline/).first()).toBeVisible();
+  await (await answer).fulfill({ response });
+
+  await expect(button(page, 'Accept Lee')).toBeVisible();
+  await expect(button(page, 'Accept Kai')).toBeHidden();
+
+  // Once the lists have reloaded, the server's word counts again.
+  await kai.delete(`/friendships/${(await response.json()).id}`);
+  await expect(shown(page, /^Kai$/)).toBeVisible();
+  await context.setOffline(false);
+  await expect(shown(page, /^Kai$/)).toBeHidden();
+});
+
 test('acceptance 11: a certification marked private is not on the profile', async ({
   page,
   newDiver,

@@ -1,4 +1,5 @@
 import type { Route } from '@dive/core/contract';
+import { onlineManager } from '@tanstack/react-query';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
 import { useSession } from '@/stores/session';
 import { wordProblem } from '../i18n';
@@ -11,6 +12,16 @@ interface WriteQueue<Input> {
   write(input: Input): Promise<unknown>;
   /** The inputs that screens lay over what they fetched, oldest first. */
   usePending: UseBoundStore<StoreApi<Input[]>>;
+}
+
+async function onceOnline(): Promise<void> {
+  if (onlineManager.isOnline()) return;
+  await new Promise<void>((done) => {
+    const stop = onlineManager.subscribe(() => {
+      stop();
+      done();
+    });
+  });
 }
 
 /**
@@ -30,6 +41,8 @@ export function writeQueue<Input extends object>(
 
   async function catchUp(turn: Promise<unknown>): Promise<void> {
     await turn;
+    // Offline a reload ends at once, and the writes that went through would look undone.
+    await onceOnline();
     // Also after a refusal, which often means that someone else acted first.
     if (latest === turn) await reload(...reads);
     if (latest === turn) usePending.setState([], true);
