@@ -132,4 +132,14 @@ test('typing replaces a field’s value, and a key that comes with the focus is 
   });
   await page.keyboard.type('30');
   await expect(depth).toHaveValue('130');
+
+  // Safari places the caret after the focus event.
+  await depth.evaluate(async (box) => {
+    box.blur();
+    box.focus();
+    box.setSelectionRange(1, 1);
+    await new Promise((timersRan) => setTimeout(timersRan, 10));
+  });
+  await page.keyboard.type('18');
+  await expect(depth).toHaveValue('18');
 });
