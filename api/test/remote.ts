@@ -11,7 +11,7 @@ export const FIXED_USER = {
 };
 
 export const inDays = (days: number) => new Date(Date.now() + days * 86_400_000).toISOString();
-/** Tests share a server, so each finds its own records by a name that no other uses. */
+/** The screen tests of one file share a server, so each finds its records by a name of its own. */
 export const unique = (name: string) => `${name}${randomUUID().slice(0, 6)}`;
 
 /** Each call gives the reply's body, and throws on a refusal. */
