@@ -4,7 +4,7 @@ import { request } from 'node:http';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { createClient } from './client';
 import { initdb, ownCluster, relayTo } from './postgres';
-import { serveProcess } from './process';
+import { runCommand, serveProcess } from './process';
 import { PASSWORD, signUpDiver } from './remote';
 import { emptyInstance, onPostgres } from './server';
 import { connect, openSocket } from './socket';
@@ -98,7 +98,8 @@ withFileLimits('a first start without room says so, and the next one works', asy
 withFileLimits(
   'the embedded database refuses writes while it cannot write its log, and then recovers',
   async () => {
-    const { server, ana, ben, api } = await serve(await newInstance());
+    const env = await newInstance();
+    const { server, ana, ben, api } = await serve(env);
     const limitFiles = (bytes) =>
       execFileSync('prlimit', [`--pid=${server.pid}`, `--fsize=${bytes}:`]);
     const socket = await connect(server.url, ben);
@@ -107,6 +108,10 @@ withFileLimits(
     limitFiles(1);
     expect(await api.patch('/me', { bio: 'Lost' })).toMatchObject(OUTAGE);
     expect((await api.get('/health')).status).toBe(503);
+    expect(await runCommand(['suspend', ben.username], env).ended).toEqual({
+      status: 1,
+      output: expect.stringMatching(/^The database is away or out of room: .*disk full.*\n$/),
+    });
 
     limitFiles('unlimited');
     await vi.waitFor(async () => expect((await ana.get('/me')).bio).toBe('Kept'), PATIENTLY);

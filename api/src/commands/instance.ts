@@ -2,10 +2,17 @@ import { existsSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 import { OperatorError, readConfig } from '../platform/config';
 import { systemClock, type Context } from '../platform/context';
+import { isOutage } from '../platform/database';
 import { openDatabase, type Use } from '../platform/database/open';
 import { createLog } from '../platform/log';
 
 export type Instance = Pick<Context, 'config' | 'db' | 'log' | 'now'>;
+
+function explainOutage(error: Error): never {
+  if (!isOutage(error)) throw error;
+  const { message } = error.cause as Error;
+  throw new OperatorError(`The database is away or out of room: ${message}`);
+}
 
 /** Runs an operator's command on the configured instance, whether or not its server is running. */
 export async function withInstance(
@@ -15,7 +22,7 @@ export async function withInstance(
   const config = readConfig(process.env);
   const log = createLog(config);
   const { db, close } = await openDatabase(config, log, use);
-  await work({ config, db, log, now: systemClock }).finally(close);
+  await work({ config, db, log, now: systemClock }).catch(explainOutage).finally(close);
 }
 
 /** With a mistyped DATA_DIR, a command would make an empty instance, and back up or report on that. */
