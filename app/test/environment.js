@@ -1,6 +1,7 @@
 // Each test file has a server of its own: on a shared one, what the map shows depends on which
 // files ran before.
 const { fork } = require('node:child_process');
+const { once } = require('node:events');
 const path = require('node:path');
 const PhoneEnvironment = require(require('jest-expo/jest-preset').testEnvironment);
 
@@ -20,6 +21,7 @@ module.exports = class extends PhoneEnvironment {
 
   async teardown() {
     this.server.disconnect();
+    await once(this.server, 'exit');
     await super.teardown();
   }
 };
