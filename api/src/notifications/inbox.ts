@@ -76,7 +76,7 @@ export async function countUnread(db: Db, userId: string): Promise<number> {
 }
 
 /** Picks rows to update, locked in one order so that two such updates cannot deadlock. */
-export function lockedInOrder(db: Db, where: SQL | undefined): SQL {
+function lockedInOrder(db: Db, where: SQL | undefined): SQL {
   const rows = db.select({ id: notifications.id }).from(notifications).where(where);
   return inArray(notifications.id, rows.orderBy(notifications.id).for('update'));
 }

@@ -1,9 +1,9 @@
 import { PREF_OF_KIND } from '@dive/core/notifications';
-import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, inArray, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/database';
 import { createPump, type Events, type Pump } from '../platform/events';
-import { lockedInOrder, selectNotifications } from './inbox';
+import { selectNotifications } from './inbox';
 import { ALL_ON } from './prefs';
 import type { PushService } from './push';
 import { notificationPrefs, notifications } from './tables';
@@ -37,6 +37,31 @@ function claimOldest(db: Db): Promise<{ id: string; userId: string; until: strin
     });
 }
 
+/**
+ * Rows that a request holds are marked last, one by one. Waiting for one while holding others could
+ * deadlock, and PostgreSQL might then end the request.
+ */
+async function markDelivered(db: Db, ids: string[], until: string): Promise<void> {
+  const { id } = notifications;
+  // A newer message has cleared the claim on its conversation's row, which then stays due.
+  const isClaimed = eq(notifications.claimedUntil, until);
+  const mark = (where: SQL | undefined): Promise<{ id: string }[]> =>
+    db
+      .update(notifications)
+      .set({ deliveredAt: sql`now()` })
+      .where(where)
+      .returning({ id });
+
+  const free = db
+    .select({ id })
+    .from(notifications)
+    .where(and(isAnyOf(id, ids), isClaimed))
+    .for('update', { skipLocked: true });
+  const marked = new Set((await mark(inArray(id, free))).map((row) => row.id));
+  for (const held of ids.filter((one) => !marked.has(one)))
+    await mark(and(eq(id, held), isClaimed));
+}
+
 /** Delivers stored notifications, at least once each, apart from the requests that caused them. */
 export function startOutbox({ db, log }: Context, events: Events, push: PushService): Pump {
   async function deliverBatch(): Promise<void> {
@@ -45,16 +70,13 @@ export function startOutbox({ db, log }: Context, events: Events, push: PushServ
     if (!until) return;
     if (claimed.length === BATCH) pump.wake();
 
-    const inBatch = isAnyOf(
-      notifications.id,
-      claimed.map(({ id }) => id),
-    );
+    const ids = claimed.map(({ id }) => id);
     const recipients = isAnyOf(
       notificationPrefs.userId,
       claimed.map(({ userId }) => userId),
     );
     const [newestFirst, prefs] = await Promise.all([
-      selectNotifications(db, inBatch, BATCH),
+      selectNotifications(db, isAnyOf(notifications.id, ids), BATCH),
       db.select().from(notificationPrefs).where(recipients),
     ]);
     const prefsOf = new Map(prefs.map((row) => [row.userId, row]));
@@ -66,11 +88,7 @@ export function startOutbox({ db, log }: Context, events: Events, push: PushServ
           : events.publish(inboxChanged, { userId, frame: { type: 'inbox', kind } });
       }),
     );
-    // A newer message has cleared the claim on its conversation's row, which then stays due.
-    await db
-      .update(notifications)
-      .set({ deliveredAt: sql`now()` })
-      .where(lockedInOrder(db, and(inBatch, eq(notifications.claimedUntil, until))));
+    await markDelivered(db, ids, until);
   }
 
   const onError = (error: unknown): void => log.error({ error }, 'delivering notifications failed');
